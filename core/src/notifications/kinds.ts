@@ -1,0 +1,26 @@
+export const NOTIFICATION_KINDS = [
+  'plan-reminder',
+  'report-reminder',
+  'task-assigned',
+  'task-due',
+  'leave-decided',
+  'encouragement',
+  'shift-started',
+  'clock-out-reminder',
+  'task-declined',
+  'task-comment',
+  'task-changed',
+  'approval-needed',
+  'check-in-decided',
+  'correction-decided',
+  'dispute-decided',
+  'late-sync-decided',
+  'leave-changed',
+  'reward',
+  'penalty',
+  'penalty-voided',
+  'schedule-changed',
+  'member-joined',
+] as const;
+
+export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];

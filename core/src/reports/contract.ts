@@ -1,0 +1,3 @@
+import { routes } from '../contract/route';
+
+export const reportRoutes = routes({});

@@ -1,0 +1,53 @@
+import type { Rules } from '../company/rules';
+import { addDays, type LocalDate } from '../time/dates';
+import { addMinutes, minutesBetween, type Instant } from '../time/instants';
+import { instantAt, type LocalTime } from '../time/zones';
+import type { ShiftTerms } from './schedule';
+
+export const PLAN_AFTER_START_MIN = 30;
+const CLOSE_AFTER_REPORT_MIN = 60;
+
+export interface DayTimes {
+  /** When work starts and ends, allowing for half a day's leave. Null with no set hours. */
+  startsAt: Instant | null;
+  endsAt: Instant | null;
+  planDueAt: Instant;
+  reportDueAt: Instant;
+  /** From this moment on the day is closed, and is judged. */
+  closesAt: Instant;
+}
+
+const midpoint = (from: Instant, to: Instant): Instant =>
+  addMinutes(from, Math.floor(minutesBetween(from, to) / 2));
+
+export function dayTimes(
+  date: LocalDate,
+  shift: ShiftTerms | null,
+  rules: Rules,
+  halfOff: 'morning' | 'afternoon' | null,
+): DayTimes {
+  const at = (time: LocalTime, nextDay = false): Instant =>
+    instantAt(nextDay ? addDays(date, 1) : date, time, rules.timezone);
+  const overnight = shift !== null && shift.end < shift.start;
+  const reportDeadline = shift?.reportDeadline ?? rules.reportDeadline;
+  const reportDueAt = at(reportDeadline, shift !== null && reportDeadline < shift.start);
+  const times: DayTimes = {
+    startsAt: shift && at(shift.start),
+    endsAt: shift && at(shift.end, overnight),
+    planDueAt: shift?.planDeadline
+      ? at(shift.planDeadline, overnight && shift.planDeadline <= shift.end)
+      : at(rules.planDeadline),
+    reportDueAt,
+    closesAt: addMinutes(reportDueAt, CLOSE_AFTER_REPORT_MIN),
+  };
+  if (!halfOff) return times;
+
+  const middle = midpoint(times.startsAt ?? times.planDueAt, times.endsAt ?? reportDueAt);
+  if (halfOff === 'afternoon') return { ...times, endsAt: shift && middle };
+  const earliestPlan = addMinutes(middle, PLAN_AFTER_START_MIN);
+  return {
+    ...times,
+    startsAt: shift && middle,
+    planDueAt: earliestPlan > times.planDueAt ? earliestPlan : times.planDueAt,
+  };
+}

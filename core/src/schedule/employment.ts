@@ -1,0 +1,38 @@
+import type { Rules } from '../company/rules';
+import type { LocalDate } from '../time/dates';
+import type { Instant } from '../time/instants';
+import { localDate } from '../time/zones';
+import { versionOn, type Schedule } from './schedule';
+
+export function rulesOn(schedule: Schedule, date: LocalDate): Rules {
+  const version = versionOn(schedule.rules, date) ?? schedule.rules[0];
+  if (!version) throw new Error('A company always has rules.');
+  return version.rules;
+}
+
+/** The calendar date of a moment, in the zone that the company had then. */
+export function calendarDateAt(schedule: Schedule, instant: Instant): LocalDate {
+  const version = schedule.rules.findLast(
+    (each) => each.validFrom <= localDate(instant, each.rules.timezone),
+  );
+  return localDate(instant, (version?.rules ?? rulesOn(schedule, '')).timezone);
+}
+
+export function firstDayOf(schedule: Schedule): LocalDate {
+  const joinedOn = calendarDateAt(schedule, schedule.joinedAt);
+  return schedule.startDate > joinedOn ? schedule.startDate : joinedOn;
+}
+
+/** A member has days from the one they joined on to the one they left on, and none for any time away. */
+export function isEmployedOn(schedule: Schedule, date: LocalDate): boolean {
+  if (date < firstDayOf(schedule) || (schedule.endDate && date > schedule.endDate)) return false;
+  return !schedule.away.some(
+    ({ leftAt, backAt }) =>
+      calendarDateAt(schedule, leftAt) < date && (!backAt || date < calendarDateAt(schedule, backAt)),
+  );
+}
+
+/** Nothing that fell due before a member joined, or while they were deactivated, is held against them. */
+export const couldActAt = (schedule: Schedule, instant: Instant): boolean =>
+  instant >= schedule.joinedAt &&
+  !schedule.away.some(({ leftAt, backAt }) => leftAt <= instant && (!backAt || instant < backAt));
