@@ -1,0 +1,19 @@
+import { cp, readdir, rm } from 'node:fs/promises';
+import { build } from 'esbuild';
+import manifest from './package.json' with { type: 'json' };
+
+const commands = (await readdir('src/commands')).filter((file) => !file.endsWith('.test.ts'));
+
+await rm('dist', { recursive: true, force: true });
+await build({
+  entryPoints: ['src/main.ts', ...commands.map((file) => `src/commands/${file}`)],
+  entryNames: '[name]',
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  // Core is TypeScript source, so it is the one dependency that goes into the bundle.
+  external: Object.keys(manifest.dependencies).filter((name) => name !== '@tam/core'),
+});
+await cp('src/platform/database/migrations', 'dist/migrations', { recursive: true });

@@ -1,0 +1,24 @@
+import { refused } from '@tam/core/contract/problem';
+import { spellDate, type LocalDate } from '@tam/core/time/dates';
+import type { Tx } from '../platform/context';
+
+/** The last date whose figures may not change. Locking is company-wide, so it holds for the transaction. */
+export async function lockedThrough({ db, companyId }: Tx): Promise<LocalDate | null> {
+  const company = await db
+    .selectFrom('companies')
+    .select('lockedThrough')
+    .where('id', '=', companyId)
+    .executeTakeFirstOrThrow();
+  return company.lockedThrough;
+}
+
+/** Refuses a change whose earliest date lies in a locked month. */
+export async function assertMonthOpen(tx: Tx, date: LocalDate): Promise<void> {
+  const last = await lockedThrough(tx);
+  if (last && date <= last) {
+    throw refused(
+      'month_locked',
+      `${spellDate(date, 'MMMM YYYY')} is locked for payroll. An admin can reopen it.`,
+    );
+  }
+}

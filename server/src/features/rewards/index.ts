@@ -1,0 +1,3 @@
+import type { Feature } from '../../platform/feature';
+
+export const rewards: Feature = { handlers: [] };

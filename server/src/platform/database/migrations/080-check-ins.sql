@@ -1,0 +1,25 @@
+create table check_ins (
+  id uuid primary key,
+  seq bigint generated always as identity,
+  "companyId" uuid not null,
+  "memberId" uuid not null,
+  type text not null check (type in ('in', 'out')),
+  at timestamptz not null,
+  "deviceAt" timestamptz,
+  "receivedAt" timestamptz not null,
+  lat float8 not null,
+  lng float8 not null,
+  "accuracyM" float8,
+  "workplaceId" uuid,
+  "distanceM" float8 not null,
+  "photoPath" text,
+  "mockLocation" boolean not null,
+  status text not null check (status in ('accepted', 'out_of_range', 'flagged', 'approved', 'rejected')),
+  "reviewerId" uuid,
+  "decidedAt" timestamptz,
+  "decisionReason" text,
+  foreign key ("companyId", "memberId") references members ("companyId", id),
+  foreign key ("companyId", "reviewerId") references members ("companyId", id),
+  foreign key ("companyId", "workplaceId") references workplaces ("companyId", id)
+);
+create index on check_ins ("memberId", at);

@@ -1,0 +1,11 @@
+import { sql, type ColumnType, type RawBuilder } from 'kysely';
+
+/** A jsonb column: read as `Value`, written as `JSON.stringify(value)`. */
+export type Json<Value> = ColumnType<Value, string, string>;
+
+/** For `.where(column, '=', anyOf(values))`. Unlike `in`, it is one prepared statement for any length, none too. */
+export const anyOf = <Value>(values: readonly Value[]): RawBuilder<Value> => sql`any(${values})`;
+
+/** An instant inside JSON that PostgreSQL builds, which would otherwise spell it differently. */
+export const instantText = (value: RawBuilder<unknown>): RawBuilder<string> =>
+  sql`to_char(${value}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;

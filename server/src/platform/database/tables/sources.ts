@@ -1,0 +1,45 @@
+import type { LocalDate } from '@tam/core/time/dates';
+import type { Instant } from '@tam/core/time/instants';
+import type { Generated } from 'kysely';
+import type { Json } from '../sql';
+
+export interface SourceTables {
+  projects: {
+    id: string;
+    seq: Generated<number>;
+    companyId: string;
+    name: string;
+    ownerId: string;
+    archived: Generated<boolean>;
+    deletedAt: Instant | null;
+  };
+  processes: {
+    id: string;
+    seq: Generated<number>;
+    companyId: string;
+    name: string;
+    ownerId: string;
+    steps: Json<unknown>;
+    deletedAt: Instant | null;
+  };
+  process_runs: {
+    id: string;
+    seq: Generated<number>;
+    companyId: string;
+    processId: string;
+    runnerId: string;
+    startDate: LocalDate;
+    createdAt: Instant;
+  };
+  meetings: {
+    id: string;
+    seq: Generated<number>;
+    companyId: string;
+    title: string;
+    ownerId: string;
+    heldAt: Instant;
+    notes: string;
+    attendeeIds: string[];
+    deletedAt: Instant | null;
+  };
+}

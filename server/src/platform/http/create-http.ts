@@ -1,0 +1,62 @@
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import { notFound } from '@tam/core/contract/problem';
+import fastify, { LogController, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import type { Settings } from '../settings';
+import { sendProblem } from './problems';
+import { compileValidator } from './schemas';
+
+const BODY_LIMIT_BYTES = 256 * 1024;
+
+const CONTENT_POLICY = {
+  defaultSrc: ["'self'"],
+  // React Native for Web and Leaflet both write their styles into the page.
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  imgSrc: ["'self'", 'data:', 'blob:'],
+  objectSrc: ["'none'"],
+  baseUri: ["'none'"],
+  formAction: ["'self'"],
+  frameAncestors: ["'none'"],
+};
+
+/** Fastify with its plumbing, and no route of the product yet. */
+export async function createHttp(settings: Settings): Promise<FastifyInstance> {
+  const http = fastify({
+    logger: { level: settings.LOG_LEVEL },
+    // Fastify's own request lines hold the address, and with it searches and invite codes.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.TRUST_PROXY ?? false,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: 300_000,
+    frameworkErrors: sendProblem,
+  });
+
+  const parseJson = http.getDefaultJsonParser('error', 'error');
+  http.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    void parseJson(request, body || '{}', done);
+  });
+  http.setValidatorCompiler(compileValidator);
+  http.setSerializerCompiler(() => JSON.stringify);
+  http.setErrorHandler(sendProblem);
+  http.setNotFoundHandler((request, reply) => sendProblem(notFound('address'), request, reply));
+  http.addHook('onResponse', (request, { statusCode: status, elapsedTime: ms }, done) => {
+    const line = { method: request.method, route: request.routeOptions.url, status, ms: Math.round(ms) };
+    request.log[status < 400 ? 'debug' : 'info'](line, 'Answered');
+    done();
+  });
+
+  await http.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY } });
+  await http.register(websocket, { options: { maxPayload: 4096 } });
+  await http.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Task Attendance Management', version: '1.0.0' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  http.get('/openapi.json', { schema: { summary: 'This document' } }, () => http.swagger());
+  return http;
+}

@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import { notSignedIn } from '@tam/core/contract/problem';
+import { DAY_MIN, minutesBetween } from '@tam/core/time/instants';
+import { jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
+import type { Actor, Runtime, Scope } from './context';
+
+interface Claims {
+  sub: string;
+  sid: string;
+}
+
+const TOUCH_AFTER_MIN = 60;
+
+/** Only the signature's check is remembered. The row that a token names is read on every request. */
+const verified = new LRUCache<string, Claims & { secret: string }>({ max: 10_000 });
+
+/** Starts a session and gives the token that names it. */
+export async function startSession(
+  { db, runtime, now }: Omit<Scope, 'companyId'>,
+  member: { id: string; authUid: string },
+): Promise<string> {
+  const sid = randomUUID();
+  await db.insertInto('sessions').values({ id: sid, memberId: member.id, lastUsedAt: now }).execute();
+  return new SignJWT({ sid })
+    .setProtectedHeader({ alg: 'HS256' })
+    .setSubject(member.authUid)
+    .sign(Buffer.from(runtime.settings.SESSION_SECRET));
+}
+
+async function claimsOf(token: string, secret: string): Promise<Claims> {
+  const known = verified.get(token);
+  if (known?.secret === secret) return known;
+  const { payload } = await jwtVerify<Claims>(token, Buffer.from(secret), { algorithms: ['HS256'] }).catch(
+    () => {
+      throw notSignedIn();
+    },
+  );
+  verified.set(token, { ...payload, secret });
+  return payload;
+}
+
+/** The active member whom a token stands for, as they are now. */
+export async function authenticate({ db, settings, clock }: Runtime, token: string): Promise<Actor> {
+  const { sub, sid } = await claimsOf(token, settings.SESSION_SECRET);
+  const actor = await db
+    .selectFrom('sessions')
+    .innerJoin('members', 'members.id', 'sessions.memberId')
+    .innerJoin('companies', 'companies.id', 'members.companyId')
+    .select(['members.id', 'members.name', 'companyId', 'role', 'managerId', 'timezone'])
+    .select(['sessions.id as sessionId', 'lastUsedAt'])
+    .where('sessions.id', '=', sid)
+    .where('authUid', '=', sub)
+    .where('active', '=', true)
+    .executeTakeFirst();
+  if (!actor) throw notSignedIn();
+
+  const now = clock.now();
+  const idleMin = minutesBetween(actor.lastUsedAt, now);
+  if (idleMin > settings.SESSION_IDLE_DAYS * DAY_MIN) throw notSignedIn();
+  if (idleMin > TOUCH_AFTER_MIN) {
+    await db.updateTable('sessions').set({ lastUsedAt: now }).where('id', '=', sid).execute();
+  }
+  return actor;
+}

@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+import type { Instant } from '@tam/core/time/instants';
+import { sql, type RawBuilder } from 'kysely';
+import type { Runtime, Signal, Tx } from './context';
+import { saveNotices, type Notice } from './notices';
+
+interface TransactionOptions {
+  companyId: string;
+  /** Takes the company's lock alone, where other transactions share it. */
+  companyWide?: boolean;
+  /** Nobody is notified of their own action. */
+  actorId?: string;
+  now?: Instant;
+}
+
+/** Commits a change together with its notifications and jobs, then tells the open sockets. */
+export async function transact<Result>(
+  runtime: Runtime,
+  { companyId, companyWide = false, actorId, now = runtime.clock.now() }: TransactionOptions,
+  work: (tx: Tx) => Promise<Result>,
+): Promise<Result> {
+  const notices: (Notice & { id: string })[] = [];
+  const jobs: RawBuilder<unknown>[] = [];
+  const signals: Signal[] = [];
+  const locked = new Set<string>();
+
+  const result = await runtime.transaction(async (db) => {
+    const tx: Tx = {
+      runtime,
+      db,
+      companyId,
+      now,
+      async lock(memberIds) {
+        const wanted = memberIds.filter((id) => !locked.has(id)).sort();
+        if (companyWide || wanted.length === 0) return;
+        for (const id of wanted) locked.add(id);
+        await sql`select pg_advisory_xact_lock(hashtextextended(id, 0)) from unnest(${wanted}::text[]) as id`.execute(
+          db,
+        );
+      },
+      notify(notice) {
+        if (notice.memberId === actorId && !notice.evenToActor) return;
+        const id = randomUUID();
+        notices.push({ ...notice, id });
+        tx.hint('notifications', id, [notice.memberId]);
+      },
+      enqueue(job, payload, options) {
+        jobs.push(sql`select graphile_worker.add_job(
+          ${job.name}, ${JSON.stringify(payload)}, max_attempts => ${job.maxAttempts},
+          run_at => now() + make_interval(mins => ${options?.delayMin ?? 0})
+        )`);
+      },
+      hint: (topic, id, audience) => void signals.push({ companyId, audience, message: { topic, id } }),
+      recheckSockets: (audience) => void signals.push({ companyId, audience, message: 'recheck' }),
+    };
+    const lockCompany = companyWide ? sql`pg_advisory_xact_lock` : sql`pg_advisory_xact_lock_shared`;
+    await sql`select ${lockCompany}(hashtextextended(${companyId}, 1))`.execute(db);
+    const outcome = await work(tx);
+    await Promise.all([saveNotices(db, companyId, now, notices), ...jobs.map((job) => job.execute(db))]);
+    return outcome;
+  });
+
+  // NOTIFY inside the transaction would make every commit in the database wait for the one before it.
+  runtime.publish(signals);
+  return result;
+}

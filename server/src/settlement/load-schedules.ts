@@ -1,0 +1,68 @@
+import { notFound } from '@tam/core/contract/problem';
+import type { Schedule } from '@tam/core/schedule/schedule';
+import type { DateRange } from '@tam/core/time/dates';
+import { sql, type RawBuilder } from 'kysely';
+import type { Scope } from '../platform/context';
+import { instantText } from '../platform/database/sql';
+
+type CompanyPart = Pick<Schedule, 'rules' | 'shifts' | 'holidays' | 'firstWorkplaceAt'>;
+type MemberPart = Omit<Schedule, keyof CompanyPart> & { id: string };
+
+const listOf = (rows: RawBuilder<unknown>): RawBuilder<unknown> =>
+  sql`(select coalesce(json_agg(item), '[]') from (${rows}) as item)`;
+
+const companyPart = (companyId: string, { from, to }: DateRange): RawBuilder<CompanyPart> => sql`
+  select
+    ${listOf(sql`select "validFrom", rules from rule_versions where "companyId" = companies.id order by 1`)} as rules,
+    ${listOf(sql`
+      select id, ${listOf(sql`
+        select "validFrom", terms from shift_versions
+        where "companyId" = companies.id and "shiftId" = shifts.id order by 1`)} as versions
+      from shifts where "companyId" = companies.id order by seq`)} as shifts,
+    ${listOf(sql`
+      select date, name from holidays where "companyId" = companies.id and date between ${from} and ${to}`)} as holidays,
+    (select ${instantText(sql`min("createdAt")`)} from workplaces where "companyId" = companies.id) as "firstWorkplaceAt"
+  from companies where id = ${companyId}`;
+
+const memberParts = (
+  companyId: string,
+  ids: readonly string[],
+  { from, to }: DateRange,
+): RawBuilder<MemberPart> => sql`
+  select id, "joinedAt", "startDate", "endDate",
+    ${listOf(sql`
+      select ${instantText(sql`"leftAt"`)} as "leftAt", ${instantText(sql`"backAt"`)} as "backAt"
+      from away_spells where "memberId" = members.id order by seq`)} as away,
+    ${listOf(sql`
+      select "validFrom", "clocksIn", "plansDaily" from duty_versions where "memberId" = members.id order by 1`)} as duties,
+    ${listOf(sql`
+      select "shiftId", "from", "to" from shift_assignments
+      where "memberId" = members.id and "from" <= ${to} and ("to" is null or "to" >= ${from}) order by seq`)} as assignments,
+    ${listOf(sql`
+      select date, "shiftId" from day_overrides
+      where "memberId" = members.id and date between ${from} and ${to}`)} as overrides,
+    ${listOf(sql`
+      select type, start, "end", "halfStart", "halfEnd" from leave_requests
+      where "memberId" = members.id and status = 'approved' and start <= ${to} and "end" >= ${from}`)} as leave
+  from unnest(${ids}::uuid[]) as id join members using (id) where "companyId" = ${companyId}`;
+
+/** Each member's schedule, good for the dates in `range`. Two queries, however many members there are. */
+export async function loadSchedules(
+  { db, companyId }: Scope,
+  memberIds: readonly string[],
+  range: DateRange,
+): Promise<Map<string, Schedule>> {
+  const [companies, members] = await Promise.all([
+    companyPart(companyId, range).execute(db),
+    memberParts(companyId, memberIds, range).execute(db),
+  ]);
+  const [company] = companies.rows;
+  if (!company) throw notFound('company');
+  return new Map(members.rows.map(({ id, ...member }) => [id, { ...member, ...company }]));
+}
+
+export async function loadSchedule(scope: Scope, memberId: string, range: DateRange): Promise<Schedule> {
+  const schedule = (await loadSchedules(scope, [memberId], range)).get(memberId);
+  if (!schedule) throw notFound('member');
+  return schedule;
+}
