@@ -1,5 +1,6 @@
 import { refused } from '@tam/core/contract/problem';
-import { spellDate, type LocalDate } from '@tam/core/time/dates';
+import { monthOf, type LocalDate } from '@tam/core/time/dates';
+import { monthInWords } from '@tam/core/time/words';
 import type { Tx } from '../platform/context';
 
 /** The last date whose figures may not change. Locking is company-wide, so it holds for the transaction. */
@@ -18,7 +19,7 @@ export async function assertMonthOpen(tx: Tx, date: LocalDate): Promise<void> {
   if (last && date <= last) {
     throw refused(
       'month_locked',
-      `${spellDate(date, 'MMMM YYYY')} is locked for payroll. An admin can reopen it.`,
+      `${monthInWords(monthOf(date))} is locked for payroll. An admin can reopen it.`,
     );
   }
 }
