@@ -1,3 +1,4 @@
+-- "submittedAt" is the time that the first submission is judged by; "updatedAt", the action time of the latest.
 create table daily_plans (
   id uuid primary key,
   "companyId" uuid not null,
@@ -6,6 +7,7 @@ create table daily_plans (
   "taskIds" uuid[] not null,
   "excusedTaskIds" uuid[] not null default '{}',
   "submittedAt" timestamptz not null,
+  "updatedAt" timestamptz not null,
   late boolean not null,
   unique ("memberId", date),
   foreign key ("companyId", "memberId") references members ("companyId", id)
@@ -18,7 +20,33 @@ create table daily_reports (
   date date not null,
   items jsonb not null,
   "submittedAt" timestamptz not null,
+  "updatedAt" timestamptz not null,
   late boolean not null,
+  "afterClose" jsonb,
   unique ("memberId", date),
   foreign key ("companyId", "memberId") references members ("companyId", id)
 );
+
+-- "heldItems" is a report's amendment that was made before close and arrived after it.
+create table late_syncs (
+  id uuid primary key,
+  seq bigint generated always as identity,
+  "companyId" uuid not null,
+  "memberId" uuid not null,
+  date date not null,
+  kind text not null check (kind in ('plan', 'report')),
+  "dueAt" timestamptz not null,
+  "actedAt" timestamptz not null,
+  "arrivedAt" timestamptz not null,
+  points integer not null,
+  "costsStreak" boolean not null,
+  "heldItems" jsonb,
+  status text not null check (status in ('pending', 'approved', 'rejected')),
+  "reviewerId" uuid,
+  "decidedAt" timestamptz,
+  "decisionReason" text,
+  foreign key ("companyId", "memberId") references members ("companyId", id),
+  foreign key ("companyId", "reviewerId") references members ("companyId", id)
+);
+create unique index on late_syncs ("memberId", date, kind) where status = 'pending';
+create index on late_syncs ("companyId", seq) where status = 'pending';

@@ -14,7 +14,7 @@ create table rewards (
   foreign key ("companyId", "memberId") references members ("companyId", id),
   foreign key ("companyId", "giverId") references members ("companyId", id)
 );
-create index on rewards ("memberId", seq);
+create index on rewards ("memberId", date, seq);
 create unique index on rewards ("memberId", date) where kind = 'streak_badge';
 
 -- A record that is void with no voidedBy lost its cause, and settlement voided it.
@@ -48,3 +48,21 @@ create table excused_days (
   foreign key ("companyId", "memberId") references members ("companyId", id),
   foreign key ("companyId", "reviewerId") references members ("companyId", id)
 );
+
+create table disputes (
+  id uuid primary key,
+  seq bigint generated always as identity,
+  "companyId" uuid not null,
+  "recordId" uuid not null unique,
+  "memberId" uuid not null,
+  reason text not null,
+  "createdAt" timestamptz not null,
+  status text not null check (status in ('pending', 'approved', 'rejected')),
+  "reviewerId" uuid,
+  "decidedAt" timestamptz,
+  answer text,
+  foreign key ("companyId", "recordId") references discipline_records ("companyId", id),
+  foreign key ("companyId", "memberId") references members ("companyId", id),
+  foreign key ("companyId", "reviewerId") references members ("companyId", id)
+);
+create index on disputes ("companyId", seq) where status = 'pending';

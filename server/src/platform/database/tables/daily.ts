@@ -1,26 +1,19 @@
-import type { LocalDate } from '@tam/core/time/dates';
+import type { DailyPlan, DailyReport, LateSync, ReportItem } from '@tam/core/daily/entities';
 import type { Instant } from '@tam/core/time/instants';
 import type { Generated } from 'kysely';
 import type { Json } from '../sql';
 
 export interface DailyTables {
-  daily_plans: {
-    id: string;
+  daily_plans: Omit<DailyPlan, 'tasks' | 'excusedTaskIds'> & {
     companyId: string;
-    memberId: string;
-    date: LocalDate;
-    taskIds: string[];
     excusedTaskIds: Generated<string[]>;
-    submittedAt: Instant;
-    late: boolean;
+    updatedAt: Instant;
   };
-  daily_reports: {
-    id: string;
+  daily_reports: Omit<DailyReport, 'items' | 'afterClose'> & {
     companyId: string;
-    memberId: string;
-    date: LocalDate;
-    items: Json<unknown>;
-    submittedAt: Instant;
-    late: boolean;
+    items: Json<ReportItem[]>;
+    afterClose: Json<NonNullable<DailyReport['afterClose']>> | null;
+    updatedAt: Instant;
   };
+  late_syncs: LateSync & { seq: Generated<number>; companyId: string; heldItems: Json<ReportItem[]> | null };
 }

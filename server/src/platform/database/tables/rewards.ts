@@ -1,41 +1,14 @@
-import type { LocalDate } from '@tam/core/time/dates';
-import type { Instant } from '@tam/core/time/instants';
+import type { DisciplineRecord, Dispute, ExcusedDay, Reward } from '@tam/core/rewards/entities';
 import type { Generated } from 'kysely';
 
+interface Stored {
+  seq: Generated<number>;
+  companyId: string;
+}
+
 export interface RewardTables {
-  rewards: {
-    id: string;
-    seq: Generated<number>;
-    companyId: string;
-    memberId: string;
-    kind: 'streak_badge' | 'points';
-    date: LocalDate;
-    streakLength: number;
-    points: number;
-    at: Instant;
-    giverId: string | null;
-    reason: string | null;
-  };
-  discipline_records: {
-    id: string;
-    seq: Generated<number>;
-    companyId: string;
-    memberId: string;
-    date: LocalDate;
-    kind: 'missing_plan' | 'late_plan' | 'missing_report' | 'late_report' | 'late_checkin';
-    points: number;
-    evidence: string;
-    at: Instant;
-    voidedAt: Instant | null;
-    voidedBy: string | null;
-    voidReason: string | null;
-  };
-  excused_days: {
-    companyId: string;
-    memberId: string;
-    date: LocalDate;
-    reviewerId: string;
-    reason: string;
-    at: Instant;
-  };
+  rewards: Reward & Stored;
+  discipline_records: Omit<DisciplineRecord, 'dispute'> & Stored;
+  disputes: Dispute & Stored;
+  excused_days: ExcusedDay & { companyId: string };
 }

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import * as output from '../contract/output';
+
+/** A task as a plan shows it, also after it was deleted or given to someone else. */
+const plannedTask = z.object({
+  id: output.id,
+  title: z.string(),
+  done: z.boolean(),
+  /** Still the member's to do. */
+  open: z.boolean(),
+});
+export type PlannedTask = z.infer<typeof plannedTask>;
+
+export const dailyPlan = z.object({
+  id: output.id,
+  memberId: output.id,
+  date: output.date,
+  taskIds: z.array(output.id),
+  /** Those of `taskIds` that someone else cancelled, reassigned or moved to a later date. */
+  excusedTaskIds: z.array(output.id),
+  tasks: z.array(plannedTask),
+  submittedAt: output.instant,
+  late: z.boolean(),
+});
+export type DailyPlan = z.infer<typeof dailyPlan>;
+
+const reportItem = z.object({ taskId: output.id, done: z.boolean(), note: z.string() });
+export type ReportItem = z.infer<typeof reportItem>;
+
+export const dailyReport = z.object({
+  id: output.id,
+  memberId: output.id,
+  date: output.date,
+  items: z.array(reportItem),
+  submittedAt: output.instant,
+  late: z.boolean(),
+  /** The latest amendment that came after close. It is kept for the manager and counts for nothing. */
+  afterClose: z.object({ items: z.array(reportItem), at: output.instant }).nullable(),
+});
+export type DailyReport = z.infer<typeof dailyReport>;
+
+const submission = z.enum(['plan', 'report']);
+export type Submission = z.infer<typeof submission>;
+
+/** A plan or report that was judged by its arrival, at a cost that its own time would have spared. */
+export const lateSync = z.object({
+  id: output.id,
+  memberId: output.id,
+  date: output.date,
+  kind: submission,
+  dueAt: output.instant,
+  actedAt: output.instant,
+  arrivedAt: output.instant,
+  /** The points that accepting its own time gives back. */
+  points: z.number(),
+  /** Whether the day is lost to the streak unless its own time is accepted. */
+  costsStreak: z.boolean(),
+  status: z.enum(['pending', 'approved', 'rejected']),
+  reviewerId: output.id.nullable(),
+  decidedAt: output.instant.nullable(),
+  decisionReason: z.string().nullable(),
+});
+export type LateSync = z.infer<typeof lateSync>;
