@@ -1,3 +1,4 @@
+import type { CheckInStatus, CheckInType, Client, Reason, Warning } from '@tam/core/check-ins/entities';
 import type { Instant } from '@tam/core/time/instants';
 import type { Generated } from 'kysely';
 
@@ -7,20 +8,31 @@ export interface CheckInTables {
     seq: Generated<number>;
     companyId: string;
     memberId: string;
-    type: 'in' | 'out';
+    type: CheckInType;
     at: Instant;
     deviceAt: Instant | null;
     receivedAt: Instant;
     lat: number;
     lng: number;
     accuracyM: number | null;
-    workplaceId: string | null;
+    mockLocation: boolean;
+    workplaceId: string;
+    workplaceName: string;
+    radiusM: number;
     distanceM: number;
     photoPath: string | null;
-    mockLocation: boolean;
-    status: 'accepted' | 'out_of_range' | 'flagged' | 'approved' | 'rejected';
+    photoHash: string;
+    pickedAsReference: Generated<boolean>;
+    client: Client | null;
+    deviceId: string | null;
+    note: string | null;
+    status: CheckInStatus;
+    reasons: Generated<Reason[]>;
+    warnings: Generated<Warning[]>;
+    worthALook: Generated<boolean>;
     reviewerId: string | null;
     decidedAt: Instant | null;
     decisionReason: string | null;
+    selfApproved: Generated<boolean>;
   };
 }
