@@ -43,6 +43,10 @@ export type Member = z.infer<typeof member>;
 export const colleague = member.pick({ id: true, name: true, role: true, managerId: true, active: true });
 export type Colleague = z.infer<typeof colleague>;
 
+/** A colleague sees no more than that. The member and their reviewers see the rest. */
+export const listedMember = member.extend({ email: z.string() }).partial().extend(colleague.shape);
+export type ListedMember = z.infer<typeof listedMember>;
+
 export const workplace = z.object({
   id: output.id,
   companyId: output.id,

@@ -1,13 +1,13 @@
+import type { AuditKind, Change } from '@tam/core/company/audit';
 import type { Write } from './context';
 
 export interface AuditEntry {
-  kind: 'member' | 'rule' | 'schedule' | 'correction' | 'check-in' | 'leave' | 'discipline' | 'lock';
+  kind: AuditKind;
   /** What was done, for people to read: "Changed the shift Early". */
   summary: string;
   /** The member whom it concerns. */
   memberId?: string;
-  /** Each value as people read it. */
-  changes?: { label: string; from: string | null; to: string | null }[];
+  changes?: Change[];
   reason?: string | null;
 }
 

@@ -3,7 +3,7 @@ import { notSignedIn } from '@tam/core/contract/problem';
 import { DAY_MIN, minutesBetween } from '@tam/core/time/instants';
 import { jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
-import type { Actor, Runtime, Scope } from './context';
+import type { Actor, Runtime, Scope, Tx } from './context';
 
 interface Claims {
   sub: string;
@@ -62,4 +62,18 @@ export async function authenticate({ db, settings, clock }: Runtime, token: stri
     await db.updateTable('sessions').set({ lastUsedAt: now }).where('id', '=', sid).execute();
   }
   return actor;
+}
+
+/** Ends a member's tokens, but for the one of `keptSessionId`, and closes their sockets. */
+export async function endSessions(
+  tx: Tx,
+  memberId: string,
+  keptSessionId: string | null = null,
+): Promise<void> {
+  await tx.db
+    .deleteFrom('sessions')
+    .where('memberId', '=', memberId)
+    .where('id', 'is distinct from', keptSessionId)
+    .execute();
+  tx.recheckSockets([memberId]);
 }

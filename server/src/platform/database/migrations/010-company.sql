@@ -52,6 +52,7 @@ create table members (
   unique ("companyId", id),
   foreign key ("companyId", "managerId") references members ("companyId", id)
 );
+create index on members ("companyId", name, id);
 create index on members ("managerId");
 create index on members ("companyId") where role = 'admin' and active;
 
@@ -104,3 +105,5 @@ create table audit_entries (
   foreign key ("companyId", "memberId") references members ("companyId", id)
 );
 create index on audit_entries ("companyId", seq);
+create index on audit_entries ("companyId", kind, seq);
+create index on audit_entries ("memberId", seq);

@@ -1,3 +1,4 @@
+import type { AuditKind, Change } from '@tam/core/company/audit';
 import type { Role } from '@tam/core/company/roles';
 import type { Rules } from '@tam/core/company/rules';
 import type { LocalDate } from '@tam/core/time/dates';
@@ -82,10 +83,10 @@ export interface CompanyTables {
     companyId: string;
     actorId: string;
     at: Instant;
-    kind: string;
+    kind: AuditKind;
     summary: string;
     memberId: string | null;
-    changes: Json<unknown>;
+    changes: Json<Change[]>;
     reason: string | null;
   };
 }
