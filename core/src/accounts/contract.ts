@@ -1,15 +1,10 @@
 import { z } from 'zod';
 import { colleague, company, member, workplace } from '../company/entities';
 import * as input from '../contract/input';
+import * as output from '../contract/output';
 import { routes } from '../contract/route';
 import { schedule } from '../schedule/schedule';
-
-const email = input
-  .requiredText(254, 'Enter your e-mail address.')
-  .toLowerCase()
-  .regex(/^[^\s@,;<>"]+@[^\s@,;<>"]+\.[^\s@,;<>".]+$/, 'Enter an e-mail address, such as name@example.com.');
-
-const newPassword = input.verbatim(200).min(8, 'Use at least 8 characters.');
+import { email, inviteCode, newPassword, password, resetCode } from './input';
 
 const signedIn = z.object({ token: z.string(), member, company });
 export type SignedIn = z.infer<typeof signedIn>;
@@ -23,7 +18,26 @@ const me = z.object({
 });
 export type Me = z.infer<typeof me>;
 
+const serverInfo = z.object({
+  allowsNewCompanies: z.boolean(),
+  sendsMail: z.boolean(),
+  /** The address to hand out in invites, where the operator has set one. */
+  publicUrl: z.string().nullable(),
+});
+export type ServerInfo = z.infer<typeof serverInfo>;
+
+const issuedCode = z.object({ code: z.string(), expiresAt: output.instant });
+export type IssuedCode = z.infer<typeof issuedCode>;
+
 export const accountRoutes = routes({
+  getServerInfo: {
+    method: 'GET',
+    path: '/auth/server',
+    summary: 'What this server offers',
+    role: 'public',
+    topics: [],
+    output: serverInfo,
+  },
   register: {
     method: 'POST',
     path: '/auth/register',
@@ -34,9 +48,9 @@ export const accountRoutes = routes({
       email,
       password: newPassword,
       name: input.name,
-      companyName: input.name.optional(),
-      timezone: input.timezone.optional(),
-      inviteCode: input.requiredText(40, 'Enter the invite code.').toUpperCase().optional(),
+      companyName: input.text(100).nullish(),
+      timezone: input.timezone.nullish(),
+      inviteCode: inviteCode.nullish(),
     }),
     output: signedIn,
     status: 201,
@@ -47,7 +61,7 @@ export const accountRoutes = routes({
     summary: 'Sign in',
     role: 'public',
     topics: [],
-    body: z.object({ email, password: input.verbatim(200).min(1, 'Enter your password.') }),
+    body: z.object({ email, password }),
     output: signedIn,
   },
   logout: { method: 'POST', path: '/auth/logout', summary: 'End this token', role: 'employee', topics: [] },
@@ -58,5 +72,47 @@ export const accountRoutes = routes({
     role: 'employee',
     topics: ['company', 'schedule'],
     output: me,
+  },
+  updateMe: {
+    method: 'PATCH',
+    path: '/me',
+    summary: "Change the caller's name",
+    role: 'employee',
+    topics: ['company'],
+    body: z.object({ name: input.name }),
+    output: member,
+  },
+  changePassword: {
+    method: 'POST',
+    path: '/me/password',
+    summary: "Change the caller's password, which ends their other tokens",
+    role: 'employee',
+    topics: [],
+    body: z.object({ currentPassword: password, password: newPassword }),
+  },
+  requestResetCode: {
+    method: 'POST',
+    path: '/auth/reset-code',
+    summary: 'Mail a reset code. The answer is the same whether or not the address has an account',
+    role: 'public',
+    topics: [],
+    body: z.object({ email }),
+  },
+  issueResetCode: {
+    method: 'POST',
+    path: '/members/:id/reset-code',
+    summary: 'Issue a reset code to hand to a member',
+    role: 'admin',
+    topics: [],
+    output: issuedCode,
+  },
+  resetPassword: {
+    method: 'POST',
+    path: '/auth/reset-password',
+    summary: 'Set a new password by a reset code, end all tokens and sign in',
+    role: 'public',
+    topics: [],
+    body: z.object({ email, code: resetCode, password: newPassword }),
+    output: signedIn,
   },
 });

@@ -8,6 +8,9 @@ import { ROLES } from './roles';
 import { companySettings } from './settings';
 
 export const DEFAULT_RADIUS_M = 100;
+export const MAX_ZOOM = 19;
+
+const tileNumber = z.string().regex(/^\d{1,6}$/, 'Must be a whole number of at most 6 digits.');
 
 const memberTerms = z.object({
   name: input.name,
@@ -113,6 +116,15 @@ export const companyRoutes = routes({
     summary: 'Remove a workplace. Earlier check-ins keep its name',
     role: 'admin',
     topics: ['company'],
+  },
+  getTile: {
+    method: 'GET',
+    path: '/tiles/:z/:x/:y',
+    summary: "A map tile, relayed from the tile server in this server's settings",
+    role: 'admin',
+    topics: [],
+    params: z.object({ z: tileNumber, x: tileNumber, y: tileNumber }),
+    file: 'image/png',
   },
   listAuditRecords: {
     method: 'GET',

@@ -1,68 +1,116 @@
-import { randomInt, randomUUID } from 'node:crypto';
-import { hash } from '@node-rs/argon2';
+import { randomUUID } from 'node:crypto';
 import type { accountRoutes, SignedIn } from '@tam/core/accounts/contract';
-import { DEFAULT_RULES } from '@tam/core/company/rules';
-import { badInput, refused } from '@tam/core/contract/problem';
+import type { Role } from '@tam/core/company/roles';
+import { badInput, Problem, refused } from '@tam/core/contract/problem';
 import type { InputOf } from '@tam/core/contract/route';
 import { localDate } from '@tam/core/time/zones';
+import { loadPerson } from '../../access/people';
 import type { Tx, Visit } from '../../platform/context';
-import { startSession } from '../../platform/sessions';
 import { transact } from '../../platform/transaction';
-import { loadIdentity } from './me';
+import { createCompany } from '../company/create-company';
+import { findByInviteCode } from '../company/invite-code';
+import { assertUncommon, hashPassword } from './passwords';
+import { admit } from './sign-in';
+import { throttled } from './throttle';
 
 type Registration = InputOf<typeof accountRoutes.register>;
 
-const CODE_ALPHABET = 'ACDEFGHJKMNPQRTUVWXY34679';
-const newInviteCode = (): string =>
-  Array.from({ length: 8 }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
-
-async function createCompany(
-  { db, companyId, now }: Tx,
-  { companyName, timezone }: Registration,
-): Promise<string> {
-  if (!companyName) throw badInput('companyName', 'Enter a company name, or an invite code.');
-  if (!timezone) throw badInput('timezone', 'Pick a time zone.');
-  const rules = { ...DEFAULT_RULES, timezone };
-  await db
-    .insertInto('companies')
-    .values({ id: companyId, name: companyName, inviteCode: newInviteCode(), createdAt: now, ...rules })
-    .execute();
-  await db
-    .insertInto('rule_versions')
-    .values({ companyId, validFrom: localDate(now, timezone), rules: JSON.stringify(rules) })
-    .execute();
-  return timezone;
+interface Newcomer {
+  name: string;
+  email: string;
+  passwordHash: string;
+  role: Role;
 }
 
-export async function register({ runtime, now }: Visit, input: Registration): Promise<SignedIn> {
-  const joined = input.inviteCode
-    ? await runtime.db
-        .selectFrom('companies')
-        .select(['id', 'timezone'])
-        .where('inviteCode', '=', input.inviteCode)
-        .executeTakeFirstOrThrow(() =>
-          badInput('inviteCode', 'That code is not valid. Ask your admin for the current one.'),
-        )
-    : undefined;
-  const passwordHash = await hash(input.password);
+const wrongCode = (): Problem =>
+  badInput('inviteCode', 'That code is not valid. Ask your admin for the current one.');
 
-  return transact(runtime, { companyId: joined?.id ?? randomUUID(), now }, async (tx) => {
-    const { db, companyId } = tx;
-    const timezone = joined?.timezone ?? (await createCompany(tx, input));
-    const member = { id: randomUUID(), authUid: randomUUID(), companyId, name: input.name, joinedAt: now };
-    await db
-      .insertInto('members')
-      .values({ ...member, role: joined ? 'employee' : 'admin', startDate: localDate(now, timezone) })
-      .execute();
-    await db
-      .insertInto('accounts')
-      .values({ authUid: member.authUid, email: input.email, passwordHash })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('authUid')
-      .executeTakeFirstOrThrow(() =>
-        refused('email_taken', 'That address has an account. Sign in instead.', 'email'),
-      );
-    tx.hint('company', member.id, 'everyone');
-    return { token: await startSession(tx, member), ...(await loadIdentity(db, member.id)) };
+async function addMember(
+  tx: Tx,
+  { name, role, email, passwordHash }: Newcomer,
+  timezone: string,
+): Promise<{ id: string; authUid: string }> {
+  const { db, companyId, now } = tx;
+  const member = { id: randomUUID(), authUid: randomUUID() };
+  const startDate = localDate(now, timezone);
+  await db
+    .insertInto('members')
+    .values({ ...member, companyId, name, role, joinedAt: now, startDate })
+    .execute();
+  await db
+    .insertInto('accounts')
+    .values({ authUid: member.authUid, email, passwordHash })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('authUid')
+    .executeTakeFirstOrThrow(() =>
+      refused('email_taken', 'That address has an account. Sign in instead.', 'email'),
+    );
+  tx.hint('company', member.id, 'everyone');
+  return member;
+}
+
+async function tellAdmins(tx: Tx, newcomerId: string): Promise<void> {
+  const { name, reviewerIds } = await loadPerson(tx, newcomerId);
+  for (const memberId of reviewerIds) {
+    tx.notify({
+      memberId,
+      kind: 'member-joined',
+      refId: newcomerId,
+      title: `${name} has joined`,
+      body: 'Set their role and manager.',
+      link: `/admin/members/${newcomerId}`,
+    });
+  }
+}
+
+async function join(
+  visit: Visit,
+  { name, email, password }: Registration,
+  inviteCode: string,
+): Promise<SignedIn> {
+  const { runtime, now } = visit;
+  const invited = await throttled({ ...visit, purpose: 'invite-code', email }, () =>
+    findByInviteCode(runtime.db, inviteCode),
+  );
+  if (!invited) throw wrongCode();
+  const passwordHash = await hashPassword(password);
+
+  return transact(runtime, { companyId: invited.companyId, now }, async (tx) => {
+    // The code may have been replaced while this waited for the company's lock.
+    const company = await findByInviteCode(tx.db, inviteCode);
+    if (!company) throw wrongCode();
+    const member = await addMember(tx, { name, email, passwordHash, role: 'employee' }, company.timezone);
+    await tellAdmins(tx, member.id);
+    return admit(tx, visit, member);
   });
+}
+
+async function found(
+  visit: Visit,
+  { name, email, password, companyName, timezone }: Registration,
+): Promise<SignedIn> {
+  const { runtime, now } = visit;
+  if (!companyName) throw badInput('companyName', 'Enter a company name, or an invite code.');
+  if (!runtime.settings.ALLOW_NEW_COMPANIES) {
+    throw new Problem(
+      403,
+      'no_new_companies',
+      'This server takes no new companies. Join with an invite code.',
+    );
+  }
+  if (!timezone) throw badInput('timezone', 'Pick a time zone.');
+  const passwordHash = await hashPassword(password);
+
+  return transact(runtime, { companyId: randomUUID(), now }, async (tx) => {
+    await createCompany(tx, companyName, timezone);
+    return admit(tx, visit, await addMember(tx, { name, email, passwordHash, role: 'admin' }, timezone));
+  });
+}
+
+export async function register(visit: Visit, input: Registration): Promise<SignedIn> {
+  if (input.inviteCode && input.companyName) {
+    throw badInput('inviteCode', 'Give an invite code or a company name, not both.');
+  }
+  assertUncommon(input.password);
+  return input.inviteCode ? join(visit, input, input.inviteCode) : found(visit, input);
 }

@@ -1,30 +1,54 @@
-import { verify } from '@node-rs/argon2';
 import type { accountRoutes, SignedIn } from '@tam/core/accounts/contract';
 import { Problem } from '@tam/core/contract/problem';
 import type { InputOf } from '@tam/core/contract/route';
-import type { Visit, Write } from '../../platform/context';
+import type { Tx, Visit, Write } from '../../platform/context';
 import { startSession } from '../../platform/sessions';
+import { transact } from '../../platform/transaction';
+import { findAccount, type Account } from './account';
 import { loadIdentity } from './me';
+import { rememberNetwork } from './networks';
+import { passwordMatches } from './passwords';
+import { throttled } from './throttle';
 
-export async function login(
-  { runtime, now }: Visit,
-  { email, password }: InputOf<typeof accountRoutes.login>,
+type Credentials = InputOf<typeof accountRoutes.login>;
+
+const WRONG = 'Wrong e-mail address or password.';
+const wrongPassword = (): Problem => new Problem(401, 'wrong_password', WRONG, { password: WRONG });
+
+/** The last step of registering, signing in and resetting a password. */
+export async function admit(
+  tx: Tx,
+  visit: Visit,
+  member: { id: string; authUid: string },
 ): Promise<SignedIn> {
-  const { db } = runtime;
-  const account = await db
-    .selectFrom('accounts')
-    .innerJoin('members', 'members.authUid', 'accounts.authUid')
-    .select(['members.id', 'members.authUid', 'passwordHash', 'active'])
-    .where('email', '=', email)
-    .executeTakeFirst();
-  if (!account?.active || !(await verify(account.passwordHash, password))) {
-    const detail = 'Wrong e-mail address or password.';
-    throw new Problem(401, 'wrong_password', detail, { password: detail });
-  }
-  return {
-    token: await startSession({ runtime, db, now }, account),
-    ...(await loadIdentity(db, account.id)),
-  };
+  const [token, identity] = await Promise.all([
+    startSession(tx, member),
+    loadIdentity(tx, member.id),
+    rememberNetwork(tx, visit),
+  ]);
+  return { token, ...identity };
+}
+
+/** The account, where the password is right. */
+export const checkPassword = (visit: Visit, { email, password }: Credentials): Promise<Account | undefined> =>
+  throttled({ ...visit, purpose: 'password', email }, async () => {
+    const account = await findAccount(visit.runtime.db, email);
+    return (await passwordMatches(account?.passwordHash, password)) ? account : undefined;
+  });
+
+export async function login(visit: Visit, credentials: Credentials): Promise<SignedIn> {
+  const checked = await checkPassword(visit, credentials);
+  if (!checked) throw wrongPassword();
+
+  return transact(visit.runtime, { companyId: checked.companyId, now: visit.now }, async (tx) => {
+    // A password change or deactivation during the slow check would otherwise miss this new token.
+    const [, account] = await Promise.all([tx.lock([checked.id]), findAccount(tx.db, checked.email)]);
+    if (account?.passwordHash !== checked.passwordHash) throw wrongPassword();
+    if (!account.active) {
+      throw new Problem(401, 'deactivated', 'This account is deactivated. Ask your admin to reactivate it.');
+    }
+    return admit(tx, visit, account);
+  });
 }
 
 export async function logout(write: Write): Promise<void> {

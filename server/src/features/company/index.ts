@@ -5,6 +5,7 @@ import { rotateInviteCode } from './invite-code';
 import { loadCompany } from './load-company';
 import { getMember, listMembers } from './members';
 import { updateCompany } from './settings';
+import { getTile } from './tiles';
 import { updateMember } from './update-member';
 import { createWorkplace, deleteWorkplace, listWorkplaces, updateWorkplace } from './workplaces';
 
@@ -22,6 +23,7 @@ export const company: Feature = {
     command(routes.createWorkplace, createWorkplace, companyWide),
     command(routes.updateWorkplace, updateWorkplace, companyWide),
     command(routes.deleteWorkplace, deleteWorkplace, companyWide),
+    query(routes.getTile, getTile),
     query(routes.listAuditRecords, listAuditRecords),
   ],
 };

@@ -11,4 +11,20 @@ export interface AccountTables {
     memberId: string;
     lastUsedAt: Instant;
   };
+  reset_codes: {
+    authUid: string;
+    digest: string;
+    expiresAt: Instant;
+    tries: number;
+  };
+  failed_attempts: {
+    key: string;
+    since: Instant;
+    count: number;
+  };
+  known_networks: {
+    network: string;
+    companyId: string;
+    lastUsedAt: Instant;
+  };
 }
