@@ -3,8 +3,8 @@ import { addDays, type LocalDate } from '../time/dates';
 import { addMinutes, minutesBetween, type Instant } from '../time/instants';
 import { instantAt, type LocalTime } from '../time/zones';
 import type { ShiftTerms } from './schedule';
+import { deadlinesOf, isOvernight, PLAN_AFTER_START_MIN } from './shift-rules';
 
-export const PLAN_AFTER_START_MIN = 30;
 const CLOSE_AFTER_REPORT_MIN = 60;
 
 export interface DayTimes {
@@ -28,15 +28,12 @@ export function dayTimes(
 ): DayTimes {
   const at = (time: LocalTime, nextDay = false): Instant =>
     instantAt(nextDay ? addDays(date, 1) : date, time, rules.timezone);
-  const overnight = shift !== null && shift.end < shift.start;
-  const reportDeadline = shift?.reportDeadline ?? rules.reportDeadline;
-  const reportDueAt = at(reportDeadline, shift !== null && reportDeadline < shift.start);
+  const { plan, report } = deadlinesOf(shift, rules);
+  const reportDueAt = at(report.time, report.nextDay);
   const times: DayTimes = {
     startsAt: shift && at(shift.start),
-    endsAt: shift && at(shift.end, overnight),
-    planDueAt: shift?.planDeadline
-      ? at(shift.planDeadline, overnight && shift.planDeadline <= shift.end)
-      : at(rules.planDeadline),
+    endsAt: shift && at(shift.end, isOvernight(shift)),
+    planDueAt: at(plan.time, plan.nextDay),
     reportDueAt,
     closesAt: addMinutes(reportDueAt, CLOSE_AFTER_REPORT_MIN),
   };

@@ -37,7 +37,8 @@ create table shift_assignments (
   foreign key ("companyId", "memberId") references members ("companyId", id),
   foreign key ("companyId", "shiftId") references shifts ("companyId", id)
 );
-create index on shift_assignments ("memberId");
+create index on shift_assignments ("memberId", seq);
+create index on shift_assignments ("shiftId", seq);
 
 -- With no shift, the member is off that day.
 create table day_overrides (
@@ -49,6 +50,7 @@ create table day_overrides (
   foreign key ("companyId", "memberId") references members ("companyId", id),
   foreign key ("companyId", "shiftId") references shifts ("companyId", id)
 );
+create index on day_overrides ("shiftId", date);
 
 create table holidays (
   id uuid primary key,

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import * as output from '../contract/output';
+import { leaveType } from '../leave/halves';
+import { shiftTerms } from './schedule';
+
+export const shift = z.object({ id: output.id, companyId: output.id, ...shiftTerms.shape });
+export type Shift = z.infer<typeof shift>;
+
+export const shiftAssignment = z.object({
+  id: output.id,
+  memberId: output.id,
+  shiftId: output.id,
+  shiftName: z.string(),
+  from: output.date,
+  /** The last date, or null where it has no end. */
+  to: output.date.nullable(),
+});
+export type ShiftAssignment = z.infer<typeof shiftAssignment>;
+
+export const holiday = z.object({ id: output.id, companyId: output.id, date: output.date, name: z.string() });
+export type Holiday = z.infer<typeof holiday>;
+
+/** That someone is off, never why. */
+export const dayOff = z.object({
+  memberId: output.id,
+  date: output.date,
+  part: z.enum(['day', 'morning', 'afternoon']),
+});
+export type DayOff = z.infer<typeof dayOff>;
+
+/** With no shift, the member is off that day. */
+export const dayOverride = z.object({
+  memberId: output.id,
+  date: output.date,
+  shiftId: output.id.nullable(),
+});
+export type DayOverride = z.infer<typeof dayOverride>;
+
+/** As much of a scheduled day as it takes to say who works when. */
+export const dayOutline = z.object({
+  date: output.date,
+  employed: z.boolean(),
+  kind: z.enum(['working', 'holiday', 'weekend']),
+  holidayName: z.string().nullable(),
+  shift: shift.pick({ id: true, name: true, start: true, end: true }).nullable(),
+  leave: z.object({ morning: leaveType.nullable(), afternoon: leaveType.nullable() }),
+});
+export type DayOutline = z.infer<typeof dayOutline>;

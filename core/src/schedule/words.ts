@@ -1,0 +1,23 @@
+import type { LocalDate } from '../time/dates';
+import { dateInWords, rangeInWords, WEEKDAY_NAMES } from '../time/words';
+import type { Period } from './periods';
+import type { ShiftTerms } from './schedule';
+import type { Hours } from './shift-rules';
+
+export const hoursInWords = ({ start, end }: Hours): string => `${start}–${end}`;
+
+/** "Every day", "Mon–Fri" or "Mon, Wed, Sat". */
+export function weekdaysInWords(weekdays: number[]): string {
+  const names = WEEKDAY_NAMES.filter((_, index) => weekdays.includes(index + 1));
+  if (names.length === WEEKDAY_NAMES.length) return 'Every day';
+  const unbroken = Math.max(...weekdays) - Math.min(...weekdays) + 1 === names.length;
+  return unbroken && names.length > 2 ? `${names[0]}–${names.at(-1)}` : names.join(', ');
+}
+
+/** "Mon–Fri · 09:00–17:00". */
+export const shiftInWords = (shift: Hours & Pick<ShiftTerms, 'weekdays'>): string =>
+  `${weekdaysInWords(shift.weekdays)} · ${hoursInWords(shift)}`;
+
+/** "Mon 8 Feb – Fri 12 Feb", or "Mon 8 Feb onwards". */
+export const periodInWords = ({ from, to }: Period, today?: LocalDate): string =>
+  to ? rangeInWords(from, to, today) : `${dateInWords(from, today)} onwards`;
