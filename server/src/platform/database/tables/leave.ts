@@ -1,24 +1,17 @@
-import type { LocalDate } from '@tam/core/time/dates';
-import type { Instant } from '@tam/core/time/instants';
+import type { LeaveTerms } from '@tam/core/leave/balance';
+import type { YearDays } from '@tam/core/leave/count';
+import type { LeaveAdjustment, LeaveRequest } from '@tam/core/leave/entities';
 import type { Generated } from 'kysely';
+import type { Json } from '../sql';
 
 export interface LeaveTables {
-  leave_requests: {
-    id: string;
+  leave_requests: Omit<LeaveRequest, 'selfApproved'> & {
     seq: Generated<number>;
     companyId: string;
-    memberId: string;
-    type: 'annual' | 'sick' | 'unpaid';
-    start: LocalDate;
-    end: LocalDate;
-    halfStart: boolean;
-    halfEnd: boolean;
-    days: number;
-    reason: string;
-    status: 'pending' | 'approved' | 'rejected' | 'cancelled';
-    approverId: string | null;
-    decidedAt: Instant | null;
-    decisionReason: string | null;
-    createdAt: Instant;
+    charges: Json<YearDays[]>;
+    selfApproved: Generated<boolean>;
   };
+  past_leave_terms: LeaveTerms & { companyId: string; throughYear: number };
+  leave_allowances: { companyId: string; memberId: string; fromYear: number; days: number | null };
+  leave_adjustments: LeaveAdjustment & { seq: Generated<number>; companyId: string };
 }

@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import type { InputOf } from '@tam/core/contract/route';
+import { requestProblem } from '@tam/core/leave/checks';
+import type { LeaveRoutes } from '@tam/core/leave/contract';
+import { countLeave } from '@tam/core/leave/count';
+import type { LeaveRequest } from '@tam/core/leave/entities';
+import { spanInWords } from '@tam/core/leave/words';
+import { counted } from '@tam/core/time/words';
+import { assertMonthOpen } from '../../access/month-lock';
+import { lockPerson, type Person } from '../../access/people';
+import { askedToReview, assertCanSee, circleOf } from '../../access/review';
+import type { Write } from '../../platform/context';
+import { loadSchedule } from '../../settlement/load-schedules';
+import { loadBooked } from './booked';
+import { loadLedger } from './ledger';
+
+function announce(write: Write, person: Person, request: LeaveRequest): void {
+  const about = { refId: request.id, body: `${spanInWords(request)}, ${counted(request.days, 'day')}` };
+  const title = `${person.name} asks for leave`;
+  for (const memberId of askedToReview(person)) {
+    write.notify({ ...about, memberId, kind: 'approval-needed', title, link: '/approvals' });
+  }
+  if (person.id !== write.actor.id) {
+    const entered = `${write.actor.name} entered leave for you`;
+    write.notify({ ...about, memberId: person.id, kind: 'leave-changed', title: entered, link: '/leave' });
+  }
+  write.hint('leave', request.id, circleOf(person));
+}
+
+/** A reviewer may enter a request for a member, such as one who rang in sick. It still awaits a decision. */
+export async function requestLeave(
+  write: Write,
+  input: InputOf<LeaveRoutes['requestLeave']>,
+): Promise<LeaveRequest> {
+  const { type, start, end } = input;
+  const memberId = input.memberId ?? write.actor.id;
+  const dates = { from: start, to: end };
+  // One round trip: the lock is first in it, so all that follows is read under the lock.
+  const [person, schedule, booked, ledger] = await Promise.all([
+    lockPerson(write, memberId),
+    loadSchedule(write, memberId, dates),
+    loadBooked(write, memberId, dates),
+    type === 'annual' ? loadLedger(write, memberId) : null,
+    assertMonthOpen(write, start),
+  ]);
+  assertCanSee(write.actor, person);
+
+  const span = { start, end, halfStart: input.halfStart ?? false, halfEnd: input.halfEnd ?? false };
+  const count = countLeave(schedule, span);
+  const problem = requestProblem(span, count, booked, ledger);
+  if (problem) throw problem;
+
+  const request = await write.db
+    .insertInto('leave_requests')
+    .values({
+      ...span,
+      id: input.id ?? randomUUID(),
+      companyId: write.companyId,
+      memberId,
+      type,
+      days: count.days,
+      charges: JSON.stringify(count.charges),
+      reason: input.reason ?? '',
+      status: 'pending',
+      createdAt: write.actedAt,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  announce(write, person, request);
+  return request;
+}
