@@ -1,5 +1,5 @@
 import type { Rules } from '../company/rules';
-import type { LocalDate } from '../time/dates';
+import { addDays, type LocalDate } from '../time/dates';
 import type { Instant } from '../time/instants';
 import { localDate } from '../time/zones';
 import { versionOn, type Schedule } from './schedule';
@@ -22,6 +22,10 @@ export function firstDayOf(schedule: Schedule): LocalDate {
   const joinedOn = calendarDateAt(schedule, schedule.joinedAt);
   return schedule.startDate > joinedOn ? schedule.startDate : joinedOn;
 }
+
+/** An edit is valid from the next day, except on a member's first day, when it applies at once. */
+export const termsDateOf = (schedule: Schedule, date: LocalDate): LocalDate =>
+  date === firstDayOf(schedule) ? addDays(date, 1) : date;
 
 /** A member has days from the one they joined on to the one they left on, and none for any time away. */
 export function isEmployedOn(schedule: Schedule, date: LocalDate): boolean {

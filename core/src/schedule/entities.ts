@@ -20,6 +20,12 @@ export type ShiftAssignment = z.infer<typeof shiftAssignment>;
 export const holiday = z.object({ id: output.id, companyId: output.id, date: output.date, name: z.string() });
 export type Holiday = z.infer<typeof holiday>;
 
+export const holidaySuggestion = holiday.pick({ date: true, name: true }).extend({
+  /** False where most businesses stay open: a bank or optional holiday, or one for part of the day. */
+  usual: z.boolean(),
+});
+export type HolidaySuggestion = z.infer<typeof holidaySuggestion>;
+
 /** That someone is off, never why. */
 export const dayOff = z.object({
   memberId: output.id,
@@ -46,3 +52,9 @@ export const dayOutline = z.object({
   leave: z.object({ morning: leaveType.nullable(), afternoon: leaveType.nullable() }),
 });
 export type DayOutline = z.infer<typeof dayOutline>;
+
+const rosterDay = dayOutline.extend({ overridden: z.boolean() });
+export type RosterDay = z.infer<typeof rosterDay>;
+
+export const rosterRow = z.object({ memberId: output.id, name: z.string(), days: z.array(rosterDay) });
+export type RosterRow = z.infer<typeof rosterRow>;

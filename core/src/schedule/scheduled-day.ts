@@ -3,7 +3,7 @@ import { halvesOn, type LeaveType } from '../leave/halves';
 import { addDays, type LocalDate } from '../time/dates';
 import type { Instant } from '../time/instants';
 import { dayTimes, type DayTimes } from './day-times';
-import { calendarDateAt, firstDayOf, isEmployedOn, rulesOn } from './employment';
+import { calendarDateAt, isEmployedOn, rulesOn, termsDateOf } from './employment';
 import { versionOn, type Schedule } from './schedule';
 import { shiftOn, type DatedShift } from './shift-on';
 
@@ -32,8 +32,7 @@ export interface ScheduledDay extends DayTimes {
 
 /** What a date asks of a member. Leave, absence, streaks and reminders all ask this one function. */
 export function scheduledDay(schedule: Schedule, date: LocalDate): ScheduledDay {
-  // An edit is valid from the next day, except on a member's first day, when it applies at once.
-  const termsDate = date === firstDayOf(schedule) ? addDays(date, 1) : date;
+  const termsDate = termsDateOf(schedule, date);
   const rules = rulesOn(schedule, termsDate);
   const { clocksIn = true, plansDaily = true } = versionOn(schedule.duties, termsDate) ?? {};
 

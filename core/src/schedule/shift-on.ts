@@ -1,7 +1,11 @@
 import { weekdayOf, type LocalDate } from '../time/dates';
+import { termsDateOf } from './employment';
 import { versionOn, type Schedule, type ShiftTerms } from './schedule';
 
 export type DatedShift = ShiftTerms & { id: string };
+
+/** What a date holds for a member, before holidays and leave. */
+export type Planned = DatedShift | 'no set hours' | 'off';
 
 const FRIDAY = 5;
 
@@ -12,8 +16,8 @@ const FRIDAY = 5;
 export function shiftOn(
   schedule: Schedule,
   date: LocalDate,
-  termsDate: LocalDate,
-): DatedShift | 'no set hours' | 'off' {
+  termsDate = termsDateOf(schedule, date),
+): Planned {
   const shifts = schedule.shifts.flatMap(({ id, versions }) => {
     const terms = versionOn(versions, termsDate)?.terms;
     return terms ? { ...terms, id } : [];

@@ -1,7 +1,10 @@
+import type { FieldWords } from '../company/audit';
+import { yesOrNo } from '../company/words';
 import type { LocalDate } from '../time/dates';
-import { dateInWords, rangeInWords, WEEKDAY_NAMES } from '../time/words';
+import { dateInWords, durationInWords, rangeInWords, WEEKDAY_NAMES } from '../time/words';
 import type { Period } from './periods';
 import type { ShiftTerms } from './schedule';
+import type { Planned } from './shift-on';
 import type { Hours } from './shift-rules';
 
 export const hoursInWords = ({ start, end }: Hours): string => `${start}–${end}`;
@@ -21,3 +24,23 @@ export const shiftInWords = (shift: Hours & Pick<ShiftTerms, 'weekdays'>): strin
 /** "Mon 8 Feb – Fri 12 Feb", or "Mon 8 Feb onwards". */
 export const periodInWords = ({ from, to }: Period, today?: LocalDate): string =>
   to ? rangeInWords(from, to, today) : `${dateInWords(from, today)} onwards`;
+
+/** "Early 06:00–14:00" or "Day off". */
+export function plannedInWords(planned: Planned): string {
+  if (planned === 'off') return 'Day off';
+  return planned === 'no set hours' ? 'No set hours' : `${planned.name} ${hoursInWords(planned)}`;
+}
+
+const ownDeadline = (time: string | null): string => time ?? "The company's";
+
+export const SHIFT_WORDS: FieldWords<ShiftTerms> = {
+  name: ['Name', String],
+  start: ['Start', String],
+  end: ['End', String],
+  weekdays: ['Days', weekdaysInWords],
+  forEveryone: ['For everyone', yesOrNo],
+  worksOnHolidays: ['Works on holidays', yesOrNo],
+  breakMin: ['Unpaid break', durationInWords],
+  planDeadline: ['Plan deadline', ownDeadline],
+  reportDeadline: ['Report deadline', ownDeadline],
+};

@@ -66,3 +66,17 @@ export async function loadSchedule(scope: Scope, memberId: string, range: DateRa
   if (!schedule) throw notFound('member');
   return schedule;
 }
+
+/** These members in the same order, each with their schedule. */
+export async function withSchedules<Member extends { id: string }>(
+  scope: Scope,
+  members: readonly Member[],
+  range: DateRange,
+): Promise<(Member & { schedule: Schedule })[]> {
+  const ids = members.map(({ id }) => id);
+  const schedules = await loadSchedules(scope, ids, range);
+  return members.flatMap((member) => {
+    const schedule = schedules.get(member.id);
+    return schedule ? [{ ...member, schedule }] : [];
+  });
+}

@@ -3,6 +3,7 @@ import { loadPeople } from '../../access/people';
 import { circleOf } from '../../access/review';
 import type { Audience, Write } from '../../platform/context';
 import { settle } from '../../settlement/settle';
+import { recountLeave } from '../leave/recount';
 
 async function withReviewers(write: Write, members: Audience): Promise<Audience> {
   if (members === 'everyone') return members;
@@ -17,6 +18,7 @@ export async function scheduleChanged(
   dates: { from: LocalDate; to?: LocalDate },
 ): Promise<void> {
   if (members !== 'everyone' && members.length === 0) return;
+  await recountLeave(write, members, dates);
   await settle(write, members, dates);
   write.hint('schedule', null, await withReviewers(write, members));
 }

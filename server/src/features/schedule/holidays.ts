@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { changesBetween, type FieldWords } from '@tam/core/company/audit';
 import type { Page } from '@tam/core/contract/output';
 import { notFound, refused } from '@tam/core/contract/problem';
 import type { InputOf } from '@tam/core/contract/route';
@@ -19,6 +20,11 @@ import { tell } from './tell';
 type Routes = typeof scheduleRoutes;
 
 const spell = (date: LocalDate): string => spellDate(date, 'ddd D MMM YYYY');
+
+const HOLIDAY_WORDS: FieldWords<Pick<Holiday, 'name' | 'date'>> = {
+  name: ['Name', String],
+  date: ['Date', spell],
+};
 
 const holidays = ({ db, companyId }: Scope): SelectQueryBuilder<Tables, 'holidays', Holiday> =>
   db.selectFrom('holidays').selectAll().where('companyId', '=', companyId);
@@ -91,10 +97,7 @@ export async function updateHoliday(write: Write, input: InputOf<Routes['updateH
   const before = await loadHoliday(write, input.id);
   const after = { ...before, ...input };
   const { id, name, date } = after;
-  const changes = [
-    { label: 'Name', from: before.name, to: name },
-    { label: 'Date', from: spell(before.date), to: spell(date) },
-  ].filter(({ from, to }) => from !== to);
+  const changes = changesBetween(HOLIDAY_WORDS, before, after);
   if (changes.length === 0) return after;
 
   const moved = date !== before.date;

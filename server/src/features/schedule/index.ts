@@ -8,6 +8,9 @@ import {
 } from './assignments';
 import { listDaysOff } from './days-off';
 import { createHoliday, deleteHoliday, importHolidays, listHolidays, updateHoliday } from './holidays';
+import { clearDayOverride, copyLastWeek, setDayOverride } from './overrides';
+import { listHolidayPlaces, suggestHolidays } from './public-holidays';
+import { getRoster } from './roster';
 import { listShifts } from './shift-store';
 import { createShift, deleteShift, updateShift } from './shifts';
 
@@ -28,6 +31,12 @@ export const schedule: Feature = {
     command(routes.updateHoliday, updateHoliday, companyWide),
     command(routes.deleteHoliday, deleteHoliday, companyWide),
     command(routes.importHolidays, importHolidays, companyWide),
+    query(routes.listHolidayPlaces, (_read, input) => listHolidayPlaces(input)),
+    query(routes.suggestHolidays, (_read, input) => suggestHolidays(input)),
+    query(routes.getRoster, getRoster),
+    command(routes.setDayOverride, setDayOverride),
+    command(routes.clearDayOverride, clearDayOverride),
+    command(routes.copyLastWeek, copyLastWeek, companyWide),
     query(routes.listDaysOff, listDaysOff),
   ],
 };

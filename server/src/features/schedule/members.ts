@@ -1,25 +1,31 @@
+import type { Colleague } from '@tam/core/company/entities';
+import type { SelectQueryBuilder } from 'kysely';
+import { seenBy } from '../../access/review';
 import type { Read, Scope } from '../../platform/context';
+import type { Tables } from '../../platform/database/tables';
 
-export async function activeMemberIds({ db, companyId }: Scope): Promise<string[]> {
-  const members = await db
+type Members = SelectQueryBuilder<Tables, 'members', Pick<Colleague, 'id' | 'name' | 'managerId'>>;
+
+const activeMembers = ({ db, companyId }: Scope): Members =>
+  db
     .selectFrom('members')
-    .select('id')
+    .select(['id', 'name', 'managerId'])
     .where('companyId', '=', companyId)
-    .where('active', '=', true)
-    .execute();
-  return members.map(({ id }) => id);
-}
+    .where('active', '=', true);
+
+/** The active members whose days the caller may see, the caller among them. */
+export const teamOf = (read: Read): Members => activeMembers(read).where(seenBy(read.actor, 'members.id'));
+
+export const activeMemberIds = async (scope: Scope): Promise<string[]> =>
+  (await activeMembers(scope).execute()).map(({ id }) => id);
 
 /** Who may work a shift from today on. One for everyone reaches all who have no lasting assignment. */
 export async function memberIdsOnShift(
-  { db, companyId, today }: Read,
+  read: Read,
   shift: { id: string; forEveryone: boolean },
 ): Promise<string[]> {
-  const members = await db
-    .selectFrom('members')
-    .select('id')
-    .where('companyId', '=', companyId)
-    .where('active', '=', true)
+  const { today } = read;
+  const members = await activeMembers(read)
     .where(({ or, not, exists, selectFrom }) => {
       const assignments = selectFrom('shift_assignments').whereRef('memberId', '=', 'members.id');
       const overrides = selectFrom('day_overrides').whereRef('memberId', '=', 'members.id');

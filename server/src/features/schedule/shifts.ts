@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { changesBetween, type Change } from '@tam/core/company/audit';
 import type { InputOf } from '@tam/core/contract/route';
 import type { scheduleRoutes } from '@tam/core/schedule/contract';
 import type { Shift } from '@tam/core/schedule/entities';
@@ -9,20 +10,20 @@ import {
   defaultDeadlines,
   type CompanyDeadlines,
 } from '@tam/core/schedule/shift-rules';
-import { shiftInWords } from '@tam/core/schedule/words';
+import { SHIFT_WORDS, shiftInWords } from '@tam/core/schedule/words';
 import { addDays } from '@tam/core/time/dates';
 import { dateInWords } from '@tam/core/time/words';
 import { audit } from '../../platform/audit';
 import type { Scope, Write } from '../../platform/context';
 import { scheduleChanged } from './changed';
 import { memberIdsOnShift } from './members';
-import { shiftChanges } from './shift-changes';
 import { liveShifts, loadShift, saveVersion } from './shift-store';
 import { tell } from './tell';
 
 type Routes = typeof scheduleRoutes;
 
 const EARLIEST_DATE = '2000-01-01';
+const TOLD_AS = { Added: 'starts on', Changed: 'changes on', Removed: 'no longer runs from' };
 
 const companyDeadlines = ({ db, companyId }: Scope): Promise<CompanyDeadlines> =>
   db
@@ -31,32 +32,29 @@ const companyDeadlines = ({ db, companyId }: Scope): Promise<CompanyDeadlines> =
     .where('id', '=', companyId)
     .executeTakeFirstOrThrow();
 
-function newsOf(before: ShiftTerms | null, after: ShiftTerms | null): string {
-  if (!after) return 'It no longer runs.';
-  if (!before) return shiftInWords(after);
-  return shiftChanges(before, after)
-    .map(({ label, to }) => `${label}: ${to}`)
-    .join(' · ');
+interface ShiftEdit {
+  verb: keyof typeof TOLD_AS;
+  /** The terms from tomorrow on. Null removes the shift. */
+  terms: ShiftTerms | null;
+  changes: Change[];
+  /** What the people on it are told. */
+  news: string;
 }
 
-/** Adding, changing and removing a shift all apply from tomorrow. Null terms stand for no shift. */
 async function applyFromTomorrow(
   write: Write,
-  { id, name }: Pick<Shift, 'id' | 'name'>,
-  before: ShiftTerms | null,
-  after: ShiftTerms | null,
+  shift: Shift,
+  { verb, terms, changes, news }: ShiftEdit,
 ): Promise<void> {
-  const changes = shiftChanges(before, after);
-  if (changes.length === 0) return;
+  const { id, name } = shift;
   const tomorrow = addDays(write.today, 1);
-  await saveVersion(write, id, tomorrow, after);
-  const verb = !before ? 'Added' : after ? 'Changed' : 'Removed';
+  await saveVersion(write, id, tomorrow, terms);
   await audit(write, { kind: 'schedule', summary: `${verb} the shift ${name}`, changes });
 
-  const forEveryone = [before, after].some((terms) => terms?.forEveryone);
+  const forEveryone = shift.forEveryone || terms?.forEveryone === true;
   const memberIds = await memberIdsOnShift(write, { id, forEveryone });
-  const title = `The ${name} shift ${before ? 'changes' : 'starts'} on ${dateInWords(tomorrow)}`;
-  tell(write, memberIds, { refId: id, title, body: newsOf(before, after) });
+  const title = `The ${name} shift ${TOLD_AS[verb]} ${dateInWords(tomorrow)}`;
+  tell(write, memberIds, { refId: id, title, body: news });
   // From today, because on a member's first day an edit applies at once.
   await scheduleChanged(write, memberIds, { from: write.today });
   write.hint('schedule', id, 'everyone');
@@ -84,7 +82,8 @@ export async function createShift(write: Write, input: InputOf<Routes['createShi
   await write.db.insertInto('shifts').values(shift).execute();
   // It can be assigned to past dates, but must not become everyone's shift on them.
   await saveVersion(write, shift.id, EARLIEST_DATE, { ...shift, forEveryone: false });
-  await applyFromTomorrow(write, shift, null, shift);
+  const changes = changesBetween(SHIFT_WORDS, null, shift);
+  await applyFromTomorrow(write, shift, { verb: 'Added', terms: shift, changes, news: shiftInWords(shift) });
   return shift;
 }
 
@@ -93,20 +92,23 @@ export async function updateShift(
   { id, ...input }: InputOf<Routes['updateShift']>,
 ): Promise<Shift> {
   const before = await loadShift(write, id);
-  const changes = {
+  const fields = {
     ...input,
     forEveryone: input.forEveryone ?? before.forEveryone,
     worksOnHolidays: input.worksOnHolidays ?? before.worksOnHolidays,
     breakMin: input.breakMin ?? before.breakMin,
   };
-  const after = { ...before, ...changes };
+  const after = { ...before, ...fields };
+  const changes = changesBetween(SHIFT_WORDS, before, after);
+  if (changes.length === 0) return after;
   assertHoursFit(after);
   if (after.planDeadline !== before.planDeadline || after.reportDeadline !== before.reportDeadline) {
     assertDeadlinesFit(after, await companyDeadlines(write));
   }
 
-  await write.db.updateTable('shifts').set(changes).where('id', '=', id).execute();
-  await applyFromTomorrow(write, after, before, after);
+  await write.db.updateTable('shifts').set(fields).where('id', '=', id).execute();
+  const news = changes.map(({ label, to }) => `${label}: ${to}`).join(' · ');
+  await applyFromTomorrow(write, before, { verb: 'Changed', terms: after, changes, news });
   return after;
 }
 
@@ -114,7 +116,13 @@ export async function updateShift(
 export async function deleteShift(write: Write, { id }: InputOf<Routes['deleteShift']>): Promise<void> {
   const { db, now, today } = write;
   const shift = await loadShift(write, id);
-  await applyFromTomorrow(write, shift, shift, null);
+  const changes = [{ label: shift.name, from: shiftInWords(shift), to: null }];
+  await applyFromTomorrow(write, shift, {
+    verb: 'Removed',
+    terms: null,
+    changes,
+    news: 'See when you work next.',
+  });
   await Promise.all([
     db.updateTable('shifts').set({ archivedAt: now }).where('id', '=', id).execute(),
     db.deleteFrom('day_overrides').where('shiftId', '=', id).where('date', '>', today).execute(),
