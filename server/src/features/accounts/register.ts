@@ -7,6 +7,7 @@ import { localDate } from '@tam/core/time/zones';
 import { loadPerson } from '../../access/people';
 import type { Tx, Visit } from '../../platform/context';
 import { transact } from '../../platform/transaction';
+import { settle } from '../../settlement/settle';
 import { createCompany } from '../company/create-company';
 import { findByInviteCode } from '../company/invite-code';
 import { assertUncommon, hashPassword } from './passwords';
@@ -45,6 +46,7 @@ async function addMember(
     .executeTakeFirstOrThrow(() =>
       refused('email_taken', 'That address has an account. Sign in instead.', 'email'),
     );
+  await settle(tx, [member.id], { from: startDate });
   tx.hint('company', member.id, 'everyone');
   return member;
 }

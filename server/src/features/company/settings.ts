@@ -6,6 +6,7 @@ import { assertDeadlinesInOrder, rulesValidFrom, type CompanySettings } from '@t
 import { SETTING_WORDS } from '@tam/core/company/words';
 import { audit } from '../../platform/audit';
 import type { Write } from '../../platform/context';
+import { settle } from '../../settlement/settle';
 import { loadCompany } from './load-company';
 
 async function saveRuleVersion(write: Write, next: Rules): Promise<void> {
@@ -26,6 +27,9 @@ async function saveRuleVersion(write: Write, next: Rules): Promise<void> {
     .values({ companyId, ...version })
     .onConflict((conflict) => conflict.columns(['companyId', 'validFrom']).doUpdateSet(version))
     .execute();
+  // Today too, for those whose first day it is.
+  await settle(write, 'everyone', { from: write.today });
+  write.hint('schedule', null, 'everyone');
 }
 
 export async function updateCompany(write: Write, settings: Partial<CompanySettings>): Promise<Company> {

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { changesBetween, type FieldWords } from '@tam/core/company/audit';
 import type { companyRoutes } from '@tam/core/company/contract';
 import type { Colleague, Member } from '@tam/core/company/entities';
@@ -55,11 +56,11 @@ export async function updateMember(write: Write, { id, ...asked }: Edit): Promis
   const edit = isRehired ? { endDate: null, ...asked } : asked;
   const after = { ...before, ...edit };
   assertMemberChange(everyone, before, after);
-  const changes = changesBetween(memberWords(everyone), before, after);
-  if (changes.length === 0) return before;
+  if (isDeepStrictEqual(before, after)) return before;
 
   await write.db.updateTable('members').set(edit).where('id', '=', id).execute();
   await saveEmployment(write, before, after);
+  const changes = changesBetween(memberWords(everyone), before, after);
   const verb = before.active === after.active ? 'Changed' : after.active ? 'Reactivated' : 'Deactivated';
   await audit(write, { kind: 'member', summary: `${verb} ${after.name}`, memberId: id, changes });
   if (canManage(before) && !canManage(after)) await releaseReports(write, after);
