@@ -16,15 +16,28 @@ create table tasks (
   "createdAt" timestamptz not null,
   "updatedAt" timestamptz not null,
   "completedAt" timestamptz,
+  -- The company's date at completedAt. The task was on time if this is not after dueDate.
+  "completedOn" date,
+  -- The date that reports count a done task on: completedOn, or the first open date if that was locked by then.
+  "countedOn" date,
   "deletedAt" timestamptz,
+  -- The action time of the edit that last set each field.
+  "editedAt" jsonb not null default '{}',
+  "formerAssigneeIds" uuid[] not null default '{}',
+  -- The title and description without letter case and accents.
+  "searchText" text not null default '',
   unique (id, "companyId"),
   foreign key ("companyId", "runId") references process_runs ("companyId", id),
   foreign key ("companyId", "creatorId") references members ("companyId", id),
   foreign key ("companyId", "assigneeId") references members ("companyId", id)
 );
-create index on tasks ("assigneeId", "dueDate") where status in ('pending', 'accepted', 'in_progress');
-create index on tasks ("assigneeId", "completedAt") where status = 'done';
+create index on tasks ("companyId", seq);
+create index on tasks ("assigneeId", status, "dueDate");
+create index on tasks ("assigneeId", "countedOn") include ("companyId", "completedOn", "dueDate") where status = 'done';
+create index on tasks ("creatorId") where "creatorId" <> "assigneeId";
+create index on tasks ("companyId") where "sourceId" is not null;
 create index on tasks ("sourceId") where "sourceId" is not null;
+create index on tasks ("runId") where "runId" is not null;
 
 create table task_events (
   id uuid primary key,
@@ -34,6 +47,7 @@ create table task_events (
   "actorId" uuid not null,
   "fromStatus" text,
   "toStatus" text not null,
+  "assigneeId" uuid,
   at timestamptz not null,
   note text,
   foreign key ("companyId", "taskId") references tasks ("companyId", id),

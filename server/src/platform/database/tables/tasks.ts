@@ -1,46 +1,19 @@
+import type { EditTimes } from '@tam/core/tasks/edits';
+import type { Task, TaskComment, TaskEvent } from '@tam/core/tasks/entities';
 import type { LocalDate } from '@tam/core/time/dates';
 import type { Instant } from '@tam/core/time/instants';
-import type { Generated } from 'kysely';
+import type { ColumnType, Generated } from 'kysely';
 
 export interface TaskTables {
-  tasks: {
-    id: string;
+  tasks: Omit<Task, 'sourceName'> & {
     seq: Generated<number>;
-    companyId: string;
-    title: string;
-    description: string | null;
-    priority: 'urgent' | 'high' | 'normal' | 'low';
-    source: 'personal' | 'project' | 'process' | 'meeting';
-    sourceId: string | null;
-    runId: string | null;
-    creatorId: string;
-    assigneeId: string;
-    dueDate: LocalDate;
-    status: 'pending' | 'accepted' | 'in_progress' | 'done' | 'declined' | 'cancelled';
-    declineReason: string | null;
-    createdAt: Instant;
-    updatedAt: Instant;
-    completedAt: Instant | null;
+    completedOn: LocalDate | null;
+    countedOn: LocalDate | null;
     deletedAt: Instant | null;
+    editedAt: ColumnType<EditTimes, string | undefined, string>;
+    formerAssigneeIds: Generated<string[]>;
+    searchText: Generated<string>;
   };
-  task_events: {
-    id: string;
-    seq: Generated<number>;
-    companyId: string;
-    taskId: string;
-    actorId: string;
-    fromStatus: string | null;
-    toStatus: string;
-    at: Instant;
-    note: string | null;
-  };
-  task_comments: {
-    id: string;
-    seq: Generated<number>;
-    companyId: string;
-    taskId: string;
-    authorId: string;
-    body: string;
-    at: Instant;
-  };
+  task_events: TaskEvent & { seq: Generated<number>; companyId: string };
+  task_comments: TaskComment & { seq: Generated<number>; companyId: string };
 }

@@ -1,0 +1,85 @@
+import type { InputOf } from '@tam/core/contract/route';
+import type { taskRoutes } from '@tam/core/tasks/contract';
+import type { Task, TaskChange, TaskStatus } from '@tam/core/tasks/entities';
+import { applyMove, stepsTo } from '@tam/core/tasks/moves';
+import { addDays, monthOf } from '@tam/core/time/dates';
+import { localDate } from '@tam/core/time/zones';
+import { lockedThrough } from '../../access/month-lock';
+import { loadPerson, lockPeople, type People } from '../../access/people';
+import { assertAssignee, audienceOf } from '../../access/tasks';
+import type { Write } from '../../platform/context';
+import { anyOf } from '../../platform/database/sql';
+import { cancelTask } from './cancel';
+import { noticeAbout } from './notices';
+import { actOf, findTask, storeChanged, type TaskRow } from './store';
+
+type Move = InputOf<typeof taskRoutes.moveTask>;
+
+/** A completion keeps its own time. If that lies in a locked month, it counts in the first open one. */
+async function completionDates(write: Write): Promise<Pick<TaskRow, 'completedOn' | 'countedOn'>> {
+  const completedOn = localDate(write.actedAt, write.actor.timezone);
+  // No month is locked before its last day, so most ticks need not ask.
+  const mayBeLocked = monthOf(completedOn) < monthOf(addDays(write.today, 1));
+  const locked = mayBeLocked ? await lockedThrough(write) : null;
+  return { completedOn, countedOn: locked && completedOn <= locked ? addDays(locked, 1) : completedOn };
+}
+
+async function storeMoves(write: Write, changes: TaskChange<TaskRow>[], people: People): Promise<void> {
+  const dates = changes.some(({ task }) => task.status === 'done') ? await completionDates(write) : {};
+  await storeChanged(
+    write,
+    changes.map(({ task, events }) => ({ task: { ...task, ...dates }, events })),
+  );
+  for (const { task } of changes) write.hint('tasks', task.id, audienceOf(task, people));
+}
+
+/** Whoever holds the creator's rights has to find someone else. */
+async function tellOfDecline(write: Write, task: Task): Promise<void> {
+  const creator = await loadPerson(write, task.creatorId);
+  const heirs = write.db
+    .selectFrom('members')
+    .select('id')
+    .where('companyId', '=', write.companyId)
+    .where('role', '=', 'admin')
+    .where('active', '=', true);
+  const body = `${write.actor.name}: ${task.declineReason}`;
+  for (const { id } of creator.active ? [creator] : await heirs.execute()) {
+    write.notify(noticeAbout(task, { memberId: id, kind: 'task-declined', heading: 'Declined', body }));
+  }
+}
+
+/** Moves those of these tasks that are the actor's and can still make the move, and gives them. */
+export async function moveOwnTasks(
+  write: Write,
+  taskIds: readonly string[],
+  to: Extract<TaskStatus, 'accepted' | 'done'>,
+): Promise<Task[]> {
+  if (taskIds.length === 0) return [];
+  const [people, tasks] = await Promise.all([
+    lockPeople(write, [write.actor.id]),
+    write.db
+      .selectFrom('tasks')
+      .selectAll()
+      .where('id', '=', anyOf(taskIds))
+      .where('companyId', '=', write.companyId)
+      .execute(),
+  ]);
+  const changes = tasks
+    .filter((task) => task.assigneeId === write.actor.id && stepsTo(task, to).length > 0)
+    .map((task) => applyMove(task, { to }, actOf(write)));
+  await storeMoves(write, changes, people);
+  return changes.map(({ task }) => task);
+}
+
+export async function moveTask(write: Write, move: Move): Promise<Task> {
+  if (move.to === 'cancelled') return cancelTask(write, move);
+  const { actor } = write;
+  const [people, before] = await Promise.all([lockPeople(write, [actor.id]), findTask(write, move.id)]);
+  assertAssignee(actor, before);
+  if (before.status === move.to) return before;
+
+  const change = applyMove(before, move, actOf(write));
+  await storeMoves(write, [change], people);
+  if (move.to === 'declined') await tellOfDecline(write, change.task);
+  return change.task;
+}

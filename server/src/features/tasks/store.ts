@@ -1,0 +1,69 @@
+import { notFound } from '@tam/core/contract/problem';
+import type { Act, TaskChange } from '@tam/core/tasks/entities';
+import { searchTextOf } from '@tam/core/tasks/search';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
+import { loadPeople, type People } from '../../access/people';
+import type { Scope, Tx, Write } from '../../platform/context';
+import type { Tables } from '../../platform/database/tables';
+
+export type TaskRow = Selectable<Tables['tasks']>;
+
+const SET_ONCE = sql.raw('id, "companyId", "runId", "creatorId", "createdAt"');
+const EDITABLE = sql.raw(
+  'title, description, "searchText", priority, source, "sourceId", "assigneeId", "dueDate", status, "updatedAt"',
+);
+const SET_LATER = sql.raw(
+  '"declineReason", "completedAt", "completedOn", "countedOn", "deletedAt", "editedAt", "formerAssigneeIds"',
+);
+
+export const actOf = ({ actor, actedAt }: Write): Act => ({ actorId: actor.id, at: actedAt });
+
+/** Finds a deleted task too, so that a late write can be told what became of it. */
+export function findTask({ db, companyId }: Scope, id: string): Promise<TaskRow> {
+  return db
+    .selectFrom('tasks')
+    .selectAll()
+    .where('id', '=', id)
+    .where('companyId', '=', companyId)
+    .executeTakeFirstOrThrow(() => notFound('task'));
+}
+
+/** A task is guarded by its assignee's lock. Gives it as it is under that lock, with its people and `others`. */
+export async function lockTask(
+  tx: Tx,
+  id: string,
+  others: string[] = [],
+): Promise<{ task: TaskRow; people: People }> {
+  const { assigneeId, creatorId } = await findTask(tx, id);
+  const [, people, task] = await Promise.all([
+    tx.lock([assigneeId, ...others]),
+    loadPeople(tx, [assigneeId, creatorId, ...others]),
+    findTask(tx, id),
+  ]);
+  return task.assigneeId === assigneeId ? { task, people } : lockTask(tx, id, others);
+}
+
+/** Runs `write`, which reads the tasks from `given`, and adds their events, all in one statement. */
+async function store(tx: Tx, changes: TaskChange[], write: RawBuilder<unknown>): Promise<void> {
+  if (changes.length === 0) return;
+  const tasks = changes.map(({ task }) => ({ ...task, searchText: searchTextOf(task) }));
+  const events = changes.flatMap((change) => change.events);
+  await sql`
+    with given as (select * from json_populate_recordset(null::tasks, ${JSON.stringify(tasks)})),
+    written as (${write})
+    insert into task_events (id, "companyId", "taskId", "actorId", "fromStatus", "toStatus", "assigneeId", at, note)
+    select gen_random_uuid(), ${tx.companyId}, "taskId", "actorId", "fromStatus", "toStatus", "assigneeId", at, note
+    from json_populate_recordset(null::task_events, ${JSON.stringify(events)})
+  `.execute(tx.db);
+}
+
+const INSERT = sql`insert into tasks (${SET_ONCE}, ${EDITABLE}) select ${SET_ONCE}, ${EDITABLE} from given`;
+const UPDATE = sql`
+  update tasks set (${EDITABLE}, ${SET_LATER}) = (select ${EDITABLE}, ${SET_LATER} from given where id = tasks.id)
+  where id = any(array(select id from given))`;
+
+export const storeNew = (tx: Tx, changes: TaskChange[]): Promise<void> => store(tx, changes, INSERT);
+
+/** The rows must have been read under their assignees' locks. */
+export const storeChanged = (tx: Tx, changes: TaskChange<TaskRow>[]): Promise<void> =>
+  store(tx, changes, UPDATE);
