@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import type { checkInRoutes } from '@tam/core/check-ins/contract';
+import { nearestWorkplace } from '@tam/core/check-ins/distance';
+import type { CheckIn } from '@tam/core/check-ins/entities';
+import { awaitsDecision, delayMinOf, judgeCheckIn } from '@tam/core/check-ins/verdict';
+import { restsOnDeviceClock, warningsAbout } from '@tam/core/check-ins/warnings';
+import { BROWSER_OFF, CHECK_IN_NAMES, NO_WORKPLACE, reasonsInWords } from '@tam/core/check-ins/words';
+import { refused } from '@tam/core/contract/problem';
+import type { InputOf } from '@tam/core/contract/route';
+import { momentInWords } from '@tam/core/time/words';
+import { lockPerson, type Person } from '../../access/people';
+import { askedToReview, circleOf } from '../../access/review';
+import type { Write } from '../../platform/context';
+import { loadCircumstances } from './circumstances';
+import { daysOf, mayBeLocked, settleAround } from './days';
+import { preparePhoto } from './prepare-photo';
+
+function askForDecision(write: Write, person: Person, checkIn: CheckIn): void {
+  for (const memberId of askedToReview(person)) {
+    write.notify({
+      memberId,
+      kind: 'approval-needed',
+      refId: checkIn.id,
+      title: `${person.name}'s ${CHECK_IN_NAMES[checkIn.type]} needs a decision`,
+      body: `${momentInWords(checkIn.at, write.actor.timezone)} · ${reasonsInWords(checkIn.reasons)}`,
+      link: '/approvals',
+    });
+  }
+}
+
+export async function createCheckIn(
+  write: Write,
+  input: InputOf<typeof checkInRoutes.createCheckIn>,
+): Promise<CheckIn> {
+  const { db, companyId, actor, runtime } = write;
+  const attempt = {
+    id: input.id ?? randomUUID(),
+    memberId: actor.id,
+    type: input.type,
+    at: write.actedAt,
+    deviceAt: write.deviceAt,
+    receivedAt: write.now,
+    lat: input.lat,
+    lng: input.lng,
+    accuracyM: input.accuracyM ?? null,
+    mockLocation: input.mockLocation ?? false,
+    client: input.client ?? null,
+    deviceId: input.deviceId || null,
+    note: input.note || null,
+  };
+  const photo = await preparePhoto(input.photo);
+  const [person, known] = await Promise.all([
+    lockPerson(write, actor.id),
+    loadCircumstances(write, attempt, photo.hash),
+  ]);
+  const nearest = nearestWorkplace(attempt, known.workplaces);
+  if (!nearest) throw refused('no_workplace', NO_WORKPLACE);
+  if (attempt.client === 'browser' && known.browserCheckIns === 'off')
+    throw refused('browser_off', BROWSER_OFF);
+
+  // Most check-ins can be judged without knowing their day, which takes another round trip.
+  const needsDay = restsOnDeviceClock(attempt) || mayBeLocked(write, attempt, known.lockedThrough);
+  const [day = null] = needsDay ? await daysOf(write, [attempt]) : [];
+  const monthLocked = day !== null && known.lockedThrough !== null && day.date <= known.lockedThrough;
+  const warnings = warningsAbout(attempt, known, day);
+  const verdict = judgeCheckIn(
+    { ...attempt, delayMin: delayMinOf(attempt), warnings, monthLocked },
+    nearest,
+    known,
+  );
+
+  const photoPath = `checkins/${companyId}/${attempt.id}.jpg`;
+  const row = { ...attempt, ...nearest, ...verdict, companyId, warnings, photoPath, photoHash: photo.hash };
+  // The row goes in first, so a reused id is refused before it can replace another check-in's photo.
+  await db.insertInto('check_ins').values(row).execute();
+  await settleAround(write, [row]);
+  await runtime.photos.write(photoPath, photo.jpeg);
+
+  const checkIn = { ...row, reviewerId: null, decidedAt: null, decisionReason: null, selfApproved: false };
+  write.hint('check-ins', checkIn.id, circleOf(person));
+  if (awaitsDecision(checkIn)) askForDecision(write, person, checkIn);
+  return checkIn;
+}

@@ -1,0 +1,41 @@
+import type { FileAnswer } from '@tam/core/contract/route';
+import type { Read } from '../../platform/context';
+
+/** The tables whose rows are each about one member, by their name in the export. */
+const RECORDS = {
+  checkIns: 'check_ins',
+  attendanceDays: 'attendance_days',
+  corrections: 'corrections',
+  shiftAssignments: 'shift_assignments',
+  dayOverrides: 'day_overrides',
+  leaveRequests: 'leave_requests',
+  dailyPlans: 'daily_plans',
+  dailyReports: 'daily_reports',
+  lateSyncs: 'late_syncs',
+  rewards: 'rewards',
+  disciplineRecords: 'discipline_records',
+  excusedDays: 'excused_days',
+  disputes: 'disputes',
+  notifications: 'notifications',
+} as const;
+
+const INTERNAL_COLUMNS = new Set(['seq', 'key', 'photoHash', 'pickedAsReference']);
+
+export async function exportOwnRecords({ db, companyId, actor, now, today }: Read): Promise<FileAnswer> {
+  const records: Record<string, unknown> = {
+    exportedAt: now,
+    member: await db.selectFrom('members').selectAll().where('id', '=', actor.id).executeTakeFirst(),
+    tasks: await db
+      .selectFrom('tasks')
+      .selectAll()
+      .where('companyId', '=', companyId)
+      .where((task) => task.or({ assigneeId: actor.id, creatorId: actor.id }))
+      .execute(),
+  };
+  for (const [name, table] of Object.entries(RECORDS)) {
+    records[name] = await db.selectFrom(table).selectAll().where('memberId', '=', actor.id).execute();
+  }
+  const withoutInternals = (key: string, value: unknown): unknown =>
+    INTERNAL_COLUMNS.has(key) ? undefined : value;
+  return { content: JSON.stringify(records, withoutInternals, 2), filename: `my-records-${today}.json` };
+}
