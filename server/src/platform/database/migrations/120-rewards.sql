@@ -61,7 +61,7 @@ create table disputes (
   "reviewerId" uuid,
   "decidedAt" timestamptz,
   answer text,
-  foreign key ("companyId", "recordId") references discipline_records ("companyId", id),
+  foreign key ("companyId", "recordId") references discipline_records ("companyId", id) on delete cascade,
   foreign key ("companyId", "memberId") references members ("companyId", id),
   foreign key ("companyId", "reviewerId") references members ("companyId", id)
 );
