@@ -5,6 +5,7 @@ import { instantAt, localDate } from '@tam/core/time/zones';
 import { sql } from 'kysely';
 import { assertMonthOpen } from '../../access/month-lock';
 import type { Write } from '../../platform/context';
+import { scheduleChanged } from '../schedule/changed';
 
 async function saveDuties(
   { db, companyId, today }: Write,
@@ -50,4 +51,5 @@ export async function saveEmployment(write: Write, before: Member, after: Member
   if (dutiesChanged) await saveDuties(write, after);
   if (before.active && !after.active) await startTimeAway(write, before);
   if (!before.active && after.active) await endTimeAway(write, before);
+  await scheduleChanged(write, [after.id], { from });
 }

@@ -7,6 +7,7 @@ import { SETTING_WORDS } from '@tam/core/company/words';
 import { audit } from '../../platform/audit';
 import type { Write } from '../../platform/context';
 import { settle } from '../../settlement/settle';
+import { leaveSettingsChanged } from '../leave/entitlements';
 import { loadCompany } from './load-company';
 
 async function saveRuleVersion(write: Write, next: Rules): Promise<void> {
@@ -40,6 +41,7 @@ export async function updateCompany(write: Write, settings: Partial<CompanySetti
 
   await write.db.updateTable('companies').set(settings).where('id', '=', write.companyId).execute();
   await saveRuleVersion(write, rules.parse(after));
+  await leaveSettingsChanged(write, before, after);
   const changes = changesBetween(SETTING_WORDS, before, after);
   await audit(write, { kind: 'rule', summary: 'Changed the company settings', changes });
   write.hint('company', write.companyId, 'everyone');
