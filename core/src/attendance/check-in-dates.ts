@@ -1,15 +1,19 @@
 import { calendarDateAt } from '../schedule/employment';
 import type { Schedule } from '../schedule/schedule';
-import { addDays, type LocalDate } from '../time/dates';
+import { addDays, type DateRange, type LocalDate } from '../time/dates';
 import { addMinutes, minutesBetween, type Instant } from '../time/instants';
 import { dayOf } from './day-of';
 
 const WINDOW_BEFORE_START_MIN = 4 * 60;
 const REST_AFTER_END_MIN = 2 * 60;
 const LONGEST_STAY_MIN = 18 * 60;
-
-/** To place the check-ins of some dates, load the schedule and the check-ins this many days either side. */
 export const NEIGHBOUR_DAYS = 3;
+
+/** The dates whose schedule and check-ins it takes to place the check-ins of these dates. */
+export const withNeighbours = ({ from, to }: DateRange): DateRange => ({
+  from: addDays(from, -NEIGHBOUR_DAYS),
+  to: addDays(to, NEIGHBOUR_DAYS),
+});
 
 /** As much of a check-in as attendance needs. */
 export interface Clocking {

@@ -1,11 +1,15 @@
 import { z } from 'zod';
+import { checkIn } from '../check-ins/entities';
 import * as output from '../contract/output';
+import { leaveType } from '../leave/halves';
+import { disciplineRecord } from '../rewards/entities';
 
 const dayStatus = z.enum(['present', 'late', 'absent', 'leave', 'holiday', 'weekend']);
 export type DayStatus = z.infer<typeof dayStatus>;
 
 const reviewCause = z.enum(['undecided_check_in', 'missing_clock_out', 'stray_clock_out']);
 export type ReviewCause = z.infer<typeof reviewCause>;
+export const REVIEW_CAUSES = reviewCause.options;
 
 const period = z.object({ in: output.instant, out: output.instant });
 export type Period = z.infer<typeof period>;
@@ -47,3 +51,32 @@ export const correction = z.object({
   createdAt: output.instant,
 });
 export type Correction = z.infer<typeof correction>;
+
+/** A day with everything that it was worked out from. */
+export const dayDetail = attendanceDay.extend({
+  terms: z.object({
+    timezone: z.string(),
+    shiftName: z.string().nullable(),
+    startsAt: output.instant.nullable(),
+    endsAt: output.instant.nullable(),
+    breakMin: z.number(),
+    lateGraceMin: z.number(),
+    overtimeWeeklyMin: z.number().nullable(),
+    holidayName: z.string().nullable(),
+    leave: z.object({ morning: leaveType.nullable(), afternoon: leaveType.nullable() }),
+  }),
+  weekPaidMin: z.number(),
+  checkIns: z.array(
+    checkIn
+      .pick({ id: true, type: true, at: true, status: true, workplaceName: true, distanceM: true })
+      .extend({ stray: z.boolean() }),
+  ),
+  corrections: z.array(correction),
+  confirmations: z.array(
+    z.object({ reviewerId: output.id, reason: z.string().nullable(), at: output.instant }),
+  ),
+  records: z.array(disciplineRecord.omit({ dispute: true })),
+  /** Whether the caller decides for this member, so that their own correction is approved at once. */
+  canReview: z.boolean(),
+});
+export type DayDetail = z.infer<typeof dayDetail>;

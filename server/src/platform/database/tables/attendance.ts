@@ -1,40 +1,30 @@
+import type { Correction, Period, ReviewCause } from '@tam/core/attendance/entities';
+import type { TalliedDay } from '@tam/core/settlement/tally';
 import type { LocalDate } from '@tam/core/time/dates';
 import type { Instant } from '@tam/core/time/instants';
 import type { Generated } from 'kysely';
 import type { Json } from '../sql';
 
 export interface AttendanceTables {
-  attendance_days: {
+  attendance_days: Omit<TalliedDay, 'periods'> & {
     companyId: string;
     memberId: string;
-    date: LocalDate;
-    status: 'present' | 'late' | 'absent' | 'leave' | 'holiday' | 'weekend' | null;
-    firstIn: Instant | null;
-    lastOut: Instant | null;
-    workedMin: number;
-    lateMin: number;
-    paidMin: number;
-    overtimeMin: number;
-    holidayMin: number;
-    leaveDays: number;
-    annualLeaveDays: number;
-    sickLeaveDays: number;
-    unpaidLeaveDays: number;
-    needsReview: boolean;
+    periods: Json<Period[]>;
   };
-  corrections: {
-    id: string;
+  corrections: Omit<Correction, 'periods' | 'selfApproved'> & {
+    seq: Generated<number>;
+    companyId: string;
+    periods: Json<Period[]>;
+    selfApproved: Generated<boolean>;
+  };
+  day_confirmations: {
     seq: Generated<number>;
     companyId: string;
     memberId: string;
-    authorId: string;
     date: LocalDate;
-    periods: Json<unknown>;
-    reason: string;
-    status: 'pending' | 'approved' | 'rejected';
-    reviewerId: string | null;
-    decidedAt: Instant | null;
-    decisionReason: string | null;
-    createdAt: Instant;
+    causes: ReviewCause[];
+    reviewerId: string;
+    reason: string | null;
+    at: Instant;
   };
 }

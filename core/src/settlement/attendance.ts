@@ -1,0 +1,95 @@
+import type { Dated } from '../attendance/check-in-dates';
+import { REVIEW_CAUSES, type AttendanceDay, type DayStatus, type ReviewCause } from '../attendance/entities';
+import { awaitsDecision } from '../check-ins/verdict';
+import type { LeaveType } from '../leave/halves';
+import { calendarDateAt, couldActAt } from '../schedule/employment';
+import type { ScheduledDay } from '../schedule/scheduled-day';
+import { minutesBetween, type Instant } from '../time/instants';
+import type { DayFacts } from './facts';
+import { minutesOf, pairUp } from './periods';
+
+export type Attendance = Omit<AttendanceDay, 'memberId' | 'overtimeMin'> &
+  Record<`${LeaveType}LeaveDays`, number>;
+
+/** When absence and a missing clock-out are decided. */
+export const workEndsAt = (day: ScheduledDay): Instant => day.endsAt ?? day.reportDueAt;
+
+const counts = ({ status, stray }: Dated): boolean =>
+  !stray && (status === 'accepted' || status === 'approved');
+
+/** A correction replaces the check-ins that were made before it. The rest of a day that went on still counts. */
+function afterCorrection({ day, checkIns, correction }: DayFacts): Dated[] {
+  if (!correction) return checkIns;
+  const common = { date: day.date, status: 'approved', stray: false } as const;
+  return [
+    ...correction.periods.flatMap((period): Dated[] => [
+      { ...common, type: 'in', at: period.in },
+      { ...common, type: 'out', at: period.out },
+    ]),
+    ...checkIns.filter(
+      ({ at }) => at > correction.createdAt && correction.periods.every(({ out }) => at > out),
+    ),
+  ];
+}
+
+function lateMinOf({ schedule, day }: DayFacts, firstIn: Instant): number {
+  if (!day.expected || !day.clocksIn || !day.startsAt || !couldActAt(schedule, day.startsAt)) return 0;
+  return Math.max(0, minutesBetween(day.startsAt, firstIn));
+}
+
+/** With no set hours, the plan deadline stands for the start that a joiner may have missed. */
+function hadToClockIn({ schedule, day }: DayFacts): boolean {
+  const { firstWorkplaceAt } = schedule;
+  if (!firstWorkplaceAt || day.date <= calendarDateAt(schedule, firstWorkplaceAt)) return false;
+  return day.clocksIn && couldActAt(schedule, day.startsAt ?? day.planDueAt);
+}
+
+function statusWithoutClockIn(facts: DayFacts, checkIns: Dated[]): DayStatus | null {
+  const { day, now } = facts;
+  if (checkIns.some((checkIn) => checkIn.type === 'in' && awaitsDecision(checkIn))) return null;
+  if (day.kind !== 'working') return day.kind;
+  if (day.leaveDays === 1) return 'leave';
+  return now >= workEndsAt(day) && hadToClockIn(facts) ? 'absent' : null;
+}
+
+export function attendanceOf(facts: DayFacts): Attendance {
+  const { day, now, confirmed } = facts;
+  const checkIns = afterCorrection(facts);
+  const { pairs, openSince } = pairUp(checkIns.filter(counts));
+  const endsAt = workEndsAt(day);
+  const leftOpen = openSince !== null && now >= endsAt;
+  const periods = leftOpen && openSince < endsAt ? [...pairs, { in: openSince, out: endsAt }] : pairs;
+  const { workedMin, paidMin } = minutesOf(periods, day.shift?.breakMin ?? 0);
+
+  const firstIn = pairs[0]?.in ?? openSince;
+  const lateMin = firstIn ? lateMinOf(facts, firstIn) : 0;
+  const punctuality = lateMin > day.rules.lateGraceMin ? 'late' : 'present';
+
+  const holds: Record<ReviewCause, boolean> = {
+    undecided_check_in: checkIns.some(awaitsDecision),
+    missing_clock_out: leftOpen,
+    stray_clock_out: checkIns.some(({ stray, status }) => stray && status !== 'rejected'),
+  };
+  const reviewCauses = REVIEW_CAUSES.filter((cause) => holds[cause] && !confirmed.includes(cause));
+  const daysOf = (type: LeaveType): number =>
+    Object.values(day.leave).filter((half) => half === type).length / 2;
+
+  return {
+    date: day.date,
+    status: firstIn ? punctuality : statusWithoutClockIn(facts, checkIns),
+    firstIn,
+    lastOut: openSince ? null : (pairs.at(-1)?.out ?? null),
+    periods,
+    workedMin,
+    lateMin,
+    paidMin,
+    holidayMin: day.holidayName === null ? 0 : paidMin,
+    leaveDays: day.leaveDays,
+    annualLeaveDays: daysOf('annual'),
+    sickLeaveDays: daysOf('sick'),
+    unpaidLeaveDays: daysOf('unpaid'),
+    needsReview: reviewCauses.length > 0,
+    reviewCauses,
+    corrected: facts.correction !== undefined,
+  };
+}

@@ -1,0 +1,38 @@
+import type { Clocking } from '../attendance/check-in-dates';
+import type { Period } from '../attendance/entities';
+import { minutesBetween, type Instant } from '../time/instants';
+
+/** Of repeated clock-ins the earliest counts; of clock-outs, the last. */
+export function pairUp(clockings: Pick<Clocking, 'type' | 'at'>[]): {
+  pairs: Period[];
+  openSince: Instant | null;
+} {
+  const pairs: Period[] = [];
+  let openSince: Instant | null = null;
+  for (const { type, at } of clockings) {
+    if (type === 'in') {
+      openSince ??= at;
+    } else {
+      const since = openSince ?? pairs.pop()?.in;
+      if (since) pairs.push({ in: since, out: at });
+      openSince = null;
+    }
+  }
+  return { pairs, openSince };
+}
+
+export interface Minutes {
+  /** From the first in to the last out. */
+  workedMin: number;
+  /** The sum of the periods. */
+  clockedMin: number;
+  paidMin: number;
+}
+
+/** Time that was clocked out counts towards the unpaid break, so nobody loses it twice. */
+export function minutesOf(periods: readonly Period[], breakMin: number): Minutes {
+  const [first, last] = [periods[0], periods.at(-1)];
+  const workedMin = first && last ? minutesBetween(first.in, last.out) : 0;
+  const clockedMin = periods.reduce((sum, period) => sum + minutesBetween(period.in, period.out), 0);
+  return { workedMin, clockedMin, paidMin: Math.max(0, Math.min(clockedMin, workedMin - breakMin)) };
+}

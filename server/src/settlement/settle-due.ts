@@ -1,0 +1,30 @@
+import { sql } from 'kysely';
+import type { Runtime } from '../platform/context';
+import { transact } from '../platform/transaction';
+import { inBatches, settle } from './settle';
+
+/** Enough to keep the database and the processor busy together, and few enough to leave connections for requests. */
+const BATCHES_AT_ONCE = 3;
+
+/** Settles every member whose next moment has come, however long ago. A batch that fails holds up no other. */
+export async function settleDue(runtime: Runtime): Promise<void> {
+  const { rows } = await sql<{ companyId: string; memberIds: string[] }>`
+    select "companyId", array_agg(id) as "memberIds" from members
+    where "settleAt" <= ${runtime.clock.now()} group by "companyId"
+  `.execute(runtime.db);
+  const batches = rows
+    .flatMap(({ companyId, memberIds }) => inBatches(memberIds).map((ids) => ({ companyId, ids })))
+    .values();
+
+  const failures: unknown[] = [];
+  async function work(): Promise<void> {
+    for (const { companyId, ids } of batches) {
+      await transact(runtime, { companyId }, async (tx) => {
+        await tx.lock(ids);
+        await settle(tx, ids);
+      }).catch((error: unknown) => failures.push(error));
+    }
+  }
+  await Promise.all(Array.from({ length: BATCHES_AT_ONCE }, work));
+  if (failures.length > 0) throw failures[0];
+}
