@@ -1,16 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { waited } from '../../../../test/api/caller';
-import { clock, createTeam, metresAway, MILL_STREET, type TestMember } from '../../../../test/api/company';
+import { clock, createOffice, createTeam, metresAway, type TestMember } from '../../../../test/api/company';
 import { at } from '../../../../test/api/server';
 import { useServer } from '../../../../test/api/use-server';
 
 const server = useServer();
-
-async function createSite() {
-  const team = await createTeam(server);
-  return { ...team, workplace: await team.admin.post('/workplaces', MILL_STREET) };
-}
 
 const noticesOf = (member: TestMember, kind: 'approval-needed' | 'check-in-decided') =>
   server.db
@@ -22,7 +17,7 @@ const noticesOf = (member: TestMember, kind: 'approval-needed' | 'check-in-decid
 
 describe('clocking in', () => {
   it('accepts someone inside the radius of the nearest workplace', async () => {
-    const { admin, employee, manager, workplace } = await createSite();
+    const { admin, employee, manager, workplace } = await createOffice(server);
     await admin.post('/workplaces', { name: 'Depot', ...metresAway(3000) });
     server.setClock('2027-02-02 08:58');
 
@@ -43,14 +38,14 @@ describe('clocking in', () => {
   });
 
   it('keeps a note with one that is out of range, and asks the manager', async () => {
-    const { employee, manager } = await createSite();
+    const { employee, manager } = await createOffice(server);
     const checkIn = await clock(employee, 'in', { ...metresAway(500), note: ' At the market stall ' });
     expect(checkIn).toMatchObject({ status: 'out_of_range', note: 'At the market stall' });
     expect(await noticesOf(manager, 'approval-needed')).toMatchObject([{ refId: checkIn.id }]);
   });
 
   it('records when the member acted, whatever their clock showed, and flags a long wait', async () => {
-    const { employee } = await createSite();
+    const { employee } = await createOffice(server);
     server.setClock('2027-02-02 12:00');
     expect(await clock(employee, 'in', {}, waited(16))).toMatchObject({
       status: 'flagged',
@@ -65,13 +60,13 @@ describe('clocking in', () => {
   });
 
   it('is refused while the company has no workplace', async () => {
-    const { admin, employee, workplace } = await createSite();
+    const { admin, employee, workplace } = await createOffice(server);
     await admin.delete(`/workplaces/${workplace.id}`);
     await expect(clock(employee, 'in')).rejects.toThrow(/409.*no_workplace/);
   });
 
   it('applies the browser policy to browsers alone', async () => {
-    const { admin, employee } = await createSite();
+    const { admin, employee } = await createOffice(server);
     await admin.patch('/company', { browserCheckIns: 'review' });
     expect(await clock(employee, 'in', { client: 'browser' })).toMatchObject({
       status: 'flagged',
@@ -85,7 +80,7 @@ describe('clocking in', () => {
   });
 
   it('shows check-ins to the member and their reviewers only', async () => {
-    const { employee, manager, colleague } = await createSite();
+    const { employee, manager, colleague } = await createOffice(server);
     const [first, second] = [await clock(employee, 'in'), await clock(employee, 'out')];
     expect((await manager.get(`/check-ins?memberId=${employee.id}`)).items).toEqual([second, first]);
     expect((await colleague.send('GET', `/check-ins?memberId=${employee.id}`)).status).toBe(403);
@@ -99,7 +94,7 @@ describe('deciding', () => {
     reviewer.send('POST', `/check-ins/${id}/decision`, { status, reason });
 
   it('lets the first decision win, and tells the member once', async () => {
-    const { admin, manager, employee } = await createSite();
+    const { admin, manager, employee } = await createOffice(server);
     const checkIn = await clock(employee, 'in', metresAway(500));
 
     const answers = await Promise.all([
@@ -114,7 +109,7 @@ describe('deciding', () => {
   });
 
   it('needs a reason to reject, and can reject an accepted check-in', async () => {
-    const { manager, employee } = await createSite();
+    const { manager, employee } = await createOffice(server);
     const checkIn = await clock(employee, 'in');
     expect((await decide(manager, checkIn, 'rejected', ' ')).status).toBe(400);
     expect((await decide(manager, checkIn, 'rejected', 'Not Anna')).body).toMatchObject({
@@ -125,7 +120,7 @@ describe('deciding', () => {
   });
 
   it('lets nobody decide their own, but for an admin with no other reviewer', async () => {
-    const { admin, manager, colleague } = await createSite();
+    const { admin, manager, colleague } = await createOffice(server);
     const far = metresAway(500);
     expect((await decide(manager, await clock(manager, 'in', far), 'approved')).status).toBe(403);
     expect((await decide(manager, await clock(colleague, 'in', far), 'approved')).status).toBe(403);
@@ -133,7 +128,7 @@ describe('deciding', () => {
   });
 
   it('approves several at once, passing over those already decided', async () => {
-    const { admin, manager, employee, colleague } = await createSite();
+    const { admin, manager, employee, colleague } = await createOffice(server);
     const far = metresAway(500);
     const all = [
       await clock(employee, 'in', far),

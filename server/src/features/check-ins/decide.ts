@@ -5,6 +5,7 @@ import { CHECK_IN_NAMES, WARNING_WORDS } from '@tam/core/check-ins/words';
 import { notFound, refused } from '@tam/core/contract/problem';
 import type { InputOf } from '@tam/core/contract/route';
 import { momentInWords } from '@tam/core/time/words';
+import { sql } from 'kysely';
 import { lockPeople, type People } from '../../access/people';
 import { assertCanReview, circleOf } from '../../access/review';
 import { audit } from '../../platform/audit';
@@ -31,7 +32,7 @@ async function record(
   const decided = await db
     .updateTable('check_ins')
     .set({ status, worthALook: false, reviewerId: actor.id, decidedAt: now, decisionReason: reason || null })
-    .set('selfApproved', (row) => (status === 'approved' ? row('memberId', '=', actor.id) : row.lit(false)))
+    .set('selfApproved', sql`${status === 'approved'} and "memberId" = ${actor.id}`)
     .where('id', '=', anyOf(checkIns.map(({ id }) => id)))
     .returningAll()
     .execute();

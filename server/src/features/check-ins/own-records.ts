@@ -3,12 +3,16 @@ import type { Read } from '../../platform/context';
 
 /** The tables whose rows are each about one member, by their name in the export. */
 const RECORDS = {
+  timeAway: 'away_spells',
+  duties: 'duty_versions',
   checkIns: 'check_ins',
   attendanceDays: 'attendance_days',
   corrections: 'corrections',
   shiftAssignments: 'shift_assignments',
   dayOverrides: 'day_overrides',
   leaveRequests: 'leave_requests',
+  leaveAllowances: 'leave_allowances',
+  leaveAdjustments: 'leave_adjustments',
   dailyPlans: 'daily_plans',
   dailyReports: 'daily_reports',
   lateSyncs: 'late_syncs',
@@ -24,13 +28,20 @@ const INTERNAL_COLUMNS = new Set(['seq', 'key', 'photoHash', 'pickedAsReference'
 export async function exportOwnRecords({ db, companyId, actor, now, today }: Read): Promise<FileAnswer> {
   const records: Record<string, unknown> = {
     exportedAt: now,
-    member: await db.selectFrom('members').selectAll().where('id', '=', actor.id).executeTakeFirst(),
+    member: await db
+      .selectFrom('members')
+      .innerJoin('accounts', 'accounts.authUid', 'members.authUid')
+      .selectAll('members')
+      .select('email')
+      .where('id', '=', actor.id)
+      .executeTakeFirst(),
     tasks: await db
       .selectFrom('tasks')
       .selectAll()
       .where('companyId', '=', companyId)
       .where((task) => task.or({ assigneeId: actor.id, creatorId: actor.id }))
       .execute(),
+    taskComments: await db.selectFrom('task_comments').selectAll().where('authorId', '=', actor.id).execute(),
   };
   for (const [name, table] of Object.entries(RECORDS)) {
     records[name] = await db.selectFrom(table).selectAll().where('memberId', '=', actor.id).execute();

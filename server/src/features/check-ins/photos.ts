@@ -1,5 +1,6 @@
 import { notFound, refused } from '@tam/core/contract/problem';
 import type { FileAnswer } from '@tam/core/contract/route';
+import { sql } from 'kysely';
 import sharp from 'sharp';
 import { loadPerson } from '../../access/people';
 import { assertCanReview, circleOf } from '../../access/review';
@@ -34,7 +35,7 @@ export async function pickReferencePhoto(write: Write, { id }: { id: string }): 
   }
   await write.db
     .updateTable('check_ins')
-    .set('pickedAsReference', (row) => row('id', '=', id))
+    .set('pickedAsReference', sql`id = ${id}`)
     .where('memberId', '=', person.id)
     .where((row) => row.or({ id, pickedAsReference: true }))
     .where('photoPath', 'is not', null)
