@@ -6,8 +6,8 @@ import type { Task, TaskComment, TaskDetail } from '@tam/core/tasks/entities';
 import { loadPeople } from '../../access/people';
 import { assertInAudience, audienceOf, isInAudience } from '../../access/tasks';
 import type { Audience, Read, Write } from '../../platform/context';
+import { sourceName } from './columns';
 import { noticeAbout } from './notices';
-import { sourceName } from './source';
 
 /** A task's detail is not paged, so this bounds it. */
 const MOST_COMMENTS = 1000;

@@ -1,18 +1,16 @@
 import type { Page } from '@tam/core/contract/output';
 import type { InputOf } from '@tam/core/contract/route';
 import type { taskRoutes } from '@tam/core/tasks/contract';
-import { OPEN_STATUSES, PRIORITIES, type Task } from '@tam/core/tasks/entities';
-import { orderOf, STATUS_RANK } from '@tam/core/tasks/lists';
+import type { Task } from '@tam/core/tasks/entities';
+import { orderOf } from '@tam/core/tasks/lists';
 import { searchWords } from '@tam/core/tasks/search';
 import { sql, type SqlBool } from 'kysely';
 import { visibleMemberId } from '../../access/review';
 import { tasksSeenBy } from '../../access/tasks';
 import type { Read } from '../../platform/context';
 import { paged } from '../../platform/database/paging';
-import { assertKnown, sourceName } from './source';
-
-const statusRank = sql`(${sql.lit(JSON.stringify(STATUS_RANK))}::jsonb -> status)::integer`;
-const priorityRank = sql`array_position(array[${sql.join(PRIORITIES.map((each) => sql.lit(each)))}], priority)`;
+import { hasOpenStatus, priorityRank, sourceName, statusRank } from './columns';
+import { assertKnown } from './source';
 
 const containing = (word: string): string => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
 
@@ -38,7 +36,7 @@ export async function listTasks(
     view === 'assigned' ? memberId !== read.actor.id : !(view ?? input.memberId ?? input.sourceId);
   if (unbounded) tasks = tasks.where(tasksSeenBy(read.actor));
 
-  if (view === 'open' || view === 'upcoming') tasks = tasks.where('status', 'in', OPEN_STATUSES);
+  if (view === 'open' || view === 'upcoming') tasks = tasks.where(hasOpenStatus);
   if (view === 'upcoming') tasks = tasks.where('dueDate', '>', read.today);
   if (view === 'done') tasks = tasks.where('status', '=', sql.lit('done' as const));
   for (const field of ['status', 'source', 'sourceId', 'runId'] as const) {

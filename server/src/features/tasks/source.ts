@@ -10,13 +10,6 @@ interface FoundSource {
 
 const ANY_SOURCE = 'project, process or meeting';
 
-/** The name of the project, process or meeting of a row of `tasks`. */
-export const sourceName = sql<string | null>`case tasks.source
-  when 'project' then (select name from projects where id = tasks."sourceId")
-  when 'process' then (select name from processes where id = tasks."sourceId")
-  when 'meeting' then (select title from meetings where id = tasks."sourceId")
-end`;
-
 async function sourcesWithId({ db, companyId }: Scope, id: string): Promise<FoundSource[]> {
   const isIt = sql`id = ${id} and "companyId" = ${companyId} and "deletedAt" is null`;
   const { rows } = await sql<FoundSource>`

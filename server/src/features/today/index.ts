@@ -1,3 +1,5 @@
-import type { Feature } from '../../platform/feature';
+import { todayRoutes as routes } from '@tam/core/today/contract';
+import { query, type Feature } from '../../platform/feature';
+import { getToday } from './get-today';
 
-export const today: Feature = { handlers: [] };
+export const today: Feature = { handlers: [query(routes.getToday, getToday)] };

@@ -1,0 +1,36 @@
+import type { Task } from '@tam/core/tasks/entities';
+import { MOST_ON_TODAY, UPCOMING_DAYS } from '@tam/core/tasks/today';
+import { instantAt } from '@tam/core/time/zones';
+import { sql, type AliasedRawBuilder } from 'kysely';
+import type { Read } from '../../platform/context';
+import { instantText } from '../../platform/database/sql';
+import { hasOpenStatus, priorityRank, sourceName } from './columns';
+
+const FIELDS = sql`
+  id, "companyId", title, description, priority, source, "sourceId", "runId", "creatorId", "assigneeId",
+  "dueDate", status, "declineReason", ${sourceName} as "sourceName",
+  ${instantText(sql`"createdAt"`)} as "createdAt",
+  ${instantText(sql`"updatedAt"`)} as "updatedAt",
+  ${instantText(sql`"completedAt"`)} as "completedAt"`;
+
+/** The caller's tasks that are on Today, or soon will be, in order of arrival. Core picks and sorts the list. */
+export const tasksToday = ({ actor, today }: Read): AliasedRawBuilder<Task[], 'tasks'>[] => [
+  sql<Task[]>`(select coalesce(json_agg(task), '[]') from (
+    select ${FIELDS} from (
+      (
+        select * from tasks where "assigneeId" = ${actor.id} and ${hasOpenStatus} and "dueDate" <= ${today}
+        order by ${priorityRank}, "dueDate", "createdAt", seq limit ${sql.lit(MOST_ON_TODAY)}
+      ) union all (
+        select * from tasks
+        where "assigneeId" = ${actor.id} and status = 'done' and "countedOn" >= ${today}::date - 2
+          and "completedAt" >= ${instantAt(today, '00:00', actor.timezone)}
+        order by ${priorityRank}, "dueDate", "createdAt", seq limit ${sql.lit(MOST_ON_TODAY)}
+      ) union all (
+        select * from tasks
+        where "assigneeId" = ${actor.id} and ${hasOpenStatus}
+          and "dueDate" > ${today} and "dueDate" <= ${today}::date + ${sql.lit(UPCOMING_DAYS)}
+        order by "dueDate", seq limit ${sql.lit(MOST_ON_TODAY)}
+      )
+    ) as tasks order by seq
+  ) as task)`.as('tasks'),
+];
