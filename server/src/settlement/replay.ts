@@ -30,9 +30,14 @@ export interface Replay {
   affectsLaterDays: boolean;
 }
 
-function factsByDate(ledger: Ledger, now: Instant): Replay['factsOn'] {
+function factsByDate(ledger: Ledger, from: LocalDate, now: Instant): Replay['factsOn'] {
   const { schedule } = ledger;
-  const checkIns = dateCheckIns(schedule, ledger.checkIns);
+  // A window opens at most 4 hours before its date, and a clock-out looks back at most 18.
+  const since = instantAt(addDays(from, -1), '00:00', rulesOn(schedule, from).timezone);
+  const checkIns = dateCheckIns(
+    schedule,
+    ledger.checkIns.filter(({ at }) => at >= since),
+  );
   return (date) => {
     const onDate = (fact: { date: LocalDate }): boolean => fact.date === date;
     return {
@@ -86,7 +91,7 @@ export function startOfReplay(ledger: Ledger, changedFrom: LocalDate | null, now
 
 export function replay(ledger: Ledger, from: LocalDate, pass: Pass, now: Instant): Replay {
   const today = calendarDateAt(ledger.schedule, now);
-  const factsOn = factsByDate(ledger, now);
+  const factsOn = factsByDate(ledger, from, now);
   // A shift that starts just after midnight begins with its clock-in, on the evening before.
   const hasBegun = ({ day, checkIns }: DayFacts): boolean =>
     day.date <= today || checkIns.some((checkIn) => checkIn.at <= now);
