@@ -1,10 +1,10 @@
 import { refused } from '@tam/core/contract/problem';
 import { monthOf, type LocalDate } from '@tam/core/time/dates';
 import { monthInWords } from '@tam/core/time/words';
-import type { Tx } from '../platform/context';
+import type { Scope, Tx } from '../platform/context';
 
 /** The last date whose figures may not change. Locking is company-wide, so it holds for the transaction. */
-export async function lockedThrough({ db, companyId }: Tx): Promise<LocalDate | null> {
+export async function lockedThrough({ db, companyId }: Scope): Promise<LocalDate | null> {
   const company = await db
     .selectFrom('companies')
     .select('lockedThrough')

@@ -6,6 +6,7 @@ import type { DailyTables } from './daily';
 import type { LeaveTables } from './leave';
 import type { NotificationTables } from './notifications';
 import type { ReceiptTables } from './receipts';
+import type { ReportTables } from './reports';
 import type { RewardTables } from './rewards';
 import type { ScheduleTables } from './schedule';
 import type { SourceTables } from './sources';
@@ -22,6 +23,7 @@ export interface Tables
     LeaveTables,
     NotificationTables,
     ReceiptTables,
+    ReportTables,
     RewardTables,
     ScheduleTables,
     SourceTables,
