@@ -36,7 +36,7 @@ export async function createServer(parts: Parts): Promise<Server> {
   const { settings } = parts;
   await migrate(settings.DATABASE_URL);
 
-  const http = await createHttp(settings);
+  const http = await createHttp(parts);
   const database = connect(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
   const sockets = createSockets((token) => authenticate(runtime, token));
   const channel = await openChannel(settings.DATABASE_URL, {
@@ -76,6 +76,5 @@ export async function createServer(parts: Parts): Promise<Server> {
     await channel.close();
     await database.close();
   });
-  if (settings.RUN_JOBS) await jobs.start();
   return { http, runtime, jobs, tick };
 }

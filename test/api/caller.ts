@@ -38,11 +38,10 @@ export function callerOf(url: string, token?: string) {
     const socket = new WebSocket(`${url.replace('http', 'ws')}/live`);
     const hints: { topic: string; id: string | null }[] = [];
     const closed = once(socket, 'close').then(([code]) => code);
-    socket.on('message', (message) => hints.push(JSON.parse(String(message))));
+    socket.once('message', () => socket.on('message', (message) => hints.push(JSON.parse(String(message)))));
     await once(socket, 'open');
-    socket.send(JSON.stringify({ token }));
-    // The server pings as soon as it has let a socket in.
-    await Promise.race([once(socket, 'ping'), closed]);
+    socket.send(JSON.stringify({ token, confirm: true }));
+    await Promise.race([once(socket, 'message'), closed]);
     return { hints, closed, close: () => socket.close() };
   }
 

@@ -33,7 +33,6 @@ export async function startServer({ env, parts }: ServerOptions = {}) {
     SESSION_SECRET: 'a secret that only the tests ever use',
     SESSION_IDLE_DAYS: '3650',
     TILE_URL: 'http://127.0.0.1:1/{z}/{x}/{y}.png',
-    RUN_JOBS: 'false',
     LOG_LEVEL: 'error',
     ...env,
   });

@@ -6,6 +6,9 @@ import { badInput } from './problem';
 /** A write is accepted, and its receipt kept, for this long after the user acted. */
 export const LONGEST_WAIT_DAYS = 366;
 
+/** Every answer carries the server's clock in this header. */
+export const SERVER_TIME_HEADER = 'x-server-time';
+
 /** Any year passes, since only the difference between two readings of a device's clock counts. */
 const deviceClock = z.iso.datetime({ offset: true, error: 'Must be an ISO 8601 instant.' }).max(40);
 

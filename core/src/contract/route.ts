@@ -39,8 +39,8 @@ export const paramNames = (route: Route): string[] =>
 
 export const statusOf = (route: Route): number => route.status ?? ((route.output ?? route.file) ? 200 : 204);
 
-type Params<Path> = Path extends `${string}:${infer Name}/${infer Rest}`
-  ? Record<Name, string> & Params<Rest>
+export type PathParams<Path> = Path extends `${string}:${infer Name}/${infer Rest}`
+  ? Record<Name, string> & PathParams<Rest>
   : Path extends `${string}:${infer Name}`
     ? Record<Name, string>
     : unknown;
@@ -49,10 +49,13 @@ type Sent<R, Part extends string> = R extends Record<Part, infer Schema> ? z.inp
 type Parsed<R, Part extends string> = R extends Record<Part, infer Schema> ? z.output<Schema> : unknown;
 
 /** What a caller sends: the path's parameters, the query and the body, as one object. */
-export type RequestOf<R extends Route> = object & Params<R['path']> & Sent<R, 'query'> & Sent<R, 'body'>;
+export type RequestOf<R extends Route> = object & PathParams<R['path']> & Sent<R, 'query'> & Sent<R, 'body'>;
 
 /** The same, as a handler receives it: checked, tidied and with its defaults. */
-export type InputOf<R extends Route> = object & Params<R['path']> & Parsed<R, 'query'> & Parsed<R, 'body'>;
+export type InputOf<R extends Route> = object &
+  PathParams<R['path']> &
+  Parsed<R, 'query'> &
+  Parsed<R, 'body'>;
 
 export interface FileAnswer {
   content: Uint8Array | string;

@@ -44,3 +44,7 @@ export const datesIn = ({ from, to }: DateRange): LocalDate[] =>
 
 /** Spells a date by a dayjs pattern, such as `ddd D MMM`. */
 export const spellDate = (date: LocalDate, pattern: string): string => dayjs.utc(date).format(pattern);
+
+/** Of two dates, or of two instants. */
+export const earliest = (a: string, b: string): string => (a < b ? a : b);
+export const latest = (a: string, b: string): string => (a > b ? a : b);

@@ -24,6 +24,7 @@ const settings = z
     MAIL_FROM: z.string().optional(),
     EXPO_ACCESS_TOKEN: z.string().optional(),
     TILE_URL: z.string().default('https://tile.openstreetmap.org/{z}/{x}/{y}.png'),
+    TILE_ATTRIBUTION: z.string().default('© OpenStreetMap contributors'),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   })
   .refine((all) => !all.SMTP_URL || all.MAIL_FROM, {

@@ -9,3 +9,7 @@ export const anyOf = <Value>(values: readonly Value[]): RawBuilder<Value> => sql
 /** An instant inside JSON that PostgreSQL builds, which would otherwise spell it differently. */
 export const instantText = (value: RawBuilder<unknown>): RawBuilder<string> =>
   sql`to_char(${value}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+/** The rows of a subquery as a JSON array, so that one round trip can bring several lists. */
+export const listOf = <Row = unknown>(rows: RawBuilder<unknown>): RawBuilder<Row[]> =>
+  sql`(select coalesce(json_agg(item), '[]') from (${rows}) as item)`;

@@ -1,10 +1,11 @@
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
+import { SERVER_TIME_HEADER } from '@tam/core/contract/action-time';
 import { notFound } from '@tam/core/contract/problem';
 import fastify, { LogController, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import type { Settings } from '../settings';
+import type { Parts } from '../context';
 import { sendProblem } from './problems';
 import { compileValidator } from './schemas';
 
@@ -22,7 +23,7 @@ const CONTENT_POLICY = {
 };
 
 /** Fastify with its plumbing, and no route of the product yet. */
-export async function createHttp(settings: Settings): Promise<FastifyInstance> {
+export async function createHttp({ settings, clock }: Parts): Promise<FastifyInstance> {
   const http = fastify({
     logger: { level: settings.LOG_LEVEL },
     // Fastify's own request lines hold the address, and with it searches and invite codes.
@@ -41,6 +42,10 @@ export async function createHttp(settings: Settings): Promise<FastifyInstance> {
   http.setSerializerCompiler(() => JSON.stringify);
   http.setErrorHandler(sendProblem);
   http.setNotFoundHandler((request, reply) => sendProblem(notFound('address'), request, reply));
+  http.addHook('onSend', (_request, reply, _body, done) => {
+    reply.header(SERVER_TIME_HEADER, clock.now());
+    done();
+  });
   http.addHook('onResponse', (request, { statusCode: status, elapsedTime: ms }, done) => {
     const line = { method: request.method, route: request.routeOptions.url, status, ms: Math.round(ms) };
     request.log[status < 400 ? 'debug' : 'info'](line, 'Answered');

@@ -19,7 +19,7 @@ interface Line {
 const GREETING_WAIT_MS = 10_000;
 const PING_EVERY_MS = 45_000;
 const CLOSED_TRY_AGAIN = 1013;
-const greeting = z.object({ token: z.string() });
+const greeting = z.object({ token: z.string(), confirm: z.boolean().optional() });
 
 /** The open sockets of this process, by member and by company. */
 export function createSockets(authenticate: (token: string) => Promise<Actor>): Sockets {
@@ -41,12 +41,13 @@ export function createSockets(authenticate: (token: string) => Promise<Actor>): 
   }
 
   async function greet(socket: WebSocket, message: string): Promise<void> {
-    const line = { socket, token: greeting.parse(JSON.parse(message)).token };
-    const actor = await authenticate(line.token);
+    const { token, confirm } = greeting.parse(JSON.parse(message));
+    const line = { socket, token };
+    const actor = await authenticate(token);
     if (socket.readyState !== socket.OPEN) return;
     join(actor.id, line);
     join(actor.companyId, line);
-    socket.ping();
+    if (confirm) socket.send(JSON.stringify({ ready: true }));
   }
 
   return {

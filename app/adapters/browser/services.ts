@@ -1,0 +1,22 @@
+import type { Services } from '../../src/ports';
+import { serverAuth } from '../common/auth';
+import { anyDevice } from '../common/device';
+import { deviceLocation } from '../common/location';
+import { browserCamera } from './camera';
+import { browserFiles } from './files';
+import { browserPush } from './push';
+import { browserStorage } from './storage';
+
+export function browserServices(serverUrl: string): Services {
+  const server = { get: () => serverUrl };
+  return {
+    server,
+    auth: serverAuth(server, browserStorage.values, browserStorage.values),
+    push: browserPush,
+    camera: browserCamera,
+    location: deviceLocation,
+    storage: browserStorage,
+    files: browserFiles,
+    device: { ...anyDevice, kind: 'browser' },
+  };
+}

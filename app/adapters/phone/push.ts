@@ -1,0 +1,3 @@
+import type { PushService } from '../../src/ports/push';
+
+export const phonePush: PushService = { getToken: () => Promise.resolve(null) };

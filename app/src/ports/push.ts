@@ -1,0 +1,3 @@
+export interface PushService {
+  getToken(): Promise<string | null>;
+}

@@ -1,0 +1,97 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer, type LinkingOptions, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { signedOutScreens } from '../features/accounts/screens';
+import { PhoneAlerts } from '../features/notifications/phone-alerts';
+import type { Screens } from '../navigation/screens';
+import { useColors, useWide } from '../ui/theme';
+import { ScreenGuard } from './screen-guard';
+import { stackedScreens, tabScreens } from './screens';
+import { Sidebar } from './sidebar';
+import { TabBar } from './tab-bar';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const NO_HEADER = { headerShown: false };
+
+const pathsOf = (screens: Screens): Record<string, string> =>
+  Object.fromEntries(Object.entries(screens).map(([name, { path }]) => [name, path]));
+
+const linkingOf = (
+  initialRouteName: 'Tabs' | 'SignIn',
+  screens: object,
+): LinkingOptions<ReactNavigation.RootParamList> => ({
+  prefixes: ['tam://'],
+  config: { path: 'app', initialRouteName, screens },
+});
+
+const SIGNED_OUT_LINKS = linkingOf('SignIn', pathsOf(signedOutScreens));
+const SIGNED_IN_LINKS = linkingOf('Tabs', {
+  Tabs: { screens: pathsOf(tabScreens) },
+  ...pathsOf(stackedScreens),
+});
+
+const declare = (Screen: typeof Stack.Screen | typeof Tab.Screen, screens: Screens): ReactNode =>
+  Object.entries(screens).map(([name, { component, role }]) => (
+    <Screen
+      key={name}
+      name={name}
+      component={component}
+      layout={({ children }: { children: ReactNode }) => <ScreenGuard role={role}>{children}</ScreenGuard>}
+    />
+  ));
+
+const SIGNED_OUT = declare(Stack.Screen, signedOutScreens);
+const STACKED = declare(Stack.Screen, stackedScreens);
+const TABS = declare(Tab.Screen, tabScreens);
+
+function useNavigationTheme(): Theme {
+  const background = useColors().ground;
+  return useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }), [background]);
+}
+
+function Tabs(): ReactNode {
+  const wide = useWide();
+  return (
+    <Tab.Navigator
+      screenOptions={NO_HEADER}
+      backBehavior="history"
+      tabBar={({ state, navigation }) =>
+        !wide && <TabBar current={state.routeNames[state.index]} onPick={(tab) => navigation.navigate(tab)} />
+      }
+    >
+      {TABS}
+    </Tab.Navigator>
+  );
+}
+
+export function SignedOutNavigator(): ReactNode {
+  return (
+    <NavigationContainer linking={SIGNED_OUT_LINKS} theme={useNavigationTheme()}>
+      <Stack.Navigator screenOptions={NO_HEADER}>{SIGNED_OUT}</Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+export function SignedInNavigator(): ReactNode {
+  const [ready, setReady] = useState(false);
+  return (
+    <NavigationContainer
+      linking={SIGNED_IN_LINKS}
+      theme={useNavigationTheme()}
+      onReady={() => setReady(true)}
+    >
+      <View style={{ flex: 1, flexDirection: 'row' }}>
+        {useWide() && <Sidebar />}
+        <Stack.Navigator screenOptions={NO_HEADER}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          {STACKED}
+        </Stack.Navigator>
+      </View>
+      {ready && <PhoneAlerts />}
+    </NavigationContainer>
+  );
+}

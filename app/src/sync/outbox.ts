@@ -1,0 +1,147 @@
+import type { Problem } from '@tam/core/contract/problem';
+import type { OutputOf, RequestOf, Route } from '@tam/core/contract/route';
+import { toInstant, type Instant } from '@tam/core/time/instants';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { TIMEOUT_MS } from './api';
+import type { Entry } from './outbox-entries';
+import { createLane, type LaneEvents, type LaneParts } from './outbox-lane';
+
+export const UNDO_MS = 4000;
+
+export type Outcome<Answer = unknown> =
+  | { state: 'sent'; answer: Answer }
+  | { state: 'refused'; problem: Problem }
+  /** Kept on the device, and sent by itself later. */
+  | { state: 'saved' };
+
+export interface Outbox {
+  /** True from a failed attempt until the next answer from the server. */
+  stalled: StoreApi<boolean>;
+  /** Stores a write, then sends it, and gives its key. An undoable one is held for UNDO_MS or until the next write. */
+  add<R extends Route>(route: R, input: RequestOf<R>, label: string, options?: { undoable: boolean }): string;
+  /** As `add`, with one large base64 field kept in the blob store. */
+  upload<R extends Route>(
+    route: R,
+    input: RequestOf<R>,
+    label: string,
+    field: keyof RequestOf<R> & string,
+  ): Promise<string>;
+  /** What became of a write that was just added, as soon as that is known and after 10 s at the latest. */
+  outcome<R extends Route>(key: string): Promise<Outcome<OutputOf<R>>>;
+  /** Drops a write that is held or was refused. Any other may have reached the server, and stays. */
+  discard(key: string): boolean;
+  retry(key: string): void;
+  /** Tries now, without waiting out a backoff. */
+  flush(): Promise<void>;
+  /** Ends the time for Undo. */
+  release(): void;
+  stop(): void;
+}
+
+interface OutboxParts extends LaneParts {
+  now(): Instant;
+  onSent(entry: Entry): void;
+  /** Called for a refusal that nobody is waiting for. */
+  onRefused(entry: Entry, problem: Problem): void;
+}
+
+export function createOutbox(parts: OutboxParts): Outbox {
+  const { entries, storage, device } = parts;
+  const all = entries.list.getState;
+  const stalled = createStore(() => false);
+  const listeners = new Map<string, (outcome: Outcome) => void>();
+  let undoTime: ReturnType<typeof setTimeout> | undefined;
+
+  function tell(key: string, outcome: Outcome): boolean {
+    listeners.get(key)?.(outcome);
+    stalled.setState(outcome.state === 'saved');
+    return listeners.delete(key);
+  }
+
+  const events: LaneEvents = {
+    onSent(entry, answer) {
+      parts.onSent(entry);
+      tell(entry.key, { state: 'sent', answer });
+    },
+    onRefused(entry, problem) {
+      if (!tell(entry.key, { state: 'refused', problem })) parts.onRefused(entry, problem);
+    },
+    onStalled: (waiting) => waiting.forEach(({ key }) => tell(key, { state: 'saved' })),
+  };
+  const lanes = [createLane('writes', parts, events), createLane('uploads', parts, events)];
+
+  async function flush(): Promise<void> {
+    if (all().some(({ state }) => state === 'held')) undoTime ??= setTimeout(release, UNDO_MS);
+    await Promise.all(lanes.map((lane) => lane.flush()));
+  }
+
+  function endUndoTime(): void {
+    clearTimeout(undoTime);
+    undoTime = undefined;
+    for (const entry of all()) if (entry.state === 'held') entries.save({ ...entry, state: 'waiting' });
+  }
+
+  function release(): void {
+    endUndoTime();
+    void flush();
+  }
+
+  function append(entry: Omit<Entry, 'order'>): string {
+    endUndoTime();
+    entries.save({ ...entry, order: (all().at(-1)?.order ?? 0) + 1 });
+    void flush();
+    return entry.key;
+  }
+
+  function newEntry(route: Route, input: object, label: string): Omit<Entry, 'order'> {
+    // A create gets its id here, so that later writes can name it before the server has seen it.
+    const needsId =
+      route.status === 201 && route.body && 'id' in route.body.shape && !('id' in input && input.id);
+    return {
+      key: device.newId(),
+      route: route.name,
+      input: needsId ? { ...input, id: device.newId() } : input,
+      label,
+      deviceAt: toInstant(device.now()),
+      at: parts.now(),
+      state: 'waiting',
+    };
+  }
+
+  return {
+    stalled,
+    flush,
+    release,
+    add: (route, input, label, options) =>
+      append({ ...newEntry(route, input, label), state: options?.undoable ? 'held' : 'waiting' }),
+    async upload(route, input, label, field) {
+      const entry = newEntry(route, { ...input, [field]: '' }, label);
+      await storage.blobs.put(entry.key, String(input[field]));
+      return append({ ...entry, attachment: field });
+    },
+    outcome: (key) =>
+      new Promise((resolve) => {
+        const patience = setTimeout(() => tell(key, { state: 'saved' }), TIMEOUT_MS);
+        listeners.set(key, (outcome) => {
+          clearTimeout(patience);
+          resolve(outcome as never);
+        });
+      }),
+    discard(key) {
+      const entry = all().find((each) => each.key === key);
+      if (entry?.state !== 'held' && entry?.state !== 'refused') return false;
+      entries.remove(key);
+      if (entry.attachment) void storage.blobs.remove(key);
+      return true;
+    },
+    retry(key) {
+      const entry = all().find((each) => each.key === key);
+      if (entry?.state === 'refused')
+        append({ ...entry, state: 'waiting', serverErrors: 0, refusal: undefined });
+    },
+    stop() {
+      clearTimeout(undoTime);
+      for (const lane of lanes) lane.stop();
+    },
+  };
+}

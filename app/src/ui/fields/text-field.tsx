@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
+import { useColors } from '../theme';
+import { Field, useBox, type FieldProps } from './field';
+
+export type TextFieldProps = FieldProps<string> & Omit<TextInputProps, 'value' | 'onChange'>;
+
+/** The input alone, where a placeholder says enough: a search, or a line that adds an item. */
+export function TextBox({
+  label,
+  error,
+  value,
+  onChange,
+  grow,
+  multiline,
+  ...rest
+}: TextFieldProps): ReactNode {
+  const { plain, muted } = useColors();
+  return (
+    <TextInput
+      aria-label={label}
+      value={value ?? ''}
+      onChangeText={onChange}
+      multiline={multiline}
+      placeholderTextColor={muted}
+      style={[
+        useBox(error) as TextStyle,
+        // Safari zooms the page in on any input whose text is under 16 px.
+        { color: plain, fontSize: 16, minWidth: 0 },
+        grow && { flex: 1 },
+        multiline && { minHeight: 88, textAlignVertical: 'top' },
+      ]}
+      {...rest}
+    />
+  );
+}
+
+export function TextField({ hint, grow, ...box }: TextFieldProps): ReactNode {
+  return (
+    <Field label={box.label} hint={hint} error={box.error} grow={grow}>
+      <TextBox {...box} />
+    </Field>
+  );
+}

@@ -1,0 +1,37 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import type { PagedReading } from '../sync/use-read';
+import { Stack } from './layout';
+import { Loaded } from './loaded';
+import { space } from './theme';
+
+interface Props<Item> {
+  reading: Omit<PagedReading<Item>, 'unsent'>;
+  keyOf: (item: Item) => string;
+  /** Rows are recycled as they scroll, so one that holds state of its own needs a `key`. */
+  row: (item: Item) => ReactElement;
+  /** Tells apart rows of different shapes, such as headings. */
+  kindOf?: (item: Item) => string;
+  header?: ReactNode;
+  footer?: ReactElement;
+  empty: ReactNode;
+}
+
+/** A list of any length, which fetches its next page as it nears the end. Put it in a `<Screen scroll={false}>`. */
+export function List<Item>({ reading, keyOf, row, kindOf, header, footer, empty }: Props<Item>): ReactNode {
+  return (
+    <FlashList
+      data={reading.error?.status === 403 ? [] : (reading.data ?? [])}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      renderItem={({ item }) => row(item)}
+      onEndReached={reading.loadMore}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ padding: space.md }}
+      ListHeaderComponent={header ? <Stack style={{ paddingBottom: space.md }}>{header}</Stack> : null}
+      ListFooterComponent={footer}
+      ListEmptyComponent={<Loaded reading={reading}>{() => empty}</Loaded>}
+    />
+  );
+}

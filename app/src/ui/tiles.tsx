@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Inline, Stack } from './layout';
+import { Text } from './text';
+import { RADIUS, useColors, type Tone } from './theme';
+
+/** Totals at a glance. */
+export function Tiles({
+  tiles,
+}: {
+  tiles: { label: string; value: string | number; tone?: Tone }[];
+}): ReactNode {
+  const block = { flexGrow: 1, minWidth: 96, borderRadius: RADIUS, backgroundColor: useColors().surface };
+  return (
+    <Inline wrap align="stretch">
+      {tiles.map(({ label, value, tone }) => (
+        <Stack
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          gap="none"
+          pad="md"
+          style={block}
+        >
+          <Text variant="figure" tone={tone}>
+            {value}
+          </Text>
+          <Text variant="small" tone="muted">
+            {label}
+          </Text>
+        </Stack>
+      ))}
+    </Inline>
+  );
+}
