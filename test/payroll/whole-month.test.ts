@@ -121,7 +121,8 @@ test('a whole month for 45 people exports the figures worked out apart from the 
   }
 
   const daysOf = (name: string) => Daily.filter((row) => row.Name === name);
-  expect(Daily).toHaveLength(43 * 31 + 17 + 13);
+  // The joiner has days from the 14th, when she signed up, and the leaver has them up to the 13th.
+  expect(Daily).toHaveLength(43 * 31 + 18 + 13);
   expect(daysOf('Crew night 1')[26]).toMatchObject({
     Date: new Date(march(27)),
     Status: 'Present',

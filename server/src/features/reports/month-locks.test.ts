@@ -35,7 +35,7 @@ test("only an admin locks, and only once the last night shift's day has closed",
     lockedThrough: '2027-02-28',
   });
   // No job ran all month, so locking itself had to judge the days.
-  expect((await employee.get('/reports/attendance?month=2027-02')).items).toMatchObject([{ daysAbsent: 16 }]);
+  expect((await employee.get('/reports/attendance?month=2027-02')).items).toMatchObject([{ daysAbsent: 15 }]);
 });
 
 test('a lock takes in the months before it, and reopening those after it, on the record', async () => {

@@ -44,7 +44,8 @@ test('the report follows days that stop existing', async () => {
   const { admin, employee } = await createOffice(server);
   await server.goTo('2027-03-02 08:00');
   const absences = async (month: string) => (await employee.get(`/reports/attendance?month=${month}`)).items;
-  expect(await absences('2027-02')).toMatchObject([{ daysAbsent: 20 }]);
+  // Nobody is absent on the 1st, the day on which the workplace was added.
+  expect(await absences('2027-02')).toMatchObject([{ daysAbsent: 19 }]);
 
   await admin.patch(`/members/${employee.id}`, { startDate: '2027-02-22' });
   expect(await absences('2027-02')).toMatchObject([{ daysAbsent: 5 }]);
