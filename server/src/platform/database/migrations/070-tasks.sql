@@ -67,3 +67,4 @@ create table task_comments (
   foreign key ("companyId", "authorId") references members ("companyId", id)
 );
 create index on task_comments ("taskId");
+create index on task_comments ("authorId");
