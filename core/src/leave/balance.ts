@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { daysBetween, type LocalDate } from '../time/dates';
+import { daysBetween, earliest, latest, type LocalDate } from '../time/dates';
 import { sumDays, type YearDays } from './count';
 import type { LeaveBalance } from './entities';
 
@@ -69,8 +69,8 @@ export function proRata(
   { startDate, endDate }: { startDate: LocalDate; endDate: LocalDate | null },
 ): number | null {
   const [first, last] = [`${year}-01-01`, `${year}-12-31`];
-  const worked =
-    daysBetween(startDate > first ? startDate : first, endDate && endDate < last ? endDate : last) + 1;
+  const worked = daysBetween(latest(startDate, first), earliest(endDate ?? last, last)) + 1;
   const whole = daysBetween(first, last) + 1;
-  return worked <= 0 || worked === whole ? null : Math.ceil((2 * allowance * worked) / whole) / 2;
+  const share = Math.ceil((2 * allowance * worked) / whole) / 2;
+  return share > 0 && share < allowance ? share : null;
 }

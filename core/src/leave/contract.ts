@@ -84,10 +84,10 @@ export const leaveRoutes = routes({
   getLeaveFacts: {
     method: 'GET',
     path: '/leave-facts',
-    summary: 'What a form needs to count and check a request of the caller that starts in a year',
+    summary: 'What a form needs to count and check a request that starts in a year',
     role: 'employee',
     topics: ['leave', 'schedule', 'company'],
-    query: z.object({ year }),
+    query: z.object({ year, memberId }),
     output: leaveFacts,
   },
   getLeaveCalendar: {
@@ -102,10 +102,10 @@ export const leaveRoutes = routes({
   listLeaveEntitlements: {
     method: 'GET',
     path: '/leave-entitlements',
-    summary: "Each active member's allowance and balance in one year",
+    summary: 'The allowance and balance in one year of every active member, or of the one named',
     role: 'admin',
     topics: ['leave', 'company'],
-    query: z.object({ year, ...input.paging }),
+    query: z.object({ year, memberId, ...input.paging }),
     output: page(leaveEntitlement),
   },
   setLeaveAllowance: {

@@ -16,6 +16,8 @@ export const leaveRequest = z.object({
   days: z.number(),
   reason: z.string(),
   status: leaveStatus,
+  /** The member, or a reviewer who entered it for them. */
+  authorId: output.id,
   createdAt: output.instant,
   approverId: output.id.nullable(),
   decidedAt: output.instant.nullable(),

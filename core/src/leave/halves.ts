@@ -19,3 +19,16 @@ export function halvesOn(span: LeaveSpan, date: LocalDate): { morning: boolean; 
   const afternoon = !(span.halfEnd && date === span.end);
   return { morning: !afternoon || !(span.halfStart && date === span.start), afternoon };
 }
+
+/** The span of a request, whose half-day flags may be left out. */
+export const spanOf = (request: {
+  start: LocalDate;
+  end: LocalDate;
+  halfStart?: boolean | null;
+  halfEnd?: boolean | null;
+}): LeaveSpan => ({
+  start: request.start,
+  end: request.end,
+  halfStart: request.halfStart ?? false,
+  halfEnd: request.halfEnd ?? false,
+});

@@ -1,6 +1,7 @@
 import { spellDate, type LocalDate } from '../time/dates';
 import { counted, dateInWords } from '../time/words';
 import type { LeaveCount, YearDays } from './count';
+import type { LeaveBalance } from './entities';
 import { halvesOn, type LeaveSpan, type LeaveType } from './halves';
 
 const WEEK_DAYS = 7;
@@ -41,3 +42,18 @@ export function countInWords({ days, dates }: LeaveCount): string {
   ];
   return (notes.length > 0 ? `${notes.join(', ')}: ` : '') + counted(days, 'day');
 }
+
+/** "+1.5 days" or "-1 day". */
+export const signedDays = (days: number): string => `${days > 0 ? '+' : ''}${counted(days, 'day')}`;
+
+/** "Allowance 12 days · carried over +3 days". */
+export const balanceInWords = ({ allowance, carriedOver, adjustments }: LeaveBalance): string =>
+  [
+    `Allowance ${counted(allowance, 'day')}`,
+    ...(carriedOver === 0 ? [] : [`carried over ${signedDays(carriedOver)}`]),
+    ...(adjustments === 0 ? [] : [`adjusted ${signedDays(adjustments)}`]),
+  ].join(' · ');
+
+/** "Annual leave · 3.5 days". */
+export const costInWords = ({ type, days }: { type: LeaveType; days: number }): string =>
+  `${LEAVE_TYPE_NAMES[type]} · ${counted(days, 'day')}`;

@@ -1,6 +1,6 @@
 import type { Schedule } from '../schedule/schedule';
 import { scheduledDay } from '../schedule/scheduled-day';
-import { monthRange, type Month } from '../time/dates';
+import { latest, monthRange, type Month } from '../time/dates';
 import type { Instant } from '../time/instants';
 
 /** When the month's last day has closed for everyone who has one: after a night shift, the next morning. */
@@ -8,7 +8,5 @@ export function monthClosesAt(schedules: Schedule[], month: Month): Instant {
   const lastDate = monthRange(month).to;
   const lastDays = schedules.map((schedule) => scheduledDay(schedule, lastDate));
   const existing = lastDays.filter((day) => day.employed);
-  return (existing.length > 0 ? existing : lastDays)
-    .map((day) => day.closesAt)
-    .reduce((latest, closesAt) => (closesAt > latest ? closesAt : latest));
+  return (existing.length > 0 ? existing : lastDays).map((day) => day.closesAt).reduce(latest);
 }

@@ -3,3 +3,6 @@ export const toHours = (minutes: number): number => Math.round((minutes * 100) /
 
 export const onTimeRate = ({ completed, onTime }: { completed: number; onTime: number }): number | null =>
   completed === 0 ? null : onTime / completed;
+
+export const totalOf = <Field extends string>(rows: Record<Field, number>[], field: Field): number =>
+  rows.reduce((sum, row) => sum + row[field], 0);

@@ -1,10 +1,14 @@
+import { lazy } from 'react';
 import type { Screens } from '../../navigation/screens';
-import { Unbuilt } from '../../navigation/unbuilt';
 
 export const leaveScreens = {
-  Leave: { path: 'leave', component: Unbuilt },
-  LeaveRequest: { path: 'leave/new', component: Unbuilt },
-  LeaveCalendar: { path: 'leave/calendar', component: Unbuilt },
-  LeaveSettings: { path: 'admin/leave', component: Unbuilt, role: 'admin' },
-  Entitlement: { path: 'admin/members/:id/leave', component: Unbuilt, role: 'admin' },
+  Leave: { path: 'leave', component: lazy(() => import('./leave-screen')) },
+  LeaveRequest: { path: 'leave/new', component: lazy(() => import('./request-screen')) },
+  LeaveCalendar: { path: 'leave/calendar', component: lazy(() => import('./calendar-screen')) },
+  LeaveSettings: { path: 'admin/leave', component: lazy(() => import('./settings-screen')), role: 'admin' },
+  Entitlement: {
+    path: 'admin/members/:id/leave',
+    component: lazy(() => import('./entitlement-screen')),
+    role: 'admin',
+  },
 } as const satisfies Screens;

@@ -1,7 +1,11 @@
+import { lazy } from 'react';
 import type { Screens } from '../../navigation/screens';
-import { Unbuilt } from '../../navigation/unbuilt';
 
 export const reportScreens = {
-  Reports: { path: 'reports', component: Unbuilt, role: 'manager' },
-  CloseMonth: { path: 'admin/close-month', component: Unbuilt, role: 'admin' },
+  Reports: { path: 'reports', component: lazy(() => import('./reports-screen')), role: 'manager' },
+  CloseMonth: {
+    path: 'admin/close-month',
+    component: lazy(() => import('./close-month-screen')),
+    role: 'admin',
+  },
 } as const satisfies Screens;

@@ -4,26 +4,26 @@ import { yearOf, type LocalDate } from '@tam/core/time/dates';
 import type { Instant } from '@tam/core/time/instants';
 import { localDate } from '@tam/core/time/zones';
 import { sql, type RawBuilder } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Read } from '../../platform/context';
+import { listOf } from '../../platform/database/sql';
 
 type LedgerRow = Omit<LeaveLedger, 'firstYear'> & { id: string; joinedAt: Instant; startDate: LocalDate };
 
 const annualDays = (status: 'approved' | 'pending'): RawBuilder<unknown> =>
-  jsonArrayFrom(sql`(
+  listOf(sql`
     select charge.year, sum(charge.days) as days
     from leave_requests, jsonb_to_recordset(charges) as charge (year integer, days numeric)
-    where "memberId" = members.id and type = 'annual' and status = ${sql.lit(status)} group by 1)`);
+    where "memberId" = members.id and type = 'annual' and status = ${sql.lit(status)} group by 1`);
 
 const ledgerColumns = sql`
   members.id, "joinedAt", "startDate",
   json_build_object('leaveDaysPerYear', "leaveDaysPerYear", 'carryOverMaxDays', "carryOverMaxDays") as terms,
-  ${jsonArrayFrom(sql`(
+  ${listOf(sql`
     select "throughYear", "leaveDaysPerYear", "carryOverMaxDays" from past_leave_terms
-    where "companyId" = companies.id order by 1)`)} as "pastTerms",
-  ${jsonArrayFrom(sql`(
-    select "fromYear", days from leave_allowances where "memberId" = members.id order by 1)`)} as "ownAllowances",
-  ${jsonArrayFrom(sql`(select year, days from leave_adjustments where "memberId" = members.id)`)} as adjustments,
+    where "companyId" = companies.id order by 1`)} as "pastTerms",
+  ${listOf(sql`
+    select "fromYear", days from leave_allowances where "memberId" = members.id order by 1`)} as "ownAllowances",
+  ${listOf(sql`select year, days from leave_adjustments where "memberId" = members.id`)} as adjustments,
   ${annualDays('approved')} as taken,
   ${annualDays('pending')} as pending`;
 

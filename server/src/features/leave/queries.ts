@@ -33,13 +33,14 @@ export async function getLeaveBalance(
 
 export async function getLeaveFacts(
   read: Read,
-  { year = yearOf(read.today) }: InputOf<LeaveRoutes['getLeaveFacts']>,
+  { year = yearOf(read.today), ...input }: InputOf<LeaveRoutes['getLeaveFacts']>,
 ): Promise<LeaveFacts> {
+  const memberId = await visibleMemberId(read, input.memberId);
   const dates = { from: `${year}-01-01`, to: `${year + 1}-12-31` };
   const [schedule, ledger, booked] = await Promise.all([
-    loadSchedule(read, read.actor.id, dates),
-    loadLedger(read, read.actor.id),
-    loadBooked(read, read.actor.id, dates),
+    loadSchedule(read, memberId, dates),
+    loadLedger(read, memberId),
+    loadBooked(read, memberId, dates),
   ]);
   return { schedule, ledger, booked };
 }
@@ -59,14 +60,16 @@ export async function listLeaveAdjustments(
 
 export async function listLeaveEntitlements(
   read: Read,
-  { year = yearOf(read.today), ...paging }: InputOf<LeaveRoutes['listLeaveEntitlements']>,
+  { year = yearOf(read.today), memberId, ...paging }: InputOf<LeaveRoutes['listLeaveEntitlements']>,
 ): Promise<Page<LeaveEntitlement>> {
   const members = read.db
     .selectFrom('members')
     .select(['id as memberId', 'name', 'startDate', 'endDate'])
-    .where('companyId', '=', read.companyId)
-    .where('active', '=', true);
-  const page = await paged(members, paging, ['name', 'id']);
+    .where('companyId', '=', read.companyId);
+  const wanted = memberId
+    ? members.where('id', '=', await visibleMemberId(read, memberId))
+    : members.where('active', '=', true);
+  const page = await paged(wanted, paging, ['name', 'id']);
   const ledgerOf = await loadLedgers(
     read,
     page.items.map(({ memberId }) => memberId),

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { countLeave } from '@tam/core/leave/count';
 import { spanInWords } from '@tam/core/leave/words';
-import type { LocalDate } from '@tam/core/time/dates';
+import { earliest, latest, type LocalDate } from '@tam/core/time/dates';
 import { counted } from '@tam/core/time/words';
 import { sql } from 'kysely';
 import { loadPeople } from '../../access/people';
@@ -32,10 +32,10 @@ export async function recountLeave(
   if (requests.length === 0) return;
 
   const memberIds = [...new Set(requests.map((request) => request.memberId))];
-  const dates = requests.flatMap(({ start, end }) => [start, end]).sort();
+  const dates = requests.flatMap(({ start, end }) => [start, end]);
   const [people, schedules] = await Promise.all([
     loadPeople(tx, memberIds),
-    loadSchedules(tx, memberIds, { from: dates[0] ?? from, to: dates.at(-1) ?? from }),
+    loadSchedules(tx, memberIds, { from: dates.reduce(earliest), to: dates.reduce(latest) }),
   ]);
 
   const changed = [];

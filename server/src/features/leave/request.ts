@@ -4,6 +4,7 @@ import { requestProblem } from '@tam/core/leave/checks';
 import type { LeaveRoutes } from '@tam/core/leave/contract';
 import { countLeave } from '@tam/core/leave/count';
 import type { LeaveRequest } from '@tam/core/leave/entities';
+import { spanOf } from '@tam/core/leave/halves';
 import { spanInWords } from '@tam/core/leave/words';
 import { counted } from '@tam/core/time/words';
 import { assertMonthOpen } from '../../access/month-lock';
@@ -45,7 +46,7 @@ export async function requestLeave(
   ]);
   assertCanSee(write.actor, person);
 
-  const span = { start, end, halfStart: input.halfStart ?? false, halfEnd: input.halfEnd ?? false };
+  const span = spanOf(input);
   const count = countLeave(schedule, span);
   const problem = requestProblem(span, count, booked, ledger);
   if (problem) throw problem;
@@ -62,6 +63,7 @@ export async function requestLeave(
       charges: JSON.stringify(count.charges),
       reason: input.reason ?? '',
       status: 'pending',
+      authorId: write.actor.id,
       createdAt: write.actedAt,
     })
     .returningAll()

@@ -13,6 +13,7 @@ create table leave_requests (
   charges jsonb not null,
   reason text not null,
   status text not null check (status in ('pending', 'approved', 'rejected', 'cancelled')),
+  "authorId" uuid not null,
   "createdAt" timestamptz not null,
   "approverId" uuid,
   "decidedAt" timestamptz,
@@ -22,6 +23,7 @@ create table leave_requests (
   "cancelledAt" timestamptz,
   "cancelReason" text,
   foreign key ("companyId", "memberId") references members ("companyId", id),
+  foreign key ("companyId", "authorId") references members ("companyId", id),
   foreign key ("companyId", "approverId") references members ("companyId", id),
   foreign key ("companyId", "cancelledBy") references members ("companyId", id)
 );
