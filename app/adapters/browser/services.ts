@@ -1,9 +1,9 @@
 import type { Services } from '../../src/ports';
 import { serverAuth } from '../common/auth';
 import { anyDevice } from '../common/device';
-import { deviceLocation } from '../common/location';
 import { browserCamera } from './camera';
 import { browserFiles } from './files';
+import { browserLocation } from './location';
 import { browserPush } from './push';
 import { browserStorage } from './storage';
 
@@ -14,7 +14,7 @@ export function browserServices(serverUrl: string): Services {
     auth: serverAuth(server, browserStorage.values, browserStorage.values),
     push: browserPush,
     camera: browserCamera,
-    location: deviceLocation,
+    location: browserLocation,
     storage: browserStorage,
     files: browserFiles,
     device: { ...anyDevice, kind: 'browser' },

@@ -4,9 +4,9 @@ import type { Services } from '../../src/ports';
 import type { ServerAddress } from '../../src/ports/auth';
 import { serverAuth } from '../common/auth';
 import { anyDevice } from '../common/device';
-import { deviceLocation } from '../common/location';
 import { phoneCamera } from './camera';
 import { phoneFiles } from './files';
+import { phoneLocation } from './location';
 import { phonePush } from './push';
 import { openPhoneStorage, phoneSecrets } from './storage';
 
@@ -21,7 +21,7 @@ export function phoneServices(): Services {
     auth: serverAuth(server, phoneSecrets, storage.values),
     push: phonePush,
     camera: phoneCamera,
-    location: deviceLocation,
+    location: phoneLocation,
     storage,
     files: phoneFiles,
     device: {

@@ -52,7 +52,7 @@ export const checkInRoutes = routes({
     summary: 'One check-in',
     role: 'employee',
     topics: ['check-ins'],
-    output: checkInToReview.extend({ canReview: z.boolean() }),
+    output: checkInToReview,
   },
   getCheckInPhoto: {
     method: 'GET',

@@ -2,12 +2,12 @@ import type { checkInRoutes as routes } from '@tam/core/check-ins/contract';
 import type { CheckIn, CheckInToReview } from '@tam/core/check-ins/entities';
 import type { Page } from '@tam/core/contract/output';
 import { notFound } from '@tam/core/contract/problem';
-import type { InputOf, OutputOf } from '@tam/core/contract/route';
+import type { InputOf } from '@tam/core/contract/route';
 import { addDays } from '@tam/core/time/dates';
 import { instantAt } from '@tam/core/time/zones';
 import type { SelectQueryBuilder } from 'kysely';
 import { loadPerson } from '../../access/people';
-import { assertCanSee, canReview, reviewedBy, visibleMemberId } from '../../access/review';
+import { assertCanSee, reviewedBy, visibleMemberId } from '../../access/review';
 import type { Read } from '../../platform/context';
 import { paged } from '../../platform/database/paging';
 import type { Tables } from '../../platform/database/tables';
@@ -35,16 +35,12 @@ export const checkInsToReview = ({
         .as('referenceId'),
     ]);
 
-export async function getCheckIn(
-  read: Read,
-  { id }: { id: string },
-): Promise<OutputOf<typeof routes.getCheckIn>> {
+export async function getCheckIn(read: Read, { id }: { id: string }): Promise<CheckInToReview> {
   const checkIn = await checkInsToReview(read)
     .where('check_ins.id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('check-in'));
-  const person = await loadPerson(read, checkIn.memberId);
-  assertCanSee(read.actor, person);
-  return { ...checkIn, canReview: canReview(read.actor, person) };
+  assertCanSee(read.actor, await loadPerson(read, checkIn.memberId));
+  return checkIn;
 }
 
 export async function listCheckIns(

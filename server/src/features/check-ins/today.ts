@@ -10,10 +10,10 @@ const RECENT_MIN = 36 * 60;
 export const checkInsToday = ({ actor, now }: Read): AliasedRawBuilder<RecentCheckIn[], 'checkIns'>[] => [
   sql<RecentCheckIn[]>`(
     select coalesce(json_agg(
-      json_build_object('id', id, 'type', type, 'at', ${instantText(sql`at`)}, 'status', status) order by at, seq
+      json_build_object('id', id, 'type', type, 'at', ${instantText(sql`at`)}, 'status', status, 'reasons', reasons) order by at, seq
     ), '[]')
     from (
-      select id, seq, type, at, status from check_ins
+      select id, seq, type, at, status, reasons from check_ins
       where "memberId" = ${actor.id} and at >= ${addMinutes(now, -RECENT_MIN)} order by at desc, seq desc limit 50
     ) as recent
   )`.as('checkIns'),

@@ -1,0 +1,50 @@
+import {
+  dateCheckIns,
+  dateOfClockIn,
+  openClockIn,
+  type Clocking,
+  type Dated,
+} from '../attendance/check-in-dates';
+import type { Schedule } from '../schedule/schedule';
+import { scheduledDay, workDateAt, type ScheduledDay } from '../schedule/scheduled-day';
+import { minutesBetween, type Instant } from '../time/instants';
+import { couldActAt } from '../schedule/employment';
+import type { CheckInType } from './entities';
+
+/** What the clock button shows and does. */
+export interface ClockState<CheckIn extends Clocking = Clocking> {
+  next: CheckInType;
+  /** The day that the next check-in belongs to. */
+  day: ScheduledDay;
+  /** That day's latest check-in, unless it was rejected. */
+  last: CheckIn | undefined;
+  /** Those of that day, and of a night shift that has not closed yet. */
+  checkIns: Dated<CheckIn>[];
+  /** How late a clock-in would be now, where that is past the grace. */
+  lateMin: number | null;
+}
+
+export function clockStateAt<CheckIn extends Clocking>(
+  schedule: Schedule,
+  recent: CheckIn[],
+  now: Instant,
+): ClockState<CheckIn> {
+  const open = openClockIn(schedule, recent, now);
+  const day = scheduledDay(schedule, open?.date ?? dateOfClockIn(schedule, now));
+  const workDate = workDateAt(schedule, now);
+  const checkIns = dateCheckIns(schedule, recent).filter(({ date }) => date === day.date || date >= workDate);
+  const standing = checkIns.filter(({ date, status }) => date === day.date && status !== 'rejected');
+  const lateMin = standing.some(({ type }) => type === 'in') ? 0 : lateMinOf({ schedule, day }, now);
+  return {
+    next: open ? 'out' : 'in',
+    day,
+    last: standing.at(-1),
+    checkIns,
+    lateMin: lateMin > day.rules.lateGraceMin ? lateMin : null,
+  };
+}
+
+function lateMinOf({ schedule, day }: { schedule: Schedule; day: ScheduledDay }, at: Instant): number {
+  if (!day.expected || !day.clocksIn || !day.startsAt || !couldActAt(schedule, day.startsAt)) return 0;
+  return minutesBetween(day.startsAt, at);
+}
