@@ -9,7 +9,7 @@ import { clearOutOldRows } from './platform/housekeeping';
 import { createHttp } from './platform/http/create-http';
 import { addRoutes } from './platform/http/routes';
 import { serveWebApp } from './platform/http/web-app';
-import { createJobQueue, type JobQueue } from './platform/jobs';
+import { createJobQueue, tidyJobs, type JobQueue } from './platform/jobs';
 import { openChannel } from './platform/live/channel';
 import { createSockets } from './platform/live/sockets';
 import { authenticate } from './platform/sessions';
@@ -26,7 +26,7 @@ export interface Server {
 /** A step that fails holds up none of the others. */
 async function runTick(runtime: Runtime): Promise<void> {
   const failures: unknown[] = [];
-  for (const step of [...features.flatMap((feature) => feature.tick ?? []), clearOutOldRows]) {
+  for (const step of [...features.flatMap((feature) => feature.tick ?? []), tidyJobs, clearOutOldRows]) {
     await step(runtime).catch((error: unknown) => failures.push(error));
   }
   if (failures.length > 0) throw failures[0];

@@ -9,6 +9,8 @@ export async function serve({ http, jobs, runtime }: Server): Promise<string> {
   const { HOST, PORT, RUN_JOBS } = runtime.settings;
   closeWithGrace({ delay: SHUTDOWN_WAIT_MS, logger: http.log }, async ({ err, signal }) => {
     http.log[err ? 'error' : 'info']({ signal, stack: err?.stack }, 'Shutting down');
+    // A connection that is busy now would otherwise be kept alive after its answer.
+    setInterval(() => http.server.closeIdleConnections(), 100).unref();
     await http.close();
   });
   if (RUN_JOBS) await jobs.start();

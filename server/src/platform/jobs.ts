@@ -1,4 +1,5 @@
 import { Logger, run, runOnce, type RunnerOptions } from 'graphile-worker';
+import { sql } from 'kysely';
 import type { Job, Runtime } from './context';
 import { createPool } from './database/connect';
 
@@ -39,4 +40,20 @@ export function createJobQueue(runtime: Runtime, jobs: Job[], tick: () => Promis
       await pgPool.end();
     },
   };
+}
+
+/**
+ * Hands back the jobs of a worker that was killed, which the queue itself would leave locked for four hours,
+ * and drops those that have run out of tries. The queue keeps real time.
+ */
+export async function tidyJobs({ db }: Runtime): Promise<void> {
+  await sql`
+    select
+      graphile_worker.force_unlock_workers(array(
+        select locked_by from graphile_worker.jobs where locked_at < now() - interval '5 minutes' and task_identifier <> 'tick'
+      )),
+      array(select id from graphile_worker.complete_jobs(array(
+        select id from graphile_worker.jobs where attempts >= max_attempts and updated_at < now() - interval '7 days'
+      )))
+  `.execute(db);
 }

@@ -1,0 +1,152 @@
+import { contract } from '@tam/core/contract';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { openAccount } from '../../app/src/sync/account';
+import { unsentSince } from '../../app/src/sync/outbox-entries';
+import { memoryStorage } from './memory-storage';
+
+// How the outbox meets each kind of reply, on a scripted network and fake timers.
+
+const { createTask, moveTask, createCheckIn, getToday } = contract;
+const fetch = vi.fn();
+const reply =
+  (status, body = { type: '', title: '', status, code: 'no', detail: 'Because.' }) =>
+  async () =>
+    Response.json(body, { status, headers: { 'x-server-time': new Date().toISOString() } });
+const hang = (_, { signal }) => new Promise((_, reject) => signal.addEventListener('abort', reject));
+const sent = () =>
+  fetch.mock.calls.map(([url, { body }]) => JSON.parse(body ?? '{}').title ?? new URL(url).pathname);
+const pass = (ms = 0) => vi.advanceTimersByTimeAsync(ms);
+
+function open(storage = memoryStorage(), memberId = 'anna') {
+  const events = { onSignedOut: vi.fn(), onRefused: vi.fn() };
+  const device = { now: () => Date.now(), newId: () => crypto.randomUUID() };
+  const account = openAccount(
+    { url: 'http://127.0.0.1', memberId, token: 't' },
+    { storage, device, ...events },
+  );
+  const add = (title) => account.outbox.add(createTask, { title }, title);
+  const states = () => account.entries.list.getState().map(({ state }) => state);
+  return { ...account, ...events, storage, add, states };
+}
+
+beforeEach(() => {
+  vi.useFakeTimers();
+  vi.stubGlobal('fetch', fetch.mockReset().mockImplementation(reply(200, {})));
+});
+afterEach(() => void vi.useRealTimers());
+
+test.each([
+  ['no network', () => Promise.reject(new TypeError('Network request failed'))],
+  ['no answer in 10 s', hang],
+  ['429', reply(429)],
+  ['503', reply(503)],
+  ["a captive portal's page", async () => new Response('<h1>Welcome</h1>')],
+  ["a proxy's 404", async () => new Response('Not found', { status: 404 })],
+])('after %s, again and again, writes go in order with their first keys', async (_, fault) => {
+  for (let times = 0; times < 5; times++) fetch.mockImplementationOnce(fault);
+  const { add, outbox, states } = open();
+  const outcome = outbox.outcome(add('first'));
+  add('second');
+  await pass(120_000);
+  expect(await outcome).toEqual({ state: 'saved' });
+  expect(sent()).toEqual([...Array(6).fill('first'), 'second']);
+  expect(new Set(fetch.mock.calls.map(([, { headers }]) => headers['idempotency-key'])).size).toBe(2);
+  expect(states()).toEqual(['confirmed', 'confirmed']);
+});
+
+test.each([
+  [409, 1],
+  [413, 1],
+  [500, 3],
+])('a write that meets %i is set aside after %i tries, and the next goes on', async (status, tries) => {
+  for (let times = 0; times < tries; times++) fetch.mockImplementationOnce(reply(status));
+  const { add, outbox, entries, states, onRefused } = open();
+  const key = add('first');
+  add('second');
+  await pass(120_000);
+  expect(entries.list.getState()).toMatchObject([
+    { state: 'refused', refusal: 'Because.', input: { title: 'first' } },
+    { state: 'confirmed' },
+  ]);
+  expect(onRefused).toHaveBeenCalledOnce();
+  outbox.retry(key);
+  await outbox.flush();
+  expect(states()).toEqual(['confirmed', 'confirmed']);
+});
+
+test('after a 401 the work waits for its own author, and nobody else sees it', async () => {
+  fetch.mockImplementationOnce(reply(401));
+  const anna = open();
+  anna.add('mine');
+  await pass();
+  expect(anna.onSignedOut).toHaveBeenCalled();
+  anna.close();
+  expect(open(anna.storage, 'carl').states()).toEqual([]);
+  const again = open(anna.storage);
+  await again.outbox.flush();
+  expect(again.states()).toEqual(['confirmed']);
+});
+
+test('a tick can be undone for 4 seconds, and a later write sends it at once', async () => {
+  const { outbox, add } = open();
+  const tick = (id) => outbox.add(moveTask, { id, to: 'done' }, id, { undoable: true });
+  const undone = tick('a');
+  await pass(3999);
+  expect(outbox.discard(undone)).toBe(true);
+  const kept = tick('b');
+  await pass(4000);
+  expect(outbox.discard(kept)).toBe(false);
+  tick('c');
+  add('later');
+  await pass();
+  expect(sent()).toEqual(['/tasks/b/moves', '/tasks/c/moves', 'later']);
+});
+
+test('a slow upload shows as saved after 10 s, keeps going, and holds nothing up', async () => {
+  fetch.mockImplementationOnce(
+    () => new Promise((resolve) => setTimeout(() => resolve(reply(201, {})()), 40_000)),
+  );
+  const { outbox, add, states, storage } = open();
+  const outcome = outbox.outcome(
+    await outbox.upload(createCheckIn, { type: 'in', photo: 'JPEG' }, 'Clock in', 'photo'),
+  );
+  await pass();
+  add('meanwhile');
+  await pass(10_000);
+  expect([await outcome, states()]).toEqual([{ state: 'saved' }, ['waiting', 'confirmed']]);
+  await pass(30_000);
+  expect(sent()).toEqual(['/check-ins', 'meanwhile']);
+  expect([states(), storage.photos.size]).toEqual([['confirmed', 'confirmed'], 0]);
+});
+
+test('a confirmed write is replayed until an answer fetched after it is stored', async () => {
+  const { add, outbox, cache, entries, states } = open();
+  const read = () =>
+    cache.queries.fetchQuery({
+      queryKey: [getToday.name, {}],
+      queryFn: () => cache.fetch(getToday, {}),
+      staleTime: 0,
+    });
+  const before = await read();
+  add('new');
+  await outbox.flush();
+  await pass(1000);
+  expect(unsentSince(entries.list.getState(), before.asOf)).toHaveLength(1);
+  await read();
+  expect(states()).toEqual([]);
+});
+
+test('an outbox in the first stored format opens and is sent', async () => {
+  const storage = memoryStorage();
+  storage.values.set(
+    'v1 http://127.0.0.1 anna outbox k',
+    '{"key":"k","order":1,"route":"createTask","input":{"title":"old"},"label":"old","deviceAt":"2027-01-07T08:00:00.000Z","at":"2027-01-07T08:00:00.000Z","state":"waiting"}',
+  );
+  await open(storage).outbox.flush();
+  expect(fetch.mock.calls).toMatchObject([
+    [
+      'http://127.0.0.1/tasks',
+      { body: '{"title":"old"}', headers: { 'x-acted-at': '2027-01-07T08:00:00.000Z' } },
+    ],
+  ]);
+});
