@@ -1,0 +1,41 @@
+import { describe, expect, it } from 'vitest';
+import { scheduleOf, shiftOf } from '../../../test/schedules';
+import type { Clocking } from '../attendance/check-in-dates';
+import { instantAt } from '../time/zones';
+import { clockStateAt } from './clock';
+
+const at = (moment: string) => instantAt(`2027-${moment.slice(0, 5)}`, moment.slice(6), 'Europe/Berlin');
+const made = (type: Clocking['type'], moment: string, status: Clocking['status'] = 'accepted') => ({
+  type,
+  at: at(moment),
+  status,
+});
+
+describe('the clock button', () => {
+  it.each<[string, Clocking[], string, string, number | null]>([
+    ['on the last minute of the grace', [], '02-08 09:10', 'in', null],
+    ['past the grace', [], '02-08 09:14', 'in', 14],
+    ['while a clock-in waits for review', [made('in', '02-08 09:00', 'flagged')], '02-08 12:00', 'out', null],
+    ['after a rejected clock-in', [made('in', '02-08 09:00', 'rejected')], '02-08 09:30', 'in', 30],
+    ['back from lunch', [made('in', '02-08 09:00'), made('out', '02-08 12:00')], '02-08 12:30', 'in', null],
+    ['the morning after a forgotten clock-out', [made('in', '02-08 09:00')], '02-09 08:55', 'in', null],
+    ['on a day off', [], '02-06 11:00', 'in', null],
+  ])('%s', (_, checkIns, now, next, lateMin) => {
+    expect(clockStateAt(scheduleOf(), checkIns, at(now))).toMatchObject({ next, lateMin });
+  });
+
+  it("stays on a night's shift past midnight, and lists it until it closes", () => {
+    const schedule = scheduleOf({
+      shifts: [
+        shiftOf('Night', { start: '22:00', end: '06:00', reportDeadline: '07:00', forEveryone: true }),
+      ],
+    });
+    const night = [made('in', '02-08 22:00'), made('out', '02-09 06:05')];
+    expect(clockStateAt(schedule, night.slice(0, 1), at('02-09 06:00'))).toMatchObject({
+      next: 'out',
+      day: { date: '2027-02-08' },
+    });
+    expect(clockStateAt(schedule, night, at('02-09 06:30')).checkIns).toHaveLength(2);
+    expect(clockStateAt(schedule, night, at('02-09 12:00')).checkIns).toEqual([]);
+  });
+});

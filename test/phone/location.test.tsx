@@ -1,0 +1,74 @@
+import { waitFor } from '@testing-library/react-native';
+import {
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+  watchPositionAsync,
+} from 'expo-location';
+import { Platform } from 'react-native';
+import { askInTurn } from '../../app/adapters/phone/ask-in-turn';
+import { phoneLocation } from '../../app/adapters/phone/location';
+
+jest.mock('expo-location');
+
+const remove = jest.fn();
+const fix = (coords = {}, rest = {}) => ({
+  coords: { latitude: 52.52, longitude: 13.4, accuracy: 20, ...coords },
+  timestamp: Date.now(),
+  ...rest,
+});
+const deliver = (...fixes) =>
+  watchPositionAsync.mockImplementation(async (_, onFix) => {
+    fixes.forEach((each) => onFix(each));
+    return { remove };
+  });
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
+  requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  deliver(fix());
+});
+
+test('a reading asks for permission, gives the position and switches the GPS off again', async () => {
+  expect(await phoneLocation.read()).toEqual({ lat: 52.52, lng: 13.4, accuracyM: 20, mockLocation: false });
+  await waitFor(() => expect(remove).toHaveBeenCalledTimes(1));
+});
+
+test.each([null, 0, -1])('a mocked position with an accuracy of %s says so', async (accuracy) => {
+  deliver(fix({ accuracy }, { mocked: true }));
+  expect(await phoneLocation.read()).toMatchObject({ accuracyM: null, mockLocation: true });
+});
+
+test('the old position that iOS opens with is passed over', async () => {
+  deliver(fix({ latitude: 48 }, { timestamp: Date.now() - 600_000 }), fix());
+  expect((await phoneLocation.read()).lat).toBe(Platform.OS === 'ios' ? 52.52 : 48);
+});
+
+test('a refusal and switched-off location services are told apart', async () => {
+  watchPositionAsync.mockRejectedValue(new Error('Location services are disabled'));
+  expect(await phoneLocation.read()).toBe('unavailable');
+  requestForegroundPermissionsAsync.mockResolvedValue({ granted: false });
+  expect(await phoneLocation.read()).toBe('denied');
+});
+
+test('a watch that may not ask shows no prompt', async () => {
+  expect(await new Promise((resolve) => phoneLocation.watch(resolve, { ask: false }))).toBe('denied');
+  expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('a watch that is stopped while it starts reports nothing, and still ends', async () => {
+  const listener = jest.fn();
+  phoneLocation.watch(listener, { ask: true })();
+  await waitFor(() => expect(remove).toHaveBeenCalledTimes(1));
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test("the prompt waits until the camera's has been answered", async () => {
+  let answerCamera;
+  askInTurn(() => new Promise((resolve) => (answerCamera = resolve)));
+  const reading = phoneLocation.read();
+  await new Promise((resolve) => setImmediate(resolve));
+  expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  answerCamera();
+  expect(await reading).toMatchObject({ lat: 52.52 });
+});
