@@ -67,7 +67,9 @@ export const calendarLeave = z.object({
   memberId: output.id,
   name: z.string(),
   ...leaveSpan.shape,
+  /** The member's working days that it takes off in the month. */
+  dates: z.array(output.date),
   /** Null for a colleague, who sees that someone is off but never why. */
-  request: leaveRequest.pick({ id: true, type: true, status: true, days: true }).nullable(),
+  request: leaveRequest.pick({ type: true, status: true }).nullable(),
 });
 export type CalendarLeave = z.infer<typeof calendarLeave>;

@@ -20,9 +20,19 @@ export type ReportQuery = z.infer<typeof reportQuery>;
 
 const payrollQuery = z.object({ month: input.month });
 
-const attendance = { method: 'GET', role: 'employee', topics: ['reports'], query: reportQuery } as const;
-const tasks = { ...attendance, topics: ['reports', 'tasks'] } as const;
-const payroll = { method: 'GET', role: 'admin', topics: ['reports'], query: payrollQuery } as const;
+const attendance = {
+  method: 'GET',
+  role: 'employee',
+  topics: ['reports', 'company'],
+  query: reportQuery,
+} as const;
+const tasks = { ...attendance, topics: ['reports', 'company', 'tasks'] } as const;
+const payroll = {
+  method: 'GET',
+  role: 'admin',
+  topics: ['reports', 'company'],
+  query: payrollQuery,
+} as const;
 
 export const reportRoutes = routes({
   getAttendanceReport: {

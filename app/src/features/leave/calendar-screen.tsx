@@ -20,7 +20,7 @@ import { MonthStepper } from '../../ui/stepper';
 import { Tag } from '../../ui/tag';
 
 const leaveOn = (leave: CalendarLeave[], date: LocalDate): CalendarLeave[] =>
-  leave.filter(({ start, end }) => start <= date && date <= end);
+  leave.filter(({ dates }) => dates.includes(date));
 
 function lookOf(leave: CalendarLeave[]): DayLook {
   const people = new Set(leave.map(({ memberId }) => memberId)).size;

@@ -29,7 +29,9 @@ function ProRata({ memberId, name, year, ownAllowance, proRata }: LeaveEntitleme
   );
   if (proRata === null || ownAllowance !== null) return null;
   return (
-    <Notice text={`${name} works only part of ${year}. Pro rata, that is ${counted(proRata, 'day')}.`}>
+    <Notice
+      text={`Their start and end dates cover only part of ${year}. Pro rata, that is ${counted(proRata, 'day')}.`}
+    >
       <Button label={`Use ${counted(proRata, 'day')} for ${year}`} {...accept} />
     </Notice>
   );

@@ -69,7 +69,7 @@ export function SpanPicker({ memberId, span, onChange }: Props): ReactNode {
     if (kind === 'holiday')
       return { selected: isEnd, tone: 'info', mark: 'Hol', meaning: holidayName ?? 'holiday' };
     const booked = facts.booked.some(({ start, end }) => start <= date && date <= end);
-    return { selected: picked, ...(booked && { tone: 'good', mark: 'Off', meaning: 'has leave' }) };
+    return { selected: picked, ...(booked && { tone: 'good', mark: 'Leave', meaning: 'has leave' }) };
   }
 
   function pick(date: LocalDate): void {

@@ -37,9 +37,10 @@ export function usePreview(
   const problem = requestProblem(span, count, facts?.booked ?? [], ledger);
   if (problem) return { tone: 'bad', text: problem.message };
   if (!ledger) return { tone: 'info', text: countInWords(count) };
-  const remaining = remainingAfter(withPendingReserved(ledger), count.charges);
-  return {
-    tone: 'info',
-    text: `${countInWords(count)}, leaves ${remainingInWords(remaining, yearOf(today))}`,
-  };
+  const remaining = remainingInWords(
+    remainingAfter(withPendingReserved(ledger), count.charges),
+    yearOf(today),
+  );
+  const besides = ledger.pending.length > 0 ? ' after the waiting requests' : '';
+  return { tone: 'info', text: `${countInWords(count)}, leaves ${remaining}${besides}` };
 }

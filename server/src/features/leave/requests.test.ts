@@ -177,7 +177,13 @@ test('colleagues see that someone is off, never why', async () => {
 
   const span = { start: '2027-02-26', end: '2027-03-02', halfStart: false, halfEnd: false };
   expect(await calendarOf(colleague)).toEqual([
-    { memberId: employee.id, name: 'Anna Baker', ...span, request: null },
+    {
+      memberId: employee.id,
+      name: 'Anna Baker',
+      ...span,
+      dates: ['2027-03-01', '2027-03-02'],
+      request: null,
+    },
   ]);
   expect(await calendarOf(manager)).toMatchObject([
     { request: { type: 'sick' } },
