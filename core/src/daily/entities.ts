@@ -1,14 +1,9 @@
 import { z } from 'zod';
 import * as output from '../contract/output';
+import { task } from '../tasks/entities';
 
 /** A task as a plan shows it, also after it was deleted or given to someone else. */
-const plannedTask = z.object({
-  id: output.id,
-  title: z.string(),
-  done: z.boolean(),
-  /** Still the member's to do. */
-  open: z.boolean(),
-});
+const plannedTask = task.pick({ id: true, title: true, status: true, assigneeId: true, completedAt: true });
 export type PlannedTask = z.infer<typeof plannedTask>;
 
 export const dailyPlan = z.object({
@@ -24,7 +19,7 @@ export const dailyPlan = z.object({
 });
 export type DailyPlan = z.infer<typeof dailyPlan>;
 
-const reportItem = z.object({ taskId: output.id, done: z.boolean(), note: z.string() });
+const reportItem = z.object({ taskId: output.id, title: z.string(), done: z.boolean(), note: z.string() });
 export type ReportItem = z.infer<typeof reportItem>;
 
 export const dailyReport = z.object({

@@ -60,7 +60,5 @@ export const standing = z.object({
   points: z.number(),
   currentStreak: z.number(),
   bestStreak: z.number(),
-  /** Whether the caller may void this member's records, excuse their days and give them points. */
-  canReview: z.boolean(),
 });
 export type Standing = z.infer<typeof standing>;

@@ -1,4 +1,5 @@
-import type { DisciplineKind } from './entities';
+import { dateInWords } from '../time/words';
+import type { DisciplineKind, DisciplineRecord } from './entities';
 
 export const DISCIPLINE_NAMES: Record<DisciplineKind, string> = {
   missing_plan: 'Missing plan',
@@ -7,3 +8,7 @@ export const DISCIPLINE_NAMES: Record<DisciplineKind, string> = {
   late_report: 'Late report',
   late_checkin: 'Late clock-in',
 };
+
+/** "Late plan on Mon 8 Feb". */
+export const recordInWords = ({ kind, date }: Pick<DisciplineRecord, 'kind' | 'date'>): string =>
+  `${DISCIPLINE_NAMES[kind]} on ${dateInWords(date)}`;
