@@ -9,7 +9,7 @@ import { space, useWide } from '../../ui/theme';
 
 const ROWS_AT_ONCE = 50;
 
-export interface Figure<Person> {
+interface Figure<Person> {
   title: string;
   of: (person: Person) => string | number;
 }

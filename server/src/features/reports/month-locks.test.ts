@@ -136,6 +136,7 @@ test("nothing changes a locked month's figures", async () => {
     [manager, 'POST', `/corrections/${correction.id}/decision`, yes],
     [manager, 'POST', `/discipline-records/${record.id}/void`, { reason: 'Told me' }],
     [manager, 'POST', '/attendance-days/2027-02-01/confirmation', { memberId: employee.id }],
+    [manager, 'PUT', '/excused-days/2027-02-02', { memberId: employee.id, reason: 'Snowed in' }],
     [employee, 'DELETE', `/tasks/${done.id}`],
     [employee, 'PATCH', `/tasks/${done.id}`, { dueDate: '2027-01-29' }],
     [admin, 'POST', '/holidays/import', { holidays: [{ date: '2027-02-16', name: 'Carnival' }] }],

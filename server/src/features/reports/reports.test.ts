@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { clock, createCompany, createOffice, type TestMember } from '../../../../test/api/company';
+import { createCompany, createOffice, type TestMember } from '../../../../test/api/company';
 import { grantLeave, leaveFrom } from '../../../../test/api/leave';
 import { work } from '../../../../test/api/settled';
 import { readCsv, readWorkbook } from '../../../../test/api/sheets';
