@@ -1,8 +1,9 @@
-import type { Problem } from '@tam/core/contract/problem';
+import { Problem } from '@tam/core/contract/problem';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Services } from '../ports';
 import type { AuthService } from '../ports/auth';
 import { openAccount, type Account } from './account';
+import { isUnreachable } from './api';
 import type { Entry } from './outbox-entries';
 
 export interface Session {
@@ -16,6 +17,10 @@ export interface Session {
 
 const MEMBER_KEY = 'member';
 
+function explain(error: unknown): never {
+  throw isUnreachable(error) ? new Problem(0, 'unreachable', "Can't sign in, check connection") : error;
+}
+
 /** Who is signed in on this device. A cached sign-in opens with no network. */
 export function createSession(
   services: Services,
@@ -26,8 +31,8 @@ export function createSession(
   const session = createStore<Session>(() => ({
     account: null,
     ended: false,
-    signIn: async (credentials) => enter(await auth.signIn(credentials)),
-    register: async (registration) => enter(await auth.register(registration)),
+    signIn: async (credentials) => enter(await auth.signIn(credentials).catch(explain)),
+    register: async (registration) => enter(await auth.register(registration).catch(explain)),
     signOut: () => leave(false),
   }));
 

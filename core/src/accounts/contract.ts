@@ -23,6 +23,7 @@ const serverInfo = z.object({
   sendsMail: z.boolean(),
   /** The address to hand out in invites, where the operator has set one. */
   publicUrl: z.string().nullable(),
+  mapAttribution: z.string(),
 });
 export type ServerInfo = z.infer<typeof serverInfo>;
 
@@ -109,10 +110,9 @@ export const accountRoutes = routes({
   resetPassword: {
     method: 'POST',
     path: '/auth/reset-password',
-    summary: 'Set a new password by a reset code, end all tokens and sign in',
+    summary: "Set a new password by a reset code, which ends all of the account's tokens",
     role: 'public',
     topics: [],
     body: z.object({ email, code: resetCode, password: newPassword }),
-    output: signedIn,
   },
 });

@@ -23,7 +23,7 @@ const memberTerms = z.object({
   endDate: input.date.nullable(),
 });
 
-const workplaceTerms = z.object({
+export const workplaceTerms = z.object({
   name: input.name,
   lat: input.number(-90, 90),
   lng: input.number(-180, 180),
@@ -70,7 +70,7 @@ export const companyRoutes = routes({
     path: '/members/:id',
     summary: 'One member, in full for themselves and their reviewers',
     role: 'employee',
-    topics: ['company'],
+    topics: ['company', 'rewards'],
     output: listedMember,
   },
   updateMember: {

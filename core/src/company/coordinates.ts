@@ -1,13 +1,13 @@
-import type { Workplace } from './entities';
-
-type Point = Pick<Workplace, 'lat' | 'lng'>;
+import { z } from 'zod';
+import type { Point } from '../check-ins/distance';
+import * as input from '../contract/input';
 
 const LAT = String.raw`(?<lat>-?\d+(?:\.\d+)?)`;
 const LNG = String.raw`(?<lng>-?\d+(?:\.\d+)?)`;
 
 /** A link's pin comes before the centre of its view, which may be streets away. */
 const LINK_PATTERNS = [
-  `.*!3d${LAT}!4d${LNG}`,
+  `^.*!3d${LAT}!4d${LNG}`,
   `mlat=${LAT}&mlon=${LNG}`,
   `//yandex\\..*[?&]pt=${LNG},${LAT}`,
   `//yandex\\..*[?&]ll=${LNG},${LAT}`,
@@ -17,6 +17,8 @@ const LINK_PATTERNS = [
   `[?&]cp=${LAT}~${LNG}`,
   `map=[\\d.]+/${LAT}/${LNG}`,
 ].map((pattern) => new RegExp(pattern));
+
+const isLink = (pasted: string): boolean => /\/\/|geo:|\.[a-z]+\//i.test(pasted);
 
 function readLink(link: string): Point | null {
   const plain = link.replace(/%([0-7][\da-f])/gi, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
@@ -80,7 +82,21 @@ export const spellCoordinates = ({ lat, lng }: Point): string => `${rounded(lat)
 
 /** Reads a place as people paste it: decimals with a point or a comma, degrees and minutes, or a map's link. */
 export function readCoordinates(pasted: string): Point | null {
-  const point = /\/\/|geo:|\.[a-z]+\//i.test(pasted) ? readLink(pasted) : readText(pasted);
+  const point = isLink(pasted) ? readLink(pasted) : readText(pasted);
   if (!point || !(Math.abs(point.lat) <= 90 && Math.abs(point.lng) <= 180)) return null;
   return { lat: rounded(point.lat), lng: rounded(point.lng) };
 }
+
+/** A form's field for a pasted place. */
+export const pastedPoint = input
+  .requiredText(2000, 'Tap the map, use your location, or paste coordinates.')
+  .transform((pasted, context) => {
+    const point = readCoordinates(pasted);
+    if (point) return point;
+    context.addIssue(
+      isLink(pasted)
+        ? 'This link holds no coordinates. Open it, then copy the full address or the coordinates.'
+        : 'Give the latitude, then the longitude, such as 52.52, 13.405.',
+    );
+    return z.NEVER;
+  });

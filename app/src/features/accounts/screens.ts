@@ -1,16 +1,17 @@
+import { lazy } from 'react';
 import type { Screens } from '../../navigation/screens';
-import { Unbuilt } from '../../navigation/unbuilt';
+import { SignInScreen } from './sign-in-screen';
 
 export const signedOutScreens = {
-  SignIn: { path: 'sign-in', component: Unbuilt },
-  Register: { path: 'register', component: Unbuilt },
-  ResetPassword: { path: 'reset-password', component: Unbuilt },
+  SignIn: { path: 'sign-in', component: SignInScreen },
+  Register: { path: 'register', component: lazy(() => import('./register-screen')) },
+  ResetPassword: { path: 'reset-password', component: lazy(() => import('./reset-password-screen')) },
 } as const satisfies Screens;
 
 export const meTab = {
-  Me: { path: 'me', component: Unbuilt },
+  Me: { path: 'me', component: lazy(() => import('./me-screen')) },
 } as const satisfies Screens;
 
 export const accountScreens = {
-  Account: { path: 'account', component: Unbuilt },
+  Account: { path: 'account', component: lazy(() => import('./account-screen')) },
 } as const satisfies Screens;

@@ -15,6 +15,7 @@ const getServerInfo = ({ runtime: { settings, mail } }: Visit): Promise<ServerIn
     allowsNewCompanies: settings.ALLOW_NEW_COMPANIES,
     sendsMail: mail !== null,
     publicUrl: settings.PUBLIC_URL ?? null,
+    mapAttribution: settings.TILE_ATTRIBUTION,
   });
 
 export const accounts: Feature = {

@@ -1,4 +1,4 @@
-import type { accountRoutes, IssuedCode, SignedIn } from '@tam/core/accounts/contract';
+import type { accountRoutes, IssuedCode } from '@tam/core/accounts/contract';
 import { badInput, notFound, refused } from '@tam/core/contract/problem';
 import type { InputOf } from '@tam/core/contract/route';
 import { audit } from '../../platform/audit';
@@ -7,7 +7,6 @@ import { transact } from '../../platform/transaction';
 import { findAccount, replacePassword, selectAccounts } from './account';
 import { assertUncommon, hashPassword } from './passwords';
 import { createResetCode, redeemResetCode } from './reset-codes';
-import { admit } from './sign-in';
 import { forgetFailures, throttled } from './throttle';
 
 export async function issueResetCode(write: Write, { id }: { id: string }): Promise<IssuedCode> {
@@ -31,7 +30,7 @@ export async function issueResetCode(write: Write, { id }: { id: string }): Prom
 export async function resetPassword(
   visit: Visit,
   { email, code, password }: InputOf<typeof accountRoutes.resetPassword>,
-): Promise<SignedIn> {
+): Promise<void> {
   const { runtime, now } = visit;
   assertUncommon(password);
   const account = await throttled({ ...visit, purpose: 'reset-code', email }, async () =>
@@ -42,8 +41,7 @@ export async function resetPassword(
 
   const passwordHash = await hashPassword(password);
   await forgetFailures(visit, email, ['password', 'reset-mail']);
-  return transact(runtime, { companyId: account.companyId, now }, async (tx) => {
-    await replacePassword(tx, account, passwordHash);
-    return admit(tx, visit, account);
-  });
+  await transact(runtime, { companyId: account.companyId, now }, (tx) =>
+    replacePassword(tx, account, passwordHash),
+  );
 }

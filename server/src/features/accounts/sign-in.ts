@@ -15,7 +15,7 @@ type Credentials = InputOf<typeof accountRoutes.login>;
 const WRONG = 'Wrong e-mail address or password.';
 const wrongPassword = (): Problem => new Problem(401, 'wrong_password', WRONG, { password: WRONG });
 
-/** The last step of registering, signing in and resetting a password. */
+/** The last step of both registering and signing in. */
 export async function admit(
   tx: Tx,
   visit: Visit,

@@ -1,0 +1,43 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState, type ReactNode } from 'react';
+import { IconButton } from '../../ui/button';
+import { Field } from '../../ui/fields/field';
+import { TextBox, TextField, type TextFieldProps } from '../../ui/fields/text-field';
+import { Inline } from '../../ui/layout';
+
+export const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+export const EmailField = (props: Omit<TextFieldProps, 'label'>): ReactNode => (
+  <TextField
+    label="E-mail address"
+    keyboardType="email-address"
+    autoComplete="email"
+    {...AS_TYPED}
+    {...props}
+  />
+);
+
+export function PasswordField({ isNew, ...box }: TextFieldProps & { isNew?: boolean }): ReactNode {
+  const [shown, setShown] = useState(false);
+  const hint = isNew ? 'At least 8 characters. A few unrelated words work well.' : undefined;
+  return (
+    <Field label={box.label} hint={hint} error={box.error}>
+      <Inline gap="xs">
+        <TextBox
+          grow
+          secureTextEntry={!shown}
+          autoComplete={isNew ? 'new-password' : 'current-password'}
+          {...AS_TYPED}
+          {...box}
+        />
+        <IconButton
+          label={`${shown ? 'Hide' : 'Show'} ${box.label.toLowerCase()}`}
+          icon={shown ? EyeOff : Eye}
+          tone="muted"
+          onPress={() => setShown(!shown)}
+        />
+      </Inline>
+    </Field>
+  );
+}

@@ -1,0 +1,86 @@
+import { accountRoutes } from '@tam/core/accounts/contract';
+import { RESET_CODE_MIN } from '@tam/core/accounts/input';
+import { companyRoutes } from '@tam/core/company/contract';
+import type { ListedMember } from '@tam/core/company/entities';
+import { counted } from '@tam/core/time/words';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useState, type ReactNode } from 'react';
+import { useAccount, useMe } from '../../sync/context';
+import { Button } from '../../ui/button';
+import { ConfirmButton } from '../../ui/confirm-button';
+import { Dialog } from '../../ui/dialog';
+import { Notice } from '../../ui/notice';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { useAction, useSend } from '../../ui/use-write';
+import { BigCode } from './big-code';
+
+interface Props {
+  member: ListedMember;
+}
+
+/** What happens to this member's people when they can no longer manage them. Empty where they have none. */
+export function useHandOverWords(memberId: string): string {
+  const { length } = useMe().colleagues.filter(({ managerId, active }) => active && managerId === memberId);
+  return length > 0
+    ? `The admins will review the ${counted(length, 'person', 'people')} whom they manage.`
+    : '';
+}
+
+function useActivation({ id, name, active }: ListedMember): ReturnType<typeof useAction<[]>> {
+  const send = useSend();
+  const label = `${active ? 'Deactivating' : 'Reactivating'} ${name}`;
+  return useAction(() => send(companyRoutes.updateMember, { id, active: !active }, label));
+}
+
+export function Reactivation({ member }: Props): ReactNode {
+  return (
+    <Notice
+      tone="warn"
+      title="Deactivated"
+      text="They cannot sign in, and no days count while they are away."
+    >
+      <Button label="Reactivate" {...useActivation(member)} />
+    </Notice>
+  );
+}
+
+function ResetCodeButton({ member }: Props): ReactNode {
+  const { api } = useAccount();
+  const [code, setCode] = useState<string>();
+  // Not through the outbox, which would store the code on the device.
+  const issue = useAction(async () =>
+    setCode((await api(accountRoutes.issueResetCode, { id: member.id })).code),
+  );
+  return (
+    <>
+      <Button icon={KeyRound} label="Issue a password reset code" {...issue} />
+      {code ? (
+        <Dialog title={`Reset code for ${member.name}`} onClose={() => setCode(undefined)}>
+          <BigCode code={code} />
+          <Text>
+            They enter it under “Forgot password?”, with the address {member.email}. It works once, within{' '}
+            {RESET_CODE_MIN} minutes, and is not shown again.
+          </Text>
+        </Dialog>
+      ) : null}
+    </>
+  );
+}
+
+export function MemberAccess({ member }: Props): ReactNode {
+  const deactivate = useActivation(member);
+  const handOver = useHandOverWords(member.id);
+  if (useMe().member.id === member.id) return null;
+  return (
+    <Section title="Access" padded>
+      <ResetCodeButton member={member} />
+      <ConfirmButton
+        label="Deactivate"
+        question={`Deactivate ${member.name}?`}
+        consequence={`They are signed out at once, and the invite code is replaced. Their records stay. ${handOver}`}
+        {...deactivate}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,123 @@
+import { useNavigation } from '@react-navigation/native';
+import { companyRoutes } from '@tam/core/company/contract';
+import type { ListedMember } from '@tam/core/company/entities';
+import { possibleManagers } from '@tam/core/company/membership';
+import { ROLES, type Role } from '@tam/core/company/roles';
+import { ROLE_NAMES } from '@tam/core/company/words';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Clock from 'lucide-react-native/icons/clock';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
+import { useState, type ReactNode } from 'react';
+import { useParams } from '../../navigation/screens';
+import { useMe, useNames } from '../../sync/context';
+import { useRead } from '../../sync/use-read';
+import { ChoiceField } from '../../ui/fields/choice-field';
+import { DateField } from '../../ui/fields/date-field';
+import { PersonField } from '../../ui/fields/person-field';
+import { SwitchField } from '../../ui/fields/switch-field';
+import { TextField } from '../../ui/fields/text-field';
+import { FormScreen } from '../../ui/form';
+import { Inline } from '../../ui/layout';
+import { Loaded } from '../../ui/loaded';
+import { Notice } from '../../ui/notice';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { toast } from '../../ui/toast';
+import { useForm } from '../../ui/use-form';
+import { useSend } from '../../ui/use-write';
+import { edited } from './edited';
+import { MemberAccess, Reactivation, useHandOverWords } from './member-access';
+
+const { getMember, updateMember } = companyRoutes;
+const ROLE_OPTIONS = ROLES.map((role) => ({ value: role, label: ROLE_NAMES[role] }));
+const ROLE_HINTS: Record<Role, string> = {
+  employee: 'Sees only their own attendance, leave and points.',
+  manager: 'Also reviews the people who report to them.',
+  admin: 'Sees everyone, and can change every setting.',
+};
+
+function MemberLinks({ id }: { id: string }): ReactNode {
+  const { navigate } = useNavigation();
+  return (
+    <Section>
+      <Row icon={Clock} title="Shifts" onPress={() => navigate('Assignments', { id })} />
+      <Row icon={TreePalm} title="Leave allowance" onPress={() => navigate('Entitlement', { id })} />
+      <Row icon={ChartColumn} title="Work and attendance" onPress={() => navigate('Person', { id })} />
+      <Row icon={ScrollText} title="Audit log" onPress={() => navigate('AuditLog', { memberId: id })} />
+    </Section>
+  );
+}
+
+function MemberForm({ member }: { member: ListedMember }): ReactNode {
+  const navigation = useNavigation();
+  const send = useSend();
+  const { id, name } = member;
+  const managers = possibleManagers(useMe().colleagues, id);
+  const handOver = useHandOverWords(id);
+  const [opened] = useState(member);
+  const form = useForm(updateMember.body, opened, async (values) => {
+    if (await send(updateMember, { id, ...edited(opened, values) }, `The change to ${name}`)) toast('Saved.');
+    navigation.goBack();
+  });
+  const { role = member.role, startDate } = form.values;
+
+  return (
+    <FormScreen title={name} subtitle={member.email} form={form} submitLabel="Save">
+      {!member.active && <Reactivation member={member} />}
+      <Section padded>
+        <TextField label="Name" autoCapitalize="words" {...form.field('name')} />
+        <ChoiceField label="Role" hint={ROLE_HINTS[role]} options={ROLE_OPTIONS} {...form.field('role')} />
+        {role === 'employee' && handOver ? <Notice tone="warn" text={handOver} /> : null}
+        <PersonField
+          label="Reports to"
+          among={(colleague) => managers.includes(colleague)}
+          none={{ label: 'No manager: the admins review', onPick: () => form.set('managerId', null) }}
+          {...form.field('managerId')}
+        />
+      </Section>
+      <Section title="Duties" note="A change applies from tomorrow, or at once on their first day." padded>
+        <SwitchField label="Clocks in" hint="Off: never absent or late." {...form.field('clocksIn')} />
+        <SwitchField
+          label="Plans and reports daily"
+          hint="Off: no plan or report is due."
+          {...form.field('plansDaily')}
+        />
+      </Section>
+      <Section
+        title="Employment"
+        note="No day counts outside these dates, or before they joined the app."
+        padded
+      >
+        <Inline align="flex-start">
+          <DateField grow label="First day" {...form.field('startDate')} />
+          <DateField
+            grow
+            label="Last day"
+            placeholder="None"
+            min={startDate}
+            onClear={() => form.set('endDate', null)}
+            {...form.field('endDate')}
+          />
+        </Inline>
+      </Section>
+      <MemberLinks id={id} />
+      {member.active && <MemberAccess member={member} />}
+    </FormScreen>
+  );
+}
+
+export default function MemberScreen(): ReactNode {
+  const { id } = useParams<'Member'>();
+  const reading = useRead(getMember, { id });
+  const nameOf = useNames();
+  // The cached answer may be from before the last save, so the form starts again when the saved terms change.
+  if (reading.data)
+    return <MemberForm key={JSON.stringify(updateMember.body.parse(reading.data))} member={reading.data} />;
+  return (
+    <Screen title={nameOf(id)}>
+      <Loaded reading={reading}>{() => null}</Loaded>
+    </Screen>
+  );
+}

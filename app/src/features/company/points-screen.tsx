@@ -1,0 +1,52 @@
+import { SETTING_WORDS } from '@tam/core/company/words';
+import type { ReactNode } from 'react';
+import { NumberField } from '../../ui/fields/number-field';
+import { FormScreen } from '../../ui/form';
+import { Inline } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Section } from '../../ui/section';
+import { FROM_TOMORROW, useSettingsForm } from './use-settings-form';
+
+const PENALTY_ROWS = [
+  ['latePlanPoints', 'missingPlanPoints'],
+  ['lateReportPoints', 'missingReportPoints'],
+  ['lateCheckinPoints'],
+] as const;
+
+export default function PointsScreen(): ReactNode {
+  const form = useSettingsForm('The change to rewards and penalties');
+
+  /** Asked for as a plain amount, because a phone's number pad has no minus. */
+  function penaltyField(name: (typeof PENALTY_ROWS)[number][number]): ReactNode {
+    const { value, onChange, error } = form.field(name);
+    return (
+      <NumberField
+        key={name}
+        grow
+        label={SETTING_WORDS[name][0]}
+        value={Math.abs(value)}
+        onChange={(points) => onChange(0 - Math.abs(points))}
+        error={error && 'Enter a whole number from 0 to 100.'}
+      />
+    );
+  }
+
+  return (
+    <FormScreen title="Rewards and penalties" form={form} submitLabel="Save">
+      <Notice text={FROM_TOMORROW} />
+      <Section title="Streak badge" note="A day counts when every planned task is reported done." padded>
+        <Inline align="flex-start">
+          <NumberField grow label="Days in a row" {...form.field('streakRewardDays')} />
+          <NumberField grow label="Points earned" {...form.field('streakRewardPoints')} />
+        </Inline>
+      </Section>
+      <Section title="Points lost" note="0 points turns a penalty or the reward off." padded>
+        {PENALTY_ROWS.map((names) => (
+          <Inline key={names[0]} align="flex-start">
+            {names.map(penaltyField)}
+          </Inline>
+        ))}
+      </Section>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { companyRoutes } from '@tam/core/company/contract';
+import { assertDeadlinesInOrder, companySettings, type CompanySettings } from '@tam/core/company/settings';
+import { useState } from 'react';
+import { useMe } from '../../sync/context';
+import { toast } from '../../ui/toast';
+import { useForm, type Form } from '../../ui/use-form';
+import { useSend } from '../../ui/use-write';
+import { edited } from './edited';
+
+export const FROM_TOMORROW =
+  'Changes apply from tomorrow, and at once for anyone whose first day is today. Past days stay as they were.';
+
+/** A form over the company's settings that saves what was changed, then goes back. */
+export function useSettingsForm(label: string): Form<CompanySettings> {
+  const navigation = useNavigation();
+  const send = useSend();
+  const [opened] = useState<CompanySettings>(useMe().company);
+  return useForm(companySettings, opened, async (values) => {
+    assertDeadlinesInOrder(values, 'reportDeadline');
+    if (await send(companyRoutes.updateCompany, edited(opened, values), label)) toast('Saved.');
+    navigation.goBack();
+  });
+}
