@@ -49,6 +49,12 @@ export async function createDevServer(): Promise<DevServer> {
     async ({ body }) => {
       clock.stoppedAt = body.now;
       await server.tick();
+      // Any answer carries the new time, so a hint is enough to make open apps follow.
+      const companies = await server.runtime.db.selectFrom('companies').select('id as companyId').execute();
+      const message = { topic: 'schedule', id: null } as const;
+      server.runtime.publish(
+        companies.map(({ companyId }) => ({ companyId, audience: 'everyone', message })),
+      );
       return { now: clock.now() };
     },
   );
