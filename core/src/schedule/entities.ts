@@ -53,7 +53,11 @@ export const dayOutline = z.object({
 });
 export type DayOutline = z.infer<typeof dayOutline>;
 
-const rosterDay = dayOutline.extend({ overridden: z.boolean() });
+const rosterDay = dayOutline.extend({
+  overridden: z.boolean(),
+  /** From start to end, breaks included, less any leave. */
+  plannedMin: z.number(),
+});
 export type RosterDay = z.infer<typeof rosterDay>;
 
 export const rosterRow = z.object({ memberId: output.id, name: z.string(), days: z.array(rosterDay) });

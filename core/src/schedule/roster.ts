@@ -1,5 +1,6 @@
 import type { Role } from '../company/roles';
 import { addDays, mondayOf, type DateRange, type LocalDate } from '../time/dates';
+import { minutesBetween } from '../time/instants';
 import { isEmployedOn } from './employment';
 import type { RosterDay } from './entities';
 import type { Schedule } from './schedule';
@@ -34,10 +35,15 @@ const choiceFor = (planned: Planned): Choice =>
 const plannedWith = (schedule: Schedule, date: LocalDate, choice: Choice): Planned =>
   shiftOn({ ...schedule, overrides: choice === undefined ? [] : [{ date, shiftId: choice }] }, date);
 
-export const rosterDayOf = (schedule: Schedule, date: LocalDate): RosterDay => ({
-  ...scheduledDay(schedule, date),
-  overridden: choiceOn(schedule, date) !== undefined,
-});
+export function rosterDayOf(schedule: Schedule, date: LocalDate): RosterDay {
+  const day = scheduledDay(schedule, date);
+  const { expected, startsAt, endsAt } = day;
+  return {
+    ...day,
+    overridden: choiceOn(schedule, date) !== undefined,
+    plannedMin: expected && startsAt && endsAt ? minutesBetween(startsAt, endsAt) : 0,
+  };
+}
 
 /** What a choice would do to a date, or null where it is the choice already. */
 export function editDay(schedule: Schedule, date: LocalDate, choice: Choice): RosterEdit | null {

@@ -1,7 +1,10 @@
 import type { FieldWords } from '../company/audit';
 import { yesOrNo } from '../company/words';
+import { LEAVE_TYPE_NAMES } from '../leave/words';
 import type { LocalDate } from '../time/dates';
 import { dateInWords, durationInWords, rangeInWords, WEEKDAY_NAMES } from '../time/words';
+import type { DayOutline } from './entities';
+import { partOff } from './part-off';
 import type { Period } from './periods';
 import type { ShiftTerms } from './schedule';
 import type { Planned } from './shift-on';
@@ -26,9 +29,19 @@ export const periodInWords = ({ from, to }: Period, today?: LocalDate): string =
   to ? rangeInWords(from, to, today) : `${dateInWords(from, today)} onwards`;
 
 /** "Early 06:00–14:00" or "Day off". */
-export function plannedInWords(planned: Planned): string {
+export function plannedInWords(planned: Planned | NonNullable<DayOutline['shift']>): string {
   if (planned === 'off') return 'Day off';
   return planned === 'no set hours' ? 'No set hours' : `${planned.name} ${hoursInWords(planned)}`;
+}
+
+/** "Day 09:00–17:00, morning off", "Sick leave" or "Holiday: Easter Monday". */
+export function dayInWords(day: DayOutline): string {
+  if (!day.employed) return 'Not with the company';
+  if (day.kind === 'holiday') return `Holiday: ${day.holidayName}`;
+  if (day.kind === 'weekend') return plannedInWords('off');
+  const part = partOff(day);
+  if (part === 'day' && day.leave.morning) return LEAVE_TYPE_NAMES[day.leave.morning];
+  return plannedInWords(day.shift ?? 'no set hours') + (part ? `, ${part} off` : '');
 }
 
 const ownDeadline = (time: string | null): string => time ?? "The company's";

@@ -70,7 +70,11 @@ export const shiftRoutes = routes({
     summary: 'Put a member on a shift. On a date that two assignments share, the newer one holds',
     role: 'admin',
     topics: CHANGES,
-    body: assignmentDates.extend({ id: input.id.nullish(), memberId: input.id, shiftId: input.id }),
+    body: assignmentDates.extend({
+      id: input.id.nullish(),
+      memberId: z.guid('Pick a person.').toLowerCase(),
+      shiftId: z.guid('Pick a shift.').toLowerCase(),
+    }),
     output: shiftAssignment,
     status: 201,
   },

@@ -1,0 +1,72 @@
+import { scheduleRoutes } from '@tam/core/schedule/contract';
+import type { RosterDay } from '@tam/core/schedule/entities';
+import type { Choice } from '@tam/core/schedule/roster';
+import { dayInWords, plannedInWords } from '@tam/core/schedule/words';
+import type { LocalDate } from '@tam/core/time/dates';
+import { dateInWords } from '@tam/core/time/words';
+import { useState, type ReactNode } from 'react';
+import { useNames } from '../../sync/context';
+import { useDate } from '../../sync/use-now';
+import { Button } from '../../ui/button';
+import { Dialog } from '../../ui/dialog';
+import { Stack } from '../../ui/layout';
+import { Loaded } from '../../ui/loaded';
+import { Notice } from '../../ui/notice';
+import { Text } from '../../ui/text';
+import { messageOf, useAction, useSend } from '../../ui/use-write';
+import { useShifts } from './use-shifts';
+
+export interface RosterCell {
+  memberId: string;
+  day: RosterDay;
+}
+
+const cautionsAbout = ({ date, holidayName, leave }: RosterDay, today: LocalDate): string =>
+  [
+    date <= today && 'This day has begun, so a change can add or remove penalties.',
+    holidayName && 'Only a shift that works on holidays applies on this day.',
+    (leave.morning ?? leave.afternoon) && 'A shift does not cancel the leave. A day off gives it back.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+export function OverrideDialog({ memberId, day, onClose }: RosterCell & { onClose: () => void }): ReactNode {
+  const send = useSend();
+  const shifts = useShifts();
+  const { date } = day;
+  const title = `${useNames()(memberId)}, ${dateInWords(date)}`;
+  const cautions = cautionsAbout(day, useDate());
+  const [refusal, setRefusal] = useState<string>();
+
+  const choose = useAction((shiftId: Choice) => {
+    const label = `Roster: ${title}`;
+    const sent: Promise<unknown> =
+      shiftId === undefined
+        ? send(scheduleRoutes.clearDayOverride, { memberId, date }, label)
+        : send(scheduleRoutes.setDayOverride, { memberId, date, shiftId }, label);
+    return sent.then(onClose, (error: unknown) => setRefusal(messageOf(error)));
+  });
+  const option = (label: string, choice: Choice): ReactNode => (
+    <Button
+      key={String(choice)}
+      kind={choice === undefined ? 'quiet' : 'secondary'}
+      label={label}
+      disabled={choose.busy}
+      onPress={() => choose.onPress(choice)}
+    />
+  );
+
+  return (
+    <Dialog title={title} onClose={onClose} footer={refusal && <Notice tone="bad" text={refusal} />}>
+      <Text tone="muted">Now: {dayInWords(day)}</Text>
+      {cautions ? <Notice tone="warn" text={cautions} /> : null}
+      <Stack gap="sm">
+        <Loaded reading={shifts}>
+          {(all) => all.map((shift) => option(plannedInWords(shift), shift.id))}
+        </Loaded>
+        {option('Day off', null)}
+        {day.overridden && option('Back to the usual schedule', undefined)}
+      </Stack>
+    </Dialog>
+  );
+}

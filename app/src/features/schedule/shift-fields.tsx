@@ -1,0 +1,73 @@
+import type { RequestOf } from '@tam/core/contract/route';
+import type { scheduleRoutes } from '@tam/core/schedule/contract';
+import { deadlinesOf, defaultDeadlines, isOvernight, lengthMin } from '@tam/core/schedule/shift-rules';
+import { durationInWords } from '@tam/core/time/words';
+import type { LocalTime } from '@tam/core/time/zones';
+import type { ReactNode } from 'react';
+import { useMe } from '../../sync/context';
+import { TimeField } from '../../ui/fields/time-field';
+import { Inline } from '../../ui/layout';
+import type { Form } from '../../ui/use-form';
+
+interface Props {
+  form: Form<RequestOf<typeof scheduleRoutes.createShift>>;
+}
+
+const DEADLINES = [
+  { kind: 'plan', name: 'planDeadline', label: 'Plan by' },
+  { kind: 'report', name: 'reportDeadline', label: 'Report by' },
+] as const;
+
+export function HoursFields({ form }: Props): ReactNode {
+  const { company } = useMe();
+  const hours = { start: form.values.start, end: form.values.end };
+
+  /** A deadline that was not set by hand follows the hours, so that a night is not asked for its plan at dawn. */
+  function move(edge: 'start' | 'end', time: LocalTime): void {
+    const before = defaultDeadlines(hours, company);
+    const after = defaultDeadlines({ ...hours, [edge]: time }, company);
+    form.set(edge, time);
+    for (const { name } of DEADLINES) {
+      if (!form.values[name] || form.values[name] === before[name]) form.set(name, after[name]);
+    }
+  }
+
+  const length = durationInWords(lengthMin(hours));
+  return (
+    <Inline align="flex-start">
+      <TimeField grow label="Start" {...form.field('start')} onChange={(time) => move('start', time)} />
+      <TimeField
+        grow
+        label="End"
+        hint={isOvernight(hours) ? `Next day, after ${length}` : `After ${length}`}
+        {...form.field('end')}
+        onChange={(time) => move('end', time)}
+      />
+    </Inline>
+  );
+}
+
+export function DeadlineFields({ form }: Props): ReactNode {
+  const { company } = useMe();
+  const { start, end, planDeadline = null, reportDeadline = null } = form.values;
+  const inForce = deadlinesOf({ start, end, planDeadline, reportDeadline }, company);
+  const defaults = defaultDeadlines({ start, end }, company);
+  return (
+    <Inline align="flex-start">
+      {DEADLINES.map(({ kind, name, label }) => (
+        <TimeField
+          key={name}
+          grow
+          label={label}
+          placeholder={company[name]}
+          hint={
+            (form.values[name] ? "This shift's" : "The company's") +
+            (inForce[kind].nextDay ? ', next day' : '')
+          }
+          onClear={defaults[name] ? undefined : () => form.set(name, null)}
+          {...form.field(name)}
+        />
+      ))}
+    </Inline>
+  );
+}

@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+import { scheduleRoutes } from '@tam/core/schedule/contract';
+import type { Shift } from '@tam/core/schedule/entities';
+import { defaultDeadlines } from '@tam/core/schedule/shift-rules';
+import { weekdaysInWords } from '@tam/core/schedule/words';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import type { ReactNode } from 'react';
+import { useParams } from '../../navigation/screens';
+import { useMe } from '../../sync/context';
+import { ConfirmButton } from '../../ui/confirm-button';
+import { Empty } from '../../ui/empty';
+import { WeekdaysField } from '../../ui/fields/choice-field';
+import { NumberField } from '../../ui/fields/number-field';
+import { SwitchField } from '../../ui/fields/switch-field';
+import { TextField } from '../../ui/fields/text-field';
+import { FormScreen } from '../../ui/form';
+import { Loaded } from '../../ui/loaded';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { useForm } from '../../ui/use-form';
+import { useAction, useSend } from '../../ui/use-write';
+import { AssignmentList } from './assignment-list';
+import { DeadlineFields, HoursFields } from './shift-fields';
+import { useShifts } from './use-shifts';
+
+const { createShift, updateShift, deleteShift } = scheduleRoutes;
+
+const NEW_SHIFT = {
+  name: '',
+  start: '09:00',
+  end: '17:00',
+  weekdays: [1, 2, 3, 4, 5],
+  breakMin: 0,
+  worksOnHolidays: false,
+};
+
+function RemoveButton({ shift }: { shift: Shift }): ReactNode {
+  const navigation = useNavigation();
+  const send = useSend();
+  const remove = useAction(async () => {
+    await send(deleteShift, { id: shift.id }, `Remove the shift ${shift.name}`);
+    navigation.goBack();
+  });
+  return (
+    <ConfirmButton
+      label="Remove shift"
+      question={`Remove ${shift.name}?`}
+      consequence="From tomorrow nobody works it, and its assignments end. Past days keep it."
+      {...remove}
+    />
+  );
+}
+
+/** Where two shifts for everyone share a weekday, the older one holds. */
+function forEveryoneHint(older: Shift[], weekdays: number[]): string {
+  const shared = (other: Shift): number[] => other.weekdays.filter((day) => weekdays.includes(day));
+  const rival = older.find((other) => other.forEveryone && shared(other).length > 0);
+  const exception = rival ? ` On ${weekdaysInWords(shared(rival))}, ${rival.name} comes first.` : '';
+  return `Worked by all who have no shift assigned.${exception}`;
+}
+
+function ShiftForm({ shift, older }: { shift?: Shift; older: Shift[] }): ReactNode {
+  const navigation = useNavigation();
+  const send = useSend();
+  const blank = {
+    ...NEW_SHIFT,
+    ...defaultDeadlines(NEW_SHIFT, useMe().company),
+    forEveryone: older.length === 0,
+  };
+  const form = useForm(createShift.body, shift ?? blank, async (values) => {
+    const terms = { ...values, breakMin: values.breakMin ?? 0 };
+    if (shift) await send(updateShift, { ...terms, id: shift.id }, `Change the shift ${terms.name}`);
+    else await send(createShift, terms, `Add the shift ${terms.name}`);
+    navigation.goBack();
+  });
+
+  return (
+    <FormScreen title={shift ? 'Edit shift' : 'New shift'} form={form} submitLabel="Save shift">
+      {shift ? (
+        <Notice text="Changes apply from tomorrow. Today and past days keep their times." />
+      ) : (
+        <Notice text="A shift for everyone applies from tomorrow. Any other applies on the dates you assign it for." />
+      )}
+      <Section padded>
+        <TextField label="Name" placeholder="Early, Late, Night" {...form.field('name')} />
+        <HoursFields form={form} />
+        <WeekdaysField label="Starts on" {...form.field('weekdays')} />
+        <NumberField
+          label="Unpaid break, in minutes"
+          hint="Taken off paid time, unless it was clocked out for."
+          onClear={() => form.set('breakMin', null)}
+          {...form.field('breakMin')}
+        />
+        <SwitchField
+          label="For everyone"
+          hint={forEveryoneHint(older, form.values.weekdays)}
+          {...form.field('forEveryone')}
+        />
+        <SwitchField label="Works on holidays" {...form.field('worksOnHolidays')} />
+      </Section>
+      <Section
+        padded
+        title="Deadlines"
+        note="A shift that starts after the company's plan deadline plans by 30 min after its start. One that ends after the report deadline reports by 1 h after its end."
+      >
+        <DeadlineFields form={form} />
+      </Section>
+      {shift && <AssignmentList title="People on this shift" shiftId={shift.id} />}
+      {shift && <RemoveButton shift={shift} />}
+    </FormScreen>
+  );
+}
+
+export default function ShiftScreen(): ReactNode {
+  const { id } = useParams<'Shift'>();
+  const reading = useShifts();
+  const shifts = reading.data;
+  const shift = shifts?.find((each) => each.id === id);
+  if (shifts && id === 'new') return <ShiftForm older={shifts} />;
+  if (shifts && shift)
+    return <ShiftForm key={id} shift={shift} older={shifts.slice(0, shifts.indexOf(shift))} />;
+  return (
+    <Screen title="Shift">
+      <Loaded reading={reading}>{() => <Empty icon={CalendarX} title="This shift was removed" />}</Loaded>
+    </Screen>
+  );
+}
