@@ -16,6 +16,8 @@ export const taskFields = z.object({
 });
 export type TaskFields = z.infer<typeof taskFields>;
 
+export const MOST_IN_COMMENT = 2000;
+
 const member = { role: 'employee', topics: ['tasks'] } as const;
 
 export const taskRoutes = routes({
@@ -91,7 +93,7 @@ export const taskRoutes = routes({
     method: 'POST',
     path: '/tasks/:taskId/comments',
     summary: 'Comment on a task',
-    body: z.object({ id: input.id.nullish(), body: input.requiredText(2000, 'Write a comment.') }),
+    body: z.object({ id: input.id.nullish(), body: input.requiredText(MOST_IN_COMMENT, 'Write a comment.') }),
     output: taskComment,
     status: 201,
   },

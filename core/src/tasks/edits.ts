@@ -50,6 +50,12 @@ export function newTask(draft: TaskDraft & Pick<Task, 'id' | 'companyId'>, act: 
   return assigned(task, null, act);
 }
 
+/** An edit names only what its author changed, so that it wins no field that they left alone. */
+export const changedFields = (before: TaskFields, after: TaskFields): TaskEdit =>
+  Object.fromEntries(
+    Object.entries(after).filter(([field, value]) => value !== before[field as keyof TaskFields]),
+  );
+
 /** Keeps the fields that no later edit has set. Between equal times, the later arrival wins. */
 export function latestWins(
   edit: TaskEdit,
@@ -63,13 +69,16 @@ export function latestWins(
   };
 }
 
+export const canBeReassigned = (task: Task): boolean => isOpen(task) || task.status === 'declined';
+
 /** Naming the member who declined a task asks them again. */
 export function applyEdit<Edited extends Task>(before: Edited, edit: TaskEdit, act: Act): TaskChange<Edited> {
   const task = { ...before, ...edit, updatedAt: updatedAfter(before, act) };
   task.description ||= null;
+  if (task.sourceId !== before.sourceId) delete task.sourceName;
   const declined = before.status === 'declined';
   if (!edit.assigneeId || (edit.assigneeId === before.assigneeId && !declined)) return { task, events: [] };
-  if (!isOpen(before) && !declined) {
+  if (!canBeReassigned(before)) {
     const detail = `“${before.title}” is ${before.status}, so it cannot be reassigned. Add a new task instead.`;
     throw refused('task_closed', detail, 'assigneeId');
   }

@@ -2,9 +2,10 @@ import { z } from 'zod';
 import { checkInsToday } from '../check-ins/today';
 import * as output from '../contract/output';
 import { routes } from '../contract/route';
+import { dailyToday } from '../daily/today';
 import { tasksToday } from '../tasks/today';
 
-const today = z.object({ date: output.date, ...tasksToday, ...checkInsToday });
+const today = z.object({ date: output.date, ...tasksToday, ...checkInsToday, ...dailyToday });
 export type Today = z.infer<typeof today>;
 
 export const todayRoutes = routes({

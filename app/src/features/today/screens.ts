@@ -1,6 +1,6 @@
 import type { Screens } from '../../navigation/screens';
-import { Unbuilt } from '../../navigation/unbuilt';
+import { TodayScreen } from './today-screen';
 
 export const todayTab = {
-  Today: { path: 'today', component: Unbuilt },
+  Today: { path: 'today', component: TodayScreen },
 } as const satisfies Screens;

@@ -3,6 +3,7 @@ import { applyMove, isOpen } from '@tam/core/tasks/moves';
 import { assertMonthOpen } from '../../access/month-lock';
 import { assertCreatorRights, audienceOf } from '../../access/tasks';
 import type { Write } from '../../platform/context';
+import { excusePlannedTask } from '../daily/task-hooks';
 import { withdrawnNotice } from './notices';
 import { actOf, lockTask, storeChanged } from './store';
 
@@ -21,6 +22,7 @@ export async function cancelTask(write: Write, { id, reason, hide }: Cancellatio
   const uncounted = { ...before, countedOn: null, deletedAt: hide ? write.actedAt : null };
   const change = applyMove(uncounted, { to: 'cancelled', reason }, actOf(write));
   await storeChanged(write, [change]);
+  await excusePlannedTask(write, before);
   write.hint('tasks', id, audienceOf(before, people));
   if (isOpen(before)) {
     const body = reason ? `${write.actor.name}: ${reason}` : `${write.actor.name} cancelled this task.`;

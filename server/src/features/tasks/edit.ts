@@ -9,6 +9,7 @@ import { assertMonthOpen } from '../../access/month-lock';
 import type { Person } from '../../access/people';
 import { assertCreatorRights, audienceOf } from '../../access/tasks';
 import type { Write } from '../../platform/context';
+import { excusePlannedTask } from '../daily/task-hooks';
 import { assertAssignable } from './create';
 import { assignedNotice, changedNotice, withdrawnNotice } from './notices';
 import { resolveSource } from './source';
@@ -54,6 +55,8 @@ export async function updateTask(
     write.notify(changedNotice(task, 'New due date', body));
   }
   await storeChanged(write, [{ task, events }]);
+  if (task.assigneeId !== before.assigneeId) await excusePlannedTask(write, before);
+  else if (task.dueDate > before.dueDate) await excusePlannedTask(write, before, task.dueDate);
 
   write.hint('tasks', id, audienceOf(task, people));
   if (task.assigneeId !== before.assigneeId || task.sourceId !== before.sourceId) {

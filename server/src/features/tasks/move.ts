@@ -9,6 +9,7 @@ import { loadPerson, lockPeople, type People } from '../../access/people';
 import { assertAssignee, audienceOf } from '../../access/tasks';
 import type { Write } from '../../platform/context';
 import { anyOf } from '../../platform/database/sql';
+import { encourageIfOneLeft } from '../daily/task-hooks';
 import { cancelTask } from './cancel';
 import { noticeAbout } from './notices';
 import { actOf, findTask, storeChanged, type TaskRow } from './store';
@@ -24,13 +25,9 @@ async function completionDates(write: Write): Promise<Pick<TaskRow, 'completedOn
   return { completedOn, countedOn: locked && completedOn <= locked ? addDays(locked, 1) : completedOn };
 }
 
-async function storeMoves(write: Write, changes: TaskChange<TaskRow>[], people: People): Promise<void> {
-  const dates = changes.some(({ task }) => task.status === 'done') ? await completionDates(write) : {};
-  await storeChanged(
-    write,
-    changes.map(({ task, events }) => ({ task: { ...task, ...dates }, events })),
-  );
+function storeMoves(write: Write, changes: TaskChange<TaskRow>[], people: People): Promise<void> {
   for (const { task } of changes) write.hint('tasks', task.id, audienceOf(task, people));
+  return storeChanged(write, changes);
 }
 
 /** Whoever holds the creator's rights has to find someone else. */
@@ -64,9 +61,10 @@ export async function moveOwnTasks(
       .where('companyId', '=', write.companyId)
       .execute(),
   ]);
+  const dates = to === 'done' && (await completionDates(write));
   const changes = tasks
     .filter((task) => task.assigneeId === write.actor.id && stepsTo(task, to).length > 0)
-    .map((task) => applyMove(task, { to }, actOf(write)));
+    .map((task) => applyMove({ ...task, ...dates }, { to }, actOf(write)));
   await storeMoves(write, changes, people);
   return changes.map(({ task }) => task);
 }
@@ -78,8 +76,13 @@ export async function moveTask(write: Write, move: Move): Promise<Task> {
   assertAssignee(actor, before);
   if (before.status === move.to) return before;
 
-  const change = applyMove(before, move, actOf(write));
-  await storeMoves(write, [change], people);
+  const completes = move.to === 'done';
+  const dates = completes && (await completionDates(write));
+  const change = applyMove({ ...before, ...dates }, move, actOf(write));
+  await Promise.all([
+    storeMoves(write, [change], people),
+    completes && encourageIfOneLeft(write, actor.id, [move.id]),
+  ]);
   if (move.to === 'declined') await tellOfDecline(write, change.task);
   return change.task;
 }

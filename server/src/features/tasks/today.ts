@@ -3,7 +3,7 @@ import { MOST_ON_TODAY, UPCOMING_DAYS } from '@tam/core/tasks/today';
 import { instantAt } from '@tam/core/time/zones';
 import { sql, type AliasedRawBuilder } from 'kysely';
 import type { Read } from '../../platform/context';
-import { instantText } from '../../platform/database/sql';
+import { instantText, listOf } from '../../platform/database/sql';
 import { hasOpenStatus, priorityRank, sourceName } from './columns';
 
 const FIELDS = sql`
@@ -15,7 +15,7 @@ const FIELDS = sql`
 
 /** The caller's tasks that are on Today, or soon will be, in order of arrival. Core picks and sorts the list. */
 export const tasksToday = ({ actor, today }: Read): AliasedRawBuilder<Task[], 'tasks'>[] => [
-  sql<Task[]>`(select coalesce(json_agg(task), '[]') from (
+  listOf<Task>(sql`
     select ${FIELDS} from (
       (
         select * from tasks where "assigneeId" = ${actor.id} and ${hasOpenStatus} and "dueDate" <= ${today}
@@ -31,6 +31,5 @@ export const tasksToday = ({ actor, today }: Read): AliasedRawBuilder<Task[], 't
           and "dueDate" > ${today} and "dueDate" <= ${today}::date + ${sql.lit(UPCOMING_DAYS)}
         order by "dueDate", seq limit ${sql.lit(MOST_ON_TODAY)}
       )
-    ) as tasks order by seq
-  ) as task)`.as('tasks'),
+    ) as tasks order by seq`).as('tasks'),
 ];

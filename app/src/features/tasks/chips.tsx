@@ -1,0 +1,81 @@
+import { PRIORITIES } from '@tam/core/tasks/entities';
+import { PRIORITY_NAMES } from '@tam/core/tasks/words';
+import { addDays, type LocalDate } from '@tam/core/time/dates';
+import { dateInWords } from '@tam/core/time/words';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactNode } from 'react';
+import { useMe, useNames } from '../../sync/context';
+import { useDate } from '../../sync/use-now';
+import { Chip, Chips } from '../../ui/chip';
+import { DateDialog } from '../../ui/fields/date-field';
+import { usePeopleOptions } from '../../ui/fields/person-field';
+import { SelectDialog } from '../../ui/fields/select-field';
+import { useRecentColleagues } from './use-new-task';
+
+interface Props<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_NAMES[value] }));
+
+export function AssigneeChips({ value, onChange }: Props<string>): ReactNode {
+  const { member } = useMe();
+  const nameOf = useNames();
+  const everyone = usePeopleOptions();
+  const [picking, setPicking] = useState(false);
+  const offered = new Set([member.id, ...useRecentColleagues().map(({ id }) => id), value]);
+  return (
+    <Chips>
+      {[...offered].map((id) => (
+        <Chip
+          key={id}
+          label={id === member.id ? 'Me' : nameOf(id)}
+          selected={id === value}
+          onPress={() => onChange(id)}
+        />
+      ))}
+      {everyone.length > offered.size && (
+        <Chip label="Someone else" icon={Search} onPress={() => setPicking(true)} />
+      )}
+      {picking && (
+        <SelectDialog
+          title="Assign to"
+          options={everyone}
+          chosen={[value]}
+          onPick={onChange}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Chips>
+  );
+}
+
+export function DueDateChips({ value, onChange }: Props<LocalDate>): ReactNode {
+  const today = useDate();
+  const [picking, setPicking] = useState(false);
+  const near = [today, addDays(today, 1)];
+  const isFar = !near.includes(value);
+  return (
+    <Chips>
+      {near.map((date) => (
+        <Chip
+          key={date}
+          label={dateInWords(date, today)}
+          selected={date === value}
+          onPress={() => onChange(date)}
+        />
+      ))}
+      <Chip
+        label={isFar ? dateInWords(value, today) : 'Pick a date'}
+        icon={Calendar}
+        selected={isFar}
+        onPress={() => setPicking(true)}
+      />
+      {picking && (
+        <DateDialog label="Due date" value={value} onChange={onChange} onClose={() => setPicking(false)} />
+      )}
+    </Chips>
+  );
+}

@@ -1,0 +1,50 @@
+import type { Task } from '@tam/core/tasks/entities';
+import { isOpen } from '@tam/core/tasks/moves';
+import { overdueInWords } from '@tam/core/tasks/words';
+import { dateInWords } from '@tam/core/time/words';
+import type { ReactNode } from 'react';
+import { useMe, useNames } from '../../sync/context';
+import { useDate } from '../../sync/use-now';
+import { Inline } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { PriorityTag, SourceTag, StatusTag } from './tags';
+
+export interface TaskFactsProps {
+  task: Task;
+  /** What the heading above the row already says. */
+  under?: 'priority' | 'dueDate';
+}
+
+/** The line under a task's title. It leaves out what is usual: mine, accepted, normal and due today. */
+export function TaskFacts({ task, under }: TaskFactsProps): ReactNode {
+  const { member } = useMe();
+  const nameOf = useNames();
+  const today = useDate();
+  const mine = task.assigneeId === member.id;
+  const overdue = overdueInWords(task, today);
+  const facts = [
+    task.sourceId && task.sourceName,
+    mine ? task.creatorId !== member.id && `From ${nameOf(task.creatorId)}` : nameOf(task.assigneeId),
+    under !== 'dueDate' && isOpen(task) && task.dueDate > today && dateInWords(task.dueDate, today),
+  ].filter(Boolean);
+
+  return (
+    <Inline wrap style={{ columnGap: 6, rowGap: 2 }}>
+      <SourceTag source={task.source} />
+      {!(mine && ['accepted', 'done'].includes(task.status)) && <StatusTag status={task.status} />}
+      {under !== 'priority' && isOpen(task) && task.priority !== 'normal' && (
+        <PriorityTag priority={task.priority} />
+      )}
+      {overdue ? (
+        <Text variant="tag" tone="bad">
+          {overdue}
+        </Text>
+      ) : null}
+      {facts.length > 0 && (
+        <Text variant="small" tone="muted" numberOfLines={2}>
+          {facts.join(' · ')}
+        </Text>
+      )}
+    </Inline>
+  );
+}

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { isOpen } from '@tam/core/tasks/moves';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { memo, useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useMe, useNames } from '../../sync/context';
+import { Avatar } from '../../ui/avatar';
+import { Checkbox } from '../../ui/checkbox';
+import { Icon } from '../../ui/icon';
+import { Tap } from '../../ui/tap';
+import { Text } from '../../ui/text';
+import { space, TARGET, useColors } from '../../ui/theme';
+import { useSavedHere } from '../../ui/use-write';
+import { AnswerActions, ReassignAction } from './row-actions';
+import { TaskFacts, type TaskFactsProps } from './task-facts';
+import { useCreatorRights } from './use-creator-rights';
+import { useMoves } from './use-moves';
+import { useNotSent } from './use-task';
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1 },
+  lead: { width: TARGET, alignItems: 'center' },
+  text: { flex: 1, gap: 2, paddingVertical: 6, paddingRight: space.sm },
+  closed: { textDecorationLine: 'line-through' },
+  notSent: { position: 'absolute', left: 2, top: 2 },
+});
+
+/** A row that loses its buttons or a line keeps its height, so that nothing moves under the finger. */
+function useSteadyHeight(id: string): { minHeight?: number; onLayout: ViewProps['onLayout'] } {
+  const last = useRef({ id, height: 0 });
+  return {
+    minHeight: last.current.id === id ? last.current.height : undefined,
+    onLayout: ({ nativeEvent }) => (last.current = { id, height: nativeEvent.layout.height }),
+  };
+}
+
+function NotSentMark({ id }: { id: string }): ReactNode {
+  const savedHere = useSavedHere();
+  return (
+    useNotSent(id) && (
+      <View accessible role="img" aria-label={savedHere} style={styles.notSent}>
+        <Icon glyph={CloudOff} size={12} />
+      </View>
+    )
+  );
+}
+
+/** One task in any list: its assignee ticks, accepts or declines it in place, and a tap opens it. */
+export const TaskRow = memo(function TaskRow({ task, under }: TaskFactsProps): ReactNode {
+  const { surface, line } = useColors();
+  const navigation = useNavigation();
+  const nameOf = useNames();
+  const { tick, untick } = useMoves(task);
+  const { minHeight, onLayout } = useSteadyHeight(task.id);
+  const mine = task.assigneeId === useMe().member.id;
+  const canReassign = useCreatorRights(task) && task.status === 'declined';
+  const done = task.status === 'done';
+  const closed = done || task.status === 'cancelled';
+
+  return (
+    <View
+      onLayout={onLayout}
+      style={[styles.row, { minHeight, backgroundColor: surface, borderColor: line }]}
+    >
+      <View style={styles.lead}>
+        {mine && (done || isOpen(task)) ? (
+          <Checkbox label={task.title} value={done} onChange={done ? untick : tick} />
+        ) : (
+          <Avatar name={nameOf(task.assigneeId)} size={28} />
+        )}
+      </View>
+      <NotSentMark id={task.id} />
+      <Tap label={null} onPress={() => navigation.navigate('Task', { id: task.id })} style={styles.text}>
+        <Text tone={closed ? 'muted' : 'plain'} numberOfLines={2} style={closed && styles.closed}>
+          {task.title}
+        </Text>
+        <TaskFacts task={task} under={under} />
+        {task.status === 'declined' && (
+          <Text variant="small" tone="muted" numberOfLines={2}>
+            “{task.declineReason}”
+          </Text>
+        )}
+      </Tap>
+      {mine && task.status === 'pending' && <AnswerActions key={task.id} task={task} />}
+      {canReassign && <ReassignAction key={task.id} task={task} />}
+    </View>
+  );
+});
