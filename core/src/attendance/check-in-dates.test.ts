@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { clockings, moment, NIGHT, scheduleWith, type Setting } from '../../../test/core/days';
+import { clockings, moment, NIGHT, scheduleWith, type Setting } from '../../../test/days';
 import { dateCheckIns, openClockIn } from './check-in-dates';
 
 const night = { shift: NIGHT };

@@ -4,7 +4,7 @@ import { addDays, type DateRange, type LocalDate } from '../time/dates';
 import { addMinutes, minutesBetween, type Instant } from '../time/instants';
 import { dayOf } from './day-of';
 
-const WINDOW_BEFORE_START_MIN = 4 * 60;
+export const WINDOW_BEFORE_START_MIN = 4 * 60;
 const REST_AFTER_END_MIN = 2 * 60;
 const LONGEST_STAY_MIN = 18 * 60;
 export const NEIGHBOUR_DAYS = 3;

@@ -1,6 +1,7 @@
 import { badInput, refused } from '../contract/problem';
 import { calendarDateAt } from '../schedule/employment';
 import type { Schedule } from '../schedule/schedule';
+import { earliest } from '../time/dates';
 import { DAY_MIN, minutesBetween, type Instant } from '../time/instants';
 import { dateInWords } from '../time/words';
 import { dateOfClockIn } from './check-in-dates';
@@ -22,12 +23,8 @@ const overlap = (a: Period, b: Period): boolean =>
 export const inOrder = (periods: Period[]): Period[] =>
   [...periods].sort((a, b) => Date.parse(a.in) - Date.parse(b.in));
 
-/** Why these periods, earliest first, cannot have been worked on that date. Null where they can. */
-export function faultInPeriods(
-  schedule: Schedule,
-  { date, periods }: DayPeriods,
-  now: Instant,
-): string | null {
+/** Why these periods, earliest first, cannot have been worked. Null where they can. */
+export function faultInPeriods(periods: Period[], now: Instant): string | null {
   const [first, last] = [periods[0], periods.at(-1)];
   if (!first || !last) return 'Add a time in and a time out.';
   if (periods.some((period) => minutesBetween(period.in, period.out) <= 0))
@@ -35,9 +32,6 @@ export function faultInPeriods(
   if (periods.some((a, index) => periods.slice(index + 1).some((b) => overlap(a, b))))
     return 'The periods overlap. End one before the next begins.';
   if (minutesBetween(first.in, last.out) > DAY_MIN) return 'One day can cover at most 24 hours.';
-  if (![dateOfClockIn(schedule, first.in), calendarDateAt(schedule, first.in)].includes(date)) {
-    return `The first time in must belong to ${dateInWords(date)}.`;
-  }
   return minutesBetween(now, last.out) > 0
     ? 'That time is still to come. Enter only time already worked.'
     : null;
@@ -50,8 +44,12 @@ export function assertCorrectable(
   neighbours: DayPeriods[],
   now: Instant,
 ): void {
-  const fault = faultInPeriods(schedule, correction, now);
+  const fault = faultInPeriods(correction.periods, now);
   if (fault) throw badInput('periods', fault);
+  const startsAt = correction.periods.map((period) => period.in).reduce(earliest);
+  if (![dateOfClockIn(schedule, startsAt), calendarDateAt(schedule, startsAt)].includes(correction.date)) {
+    throw badInput('periods', `The first time in must belong to ${dateInWords(correction.date)}.`);
+  }
   const taken = neighbours.find(({ periods }) =>
     periods.some((a) => correction.periods.some((b) => overlap(a, b))),
   );

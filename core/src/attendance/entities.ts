@@ -68,7 +68,7 @@ export const dayDetail = attendanceDay.extend({
   weekPaidMin: z.number(),
   checkIns: z.array(
     checkIn
-      .pick({ id: true, type: true, at: true, status: true, workplaceName: true, distanceM: true })
+      .pick({ id: true, type: true, at: true, status: true, reasons: true })
       .extend({ stray: z.boolean() }),
   ),
   corrections: z.array(correction),

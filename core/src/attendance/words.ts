@@ -2,7 +2,7 @@ import type { Rules } from '../company/rules';
 import { minutesBetween, type Instant } from '../time/instants';
 import { durationInWords } from '../time/words';
 import { localTime } from '../time/zones';
-import type { DayStatus, Period, ReviewCause } from './entities';
+import type { AttendanceDay, DayStatus, Period, ReviewCause } from './entities';
 
 export const DAY_STATUS_NAMES: Record<DayStatus, string> = {
   present: 'Present',
@@ -31,4 +31,16 @@ export function latenessInWords(
 ): string {
   const late = durationInWords(minutesBetween(startsAt, firstIn));
   return `Shift ${localTime(startsAt, timezone)}. In ${localTime(firstIn, timezone)}. ${late} late, grace ${lateGraceMin}.`;
+}
+
+export const reviewCausesInWords = (causes: readonly ReviewCause[]): string =>
+  causes.map((cause) => REVIEW_CAUSE_WORDS[cause]).join(' · ');
+
+/** "09:14–17:00 · 14 min late", or "In since 09:00" while the day goes on. */
+export function timesInWords(
+  { firstIn, lastOut, periods, status, lateMin }: AttendanceDay,
+  zone: string,
+): string {
+  const times = firstIn && !lastOut ? `In since ${localTime(firstIn, zone)}` : periodsInWords(periods, zone);
+  return status === 'late' ? `${times} · ${durationInWords(lateMin)} late` : times;
 }

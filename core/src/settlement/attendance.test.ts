@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { DAY_OFF, HOLIDAY, moment, mondayWith, onLeave, type Setting } from '../../../test/core/days';
+import { DAY_OFF, HOLIDAY, moment, mondayWith, onLeave, type Setting } from '../../../test/days';
 import { attendanceOf, type Attendance } from './attendance';
 
 type Case = [name: string, setting: Setting, checkIns: string, expected: Partial<Attendance>, now?: string];

@@ -32,7 +32,8 @@ function afterCorrection({ day, checkIns, correction }: DayFacts): Dated[] {
   ];
 }
 
-function lateMinOf({ schedule, day }: DayFacts, firstIn: Instant): number {
+/** Nobody is late on a day off, with no set hours, or for a start that passed before they joined. */
+export function lateMinOf({ schedule, day }: Pick<DayFacts, 'schedule' | 'day'>, firstIn: Instant): number {
   if (!day.expected || !day.clocksIn || !day.startsAt || !couldActAt(schedule, day.startsAt)) return 0;
   return Math.max(0, minutesBetween(day.startsAt, firstIn));
 }

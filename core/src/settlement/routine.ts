@@ -1,5 +1,6 @@
 import type { Submission } from '../daily/entities';
-import { isDue, timeliness } from '../daily/timeliness';
+import { isAllDone, owedTaskIds } from '../daily/planned-tasks';
+import { isDue, timeliness, type Timeliness } from '../daily/timeliness';
 import type { DayFacts } from './facts';
 
 /** What a day does to the streak. A day that is still open, and not yet completed, is skipped for now. */
@@ -7,29 +8,23 @@ export type StreakOutcome = 'completed' | 'missed' | 'skipped';
 
 export const isClosed = ({ day, now }: DayFacts): boolean => now >= day.closesAt;
 
-export function timelinessOf(facts: DayFacts, kind: Submission): ReturnType<typeof timeliness> {
+export function timelinessOf(facts: DayFacts, kind: Submission): Timeliness {
   const submitted = facts[kind];
   return submitted ? timeliness(facts.day, kind, submitted.submittedAt) : 'missing';
 }
-
-const tasksThatCount = (plan: NonNullable<DayFacts['plan']>): string[] =>
-  plan.taskIds.filter((id) => !plan.excusedTaskIds.includes(id));
 
 /** No report is owed when every planned task is excused, or when no plan was owed and none was made. */
 export function isOwed(facts: DayFacts, kind: Submission): boolean {
   const { schedule, day, plan } = facts;
   if (!isDue(schedule, day, kind)) return false;
-  return kind === 'plan' || (plan ? tasksThatCount(plan).length > 0 : isOwed(facts, 'plan'));
+  return kind === 'plan' || (plan ? owedTaskIds(plan).length > 0 : isOwed(facts, 'plan'));
 }
 
 function reportedAllDone(facts: DayFacts): boolean {
   const { plan, report } = facts;
   if (!plan || !report) return false;
   if (timelinessOf(facts, 'plan') === 'missing' || timelinessOf(facts, 'report') === 'missing') return false;
-  const taskIds = tasksThatCount(plan);
-  return (
-    taskIds.length > 0 && taskIds.every((id) => report.items.some((item) => item.taskId === id && item.done))
-  );
+  return isAllDone(plan, report.items);
 }
 
 /** The streak rises when the report is submitted, and resets only at close. Attendance plays no part. */

@@ -8,7 +8,7 @@ import {
   onLeave,
   scheduleWith,
   type Setting,
-} from '../../../test/core/days';
+} from '../../../test/days';
 import { scheduledDay } from '../schedule/scheduled-day';
 import { addDays } from '../time/dates';
 import type { DayFacts } from './facts';

@@ -1,5 +1,6 @@
 import type { Topic } from '@tam/core/contract/live';
 import { DISCIPLINE_NAMES } from '@tam/core/rewards/words';
+import { earliest, latest } from '@tam/core/time/dates';
 import { counted, dateInWords, rangeInWords } from '@tam/core/time/words';
 import type { People } from '../access/people';
 import { circleOf } from '../access/review';
@@ -7,7 +8,6 @@ import type { Tx } from '../platform/context';
 import type { Notice } from '../platform/notices';
 import type { Difference } from './difference';
 import type { StoredBadge, StoredRecord } from './load-ledgers';
-import { earliest, latest } from './order';
 
 type News = Pick<Notice, 'kind' | 'refId' | 'title' | 'body' | 'key'>;
 

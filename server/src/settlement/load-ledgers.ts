@@ -8,7 +8,7 @@ import type { DateRange, LocalDate } from '@tam/core/time/dates';
 import type { Instant } from '@tam/core/time/instants';
 import { sql, type RawBuilder } from 'kysely';
 import type { Scope } from '../platform/context';
-import { instantText } from '../platform/database/sql';
+import { instantText, listOf } from '../platform/database/sql';
 import { loadSchedules } from './load-schedules';
 
 type OnDates<Fact> = (NonNullable<Fact> & { date: LocalDate })[];
@@ -48,9 +48,6 @@ export interface Ledger {
   records: StoredRecord[];
   badges: StoredBadge[];
 }
-
-const listOf = (rows: RawBuilder<unknown>): RawBuilder<unknown> =>
-  sql`(select coalesce(json_agg(item), '[]') from (${rows}) as item)`;
 
 const instant = (column: string): RawBuilder<unknown> =>
   sql`${instantText(sql.ref(column))} as ${sql.ref(column)}`;

@@ -12,11 +12,10 @@ import {
   type Tally,
   type TalliedDay,
 } from '@tam/core/settlement/tally';
-import { addDays, datesIn, type LocalDate } from '@tam/core/time/dates';
+import { addDays, datesIn, earliest, latest, type LocalDate } from '@tam/core/time/dates';
 import type { Instant } from '@tam/core/time/instants';
 import { instantAt } from '@tam/core/time/zones';
 import type { Ledger, Pass, Progress } from './load-ledgers';
-import { earliest, latest } from './order';
 
 /** What a member's facts come to, from one date to the end of a pass. */
 export interface Replay {

@@ -1,11 +1,10 @@
-import { addDays, type LocalDate } from '@tam/core/time/dates';
+import { addDays, earliest, type LocalDate } from '@tam/core/time/dates';
 import type { Instant } from '@tam/core/time/instants';
 import { loadPeople } from '../access/people';
 import type { Audience, Tx } from '../platform/context';
 import { announce } from './announce';
 import { differenceOf, type Difference } from './difference';
 import { loadLedgers, type Pass } from './load-ledgers';
-import { earliest } from './order';
 import { replay, startOfReplay } from './replay';
 import { saveDifferences } from './save';
 

@@ -50,7 +50,7 @@ export async function getDay(
     loadSchedule(read, memberId, around),
     db
       .selectFrom('check_ins')
-      .select(['id', 'type', 'at', 'status', 'workplaceName', 'distanceM'])
+      .select(['id', 'type', 'at', 'status', 'reasons'])
       .where('memberId', '=', memberId)
       .where((row) => row.between('at', around.from, around.to))
       .orderBy('seq')

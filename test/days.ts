@@ -1,9 +1,10 @@
 import { dateCheckIns, type Clocking } from '@tam/core/attendance/check-in-dates';
-import { DEFAULT_RULES, type Rules } from '@tam/core/company/rules';
+import type { Rules } from '@tam/core/company/rules';
 import type { Schedule, ShiftTerms } from '@tam/core/schedule/schedule';
 import { scheduledDay } from '@tam/core/schedule/scheduled-day';
 import type { DayFacts } from '@tam/core/settlement/facts';
 import { instantAt } from '@tam/core/time/zones';
+import { rulesOf, scheduleOf, shiftOf } from './schedules';
 
 const ZONE = 'Europe/Berlin';
 export const MONDAY = '2027-02-08';
@@ -45,42 +46,15 @@ export type Setting = Partial<Omit<Schedule, 'rules'>> & {
   rules?: Partial<Rules>;
 };
 
-/** The schedule of someone who joined in January, in a company whose reports are due by 18:00. */
-export function scheduleWith({ shift, tuesday, rules, ...rest }: Setting = {}): Schedule {
-  const validFrom = '2027-01-01';
-  const usual = {
-    name: 'Day',
-    start: '09:00',
-    end: '17:00',
-    weekdays: [1, 2, 3, 4, 5],
-    forEveryone: true,
-    worksOnHolidays: false,
-    breakMin: 0,
-    planDeadline: null,
-    reportDeadline: null,
-  };
-  const shifts = [
-    tuesday && { ...usual, ...tuesday, weekdays: [2] },
-    shift !== null && { ...usual, ...shift },
-  ];
-  return {
-    joinedAt: moment('01-01 07:00'),
-    startDate: validFrom,
-    endDate: null,
-    away: [],
-    duties: [],
-    assignments: [],
-    overrides: [],
-    leave: [],
-    holidays: [],
-    rules: [{ validFrom, rules: { ...DEFAULT_RULES, timezone: ZONE, reportDeadline: '18:00', ...rules } }],
-    shifts: shifts.flatMap((terms, index) =>
-      terms ? [{ id: `${index}`, versions: [{ validFrom, terms }] }] : [],
-    ),
-    firstWorkplaceAt: moment('01-01 07:00'),
+export const scheduleWith = ({ shift, tuesday, rules, ...rest }: Setting = {}) =>
+  scheduleOf({
+    rules: [{ validFrom: '2026-01-05', rules: rulesOf(rules) }],
+    shifts: [
+      ...(tuesday ? [shiftOf('Tuesday', { ...tuesday, weekdays: [2] })] : []),
+      ...(shift === null ? [] : [shiftOf('Day', shift)]),
+    ],
     ...rest,
-  };
-}
+  });
 
 /** The facts of that Monday, seen from the Wednesday after it unless `now` says otherwise. */
 export function mondayWith(setting: Setting, checkIns = '', facts?: Partial<DayFacts>): DayFacts {

@@ -1,0 +1,145 @@
+import { useNavigation } from '@react-navigation/native';
+import { attendanceRoutes } from '@tam/core/attendance/contract';
+import { faultInPeriods, MOST_PERIODS } from '@tam/core/attendance/corrections';
+import type { DayDetail } from '@tam/core/attendance/entities';
+import { periodsAt, suggestTimes } from '@tam/core/attendance/picked-times';
+import * as input from '@tam/core/contract/input';
+import { badInput } from '@tam/core/contract/problem';
+import { minutesOf } from '@tam/core/settlement/periods';
+import type { Instant } from '@tam/core/time/instants';
+import { dateInWords, durationInWords } from '@tam/core/time/words';
+import { localDate } from '@tam/core/time/zones';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { useParams } from '../../navigation/screens';
+import { useServices } from '../../sync/context';
+import { useNow } from '../../sync/use-now';
+import { useRead } from '../../sync/use-read';
+import { useReviewerName } from '../../sync/use-reviewers';
+import { Button, IconButton } from '../../ui/button';
+import { Chip } from '../../ui/chip';
+import { TextField } from '../../ui/fields/text-field';
+import { TimeField } from '../../ui/fields/time-field';
+import { FormScreen } from '../../ui/form';
+import { Inline } from '../../ui/layout';
+import { Loaded } from '../../ui/loaded';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { useForm } from '../../ui/use-form';
+import { useSend } from '../../ui/use-write';
+import { useShownMember } from './use-shown-member';
+
+const TITLE = 'Fix this day';
+const USUAL_REASONS = ['Forgot to clock in', 'Forgot to clock out', 'Phone was flat'];
+
+const time = z.string().min(1, 'Pick a time.');
+const fix = z.object({ times: z.array(z.object({ in: time, out: time })), reason: input.reason });
+
+function FixForm({ day }: { day: DayDetail }): ReactNode {
+  const { date, memberId, terms } = day;
+  const navigation = useNavigation();
+  const { device } = useServices();
+  const { name } = useShownMember();
+  const reviewer = useReviewerName(memberId);
+  const now = useNow();
+  const send = useSend();
+
+  const form = useForm(fix, { times: suggestTimes(day, now), reason: '' }, async ({ reason }) => {
+    if (fault) throw badInput('periods', fault);
+    await send(
+      attendanceRoutes.createCorrection,
+      { id: device.newId(), memberId, date, periods, reason },
+      `Fix ${dateInWords(date)}`,
+    );
+    navigation.goBack();
+  });
+  const { times } = form.values;
+  const periods = times.every((each) => each.in && each.out) ? periodsAt(day, times) : [];
+  const fault = faultInPeriods(periods, now);
+  const { workedMin, paidMin } = minutesOf(periods, terms.breakMin);
+
+  /** Names the date of a time that falls on another day. */
+  function labelOf(word: string, at?: Instant): string {
+    const on = at ? localDate(at, terms.timezone) : date;
+    return on === date ? word : `${word}, ${dateInWords(on)}`;
+  }
+
+  return (
+    <FormScreen
+      title={TITLE}
+      subtitle={[name, dateInWords(date)].filter(Boolean).join(' · ')}
+      form={form}
+      submitLabel={day.canReview ? 'Save correction' : `Send to ${reviewer}`}
+    >
+      <Section padded>
+        {times.map((_, index) => (
+          <Inline key={index} align="flex-end">
+            <TimeField
+              grow
+              label={labelOf(index > 0 ? 'In again' : 'In', periods[index]?.in)}
+              {...form.field(`times.${index}.in`)}
+            />
+            <TimeField
+              grow
+              label={labelOf('Out', periods[index]?.out)}
+              {...form.field(`times.${index}.out`)}
+            />
+            {times.length > 1 && (
+              <IconButton
+                label={`Remove period ${index + 1}`}
+                icon={X}
+                onPress={() =>
+                  form.set(
+                    'times',
+                    times.filter((_, other) => other !== index),
+                  )
+                }
+              />
+            )}
+          </Inline>
+        ))}
+        {times.length < MOST_PERIODS && (
+          <Button
+            kind="quiet"
+            icon={Plus}
+            label="Add another period"
+            onPress={() => form.set('times', [...times, { in: '', out: '' }])}
+          />
+        )}
+        {periods.length > 0 && (
+          <Notice
+            tone={fault ? 'warn' : 'info'}
+            text={fault ?? `Worked ${durationInWords(workedMin)}, paid ${durationInWords(paidMin)}.`}
+          />
+        )}
+      </Section>
+      <Section padded note="The check-ins stay on record beside the correction.">
+        <TextField label="Reason" {...form.field('reason')} />
+        <Inline wrap style={{ rowGap: 0 }}>
+          {USUAL_REASONS.map((reason) => (
+            <Chip
+              key={reason}
+              label={reason}
+              selected={form.values.reason === reason}
+              onPress={() => form.set('reason', reason)}
+            />
+          ))}
+        </Inline>
+      </Section>
+    </FormScreen>
+  );
+}
+
+export default function FixDayScreen(): ReactNode {
+  const { date } = useParams<'FixDay'>();
+  const reading = useRead(attendanceRoutes.getAttendanceDay, { date, memberId: useShownMember().memberId });
+  if (reading.data) return <FixForm day={reading.data} />;
+  return (
+    <Screen title={TITLE}>
+      <Loaded reading={reading}>{() => null}</Loaded>
+    </Screen>
+  );
+}
