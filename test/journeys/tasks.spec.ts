@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createOffice, createTeam } from '../api/company';
-import { move, noticesOf } from '../api/tasks';
+import { noticesOf } from '../api/tasks';
 import { button, countTaps, expect, field, seen, tab, test } from './fixtures';
 
 const checkbox = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });

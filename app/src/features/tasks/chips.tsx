@@ -3,14 +3,16 @@ import { PRIORITY_NAMES } from '@tam/core/tasks/words';
 import { addDays, type LocalDate } from '@tam/core/time/dates';
 import { dateInWords } from '@tam/core/time/words';
 import Calendar from 'lucide-react-native/icons/calendar';
-import Search from 'lucide-react-native/icons/search';
+import UserSearch from 'lucide-react-native/icons/user-search';
 import { useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { useMe, useNames } from '../../sync/context';
 import { useDate } from '../../sync/use-now';
 import { Chip, Chips } from '../../ui/chip';
 import { DateDialog } from '../../ui/fields/date-field';
 import { usePeopleOptions } from '../../ui/fields/person-field';
 import { SelectDialog } from '../../ui/fields/select-field';
+import { Inline } from '../../ui/layout';
 import { useRecentColleagues } from './use-new-task';
 
 interface Props<Value> {
@@ -20,24 +22,30 @@ interface Props<Value> {
 
 export const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_NAMES[value] }));
 
+/** One line that scrolls sideways, since the keyboard leaves a small phone no room for more. */
 export function AssigneeChips({ value, onChange }: Props<string>): ReactNode {
   const { member } = useMe();
   const nameOf = useNames();
   const everyone = usePeopleOptions();
   const [picking, setPicking] = useState(false);
-  const offered = new Set([member.id, ...useRecentColleagues().map(({ id }) => id), value]);
+  const recentIds = useRecentColleagues().map(({ id }) => id);
+  const offered = new Set([member.id, ...(recentIds.includes(value) ? [] : [value]), ...recentIds]);
   return (
-    <Chips>
-      {[...offered].map((id) => (
-        <Chip
-          key={id}
-          label={id === member.id ? 'Me' : nameOf(id)}
-          selected={id === value}
-          onPress={() => onChange(id)}
-        />
-      ))}
-      {everyone.length > offered.size && (
-        <Chip label="Someone else" icon={Search} onPress={() => setPicking(true)} />
+    <Inline gap="none">
+      <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false}>
+        <Inline>
+          {[...offered].map((id) => (
+            <Chip
+              key={id}
+              label={id === member.id ? 'Me' : nameOf(id)}
+              selected={id === value}
+              onPress={() => onChange(id)}
+            />
+          ))}
+        </Inline>
+      </ScrollView>
+      {recentIds.length > 1 && (
+        <IconButton label="Someone else" icon={UserSearch} onPress={() => setPicking(true)} />
       )}
       {picking && (
         <SelectDialog
@@ -48,7 +56,7 @@ export function AssigneeChips({ value, onChange }: Props<string>): ReactNode {
           onClose={() => setPicking(false)}
         />
       )}
-    </Chips>
+    </Inline>
   );
 }
 

@@ -59,7 +59,7 @@ export function QuickAdd({ preset, onClose, onAdded }: Props): ReactNode {
         onSubmitEditing={form.submit}
         {...form.field('title')}
       />
-      <Stack gap="sm">
+      <Stack gap="xs">
         <AssigneeChips {...form.field('assigneeId')} />
         <DueDateChips {...form.field('dueDate')} />
         <Choices options={PRIORITY_OPTIONS} {...form.field('priority')} />

@@ -7,7 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useAccount, useMe } from '../../sync/context';
 import { Button } from '../../ui/button';
 import { ConfirmButton } from '../../ui/confirm-button';
-import { Inline, Stack } from '../../ui/layout';
+import { Inline } from '../../ui/layout';
 import { DeclineDialog } from './decline-dialog';
 import { ReassignDialog } from './reassign-dialog';
 import { useCreatorRights } from './use-creator-rights';
@@ -49,31 +49,29 @@ export function CreatorActions({ task }: { task: Task }): ReactNode {
   }
 
   return (
-    <Stack gap="sm">
-      <Inline wrap>
-        <Button grow label="Edit" onPress={() => navigation.navigate('TaskEditor', { id: task.id })} />
-        {canBeReassigned(task) && <Button grow label="Reassign" onPress={() => setReassigning(true)} />}
-      </Inline>
-      <Inline wrap>
-        {task.status !== 'cancelled' && (
-          <ConfirmButton
-            grow
-            kind="secondary"
-            label="Cancel task"
-            question="Cancel this task?"
-            consequence="It keeps its history and comments, and cannot be reopened."
-            onPress={cancel}
-          />
-        )}
+    <Inline wrap gap="xs">
+      <Button grow label="Edit" onPress={() => navigation.navigate('TaskEditor', { id: task.id })} />
+      {canBeReassigned(task) && <Button grow label="Reassign" onPress={() => setReassigning(true)} />}
+      {task.status !== 'cancelled' && (
         <ConfirmButton
           grow
-          label="Delete"
-          question="Delete this task?"
-          consequence="It disappears for everyone. Plans and reports keep its title."
-          onPress={remove}
+          kind="secondary"
+          label="Cancel"
+          spokenLabel="Cancel task"
+          confirmLabel="Cancel task"
+          question="Cancel this task?"
+          consequence="It keeps its history and comments, and cannot be reopened."
+          onPress={cancel}
         />
-      </Inline>
+      )}
+      <ConfirmButton
+        grow
+        label="Delete"
+        question="Delete this task?"
+        consequence="It disappears for everyone. Plans and reports keep its title."
+        onPress={remove}
+      />
       {reassigning && <ReassignDialog task={task} onClose={() => setReassigning(false)} />}
-    </Stack>
+    </Inline>
   );
 }

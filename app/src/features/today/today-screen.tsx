@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useDate } from '../../sync/use-now';
 import { Screen } from '../../ui/screen';
 import { ShiftStrip } from '../check-ins/shift-strip';
+import { SetupChecklist } from '../company/setup-checklist';
 import { AddTaskButton, NoTasks } from '../tasks/add-task-button';
 import { GroupedTasks } from '../tasks/task-list';
 import { useToday } from './use-today';
@@ -11,6 +12,7 @@ import { useToday } from './use-today';
 /** Made once, so that a tick does not redraw it. */
 const ABOVE_TASKS = (
   <>
+    <SetupChecklist />
     <ShiftStrip />
   </>
 );
