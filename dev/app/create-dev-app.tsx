@@ -4,6 +4,7 @@ import { createApi } from '@tam/app/src/sync/api';
 import { accountRoutes, type Me } from '@tam/core/accounts/contract';
 import type { ComponentType } from 'react';
 import { DevPanel } from './dev-panel';
+import { localPush } from './local-push';
 import { simulatedCamera } from './simulated-camera';
 import { simulatedLocation } from './simulated-location';
 
@@ -19,6 +20,7 @@ export function createDevApp(real: Services): ComponentType {
   }
   const services: Services = {
     ...real,
+    push: real.push && localPush(real.push),
     camera: simulatedCamera(real.camera),
     location: simulatedLocation(real.location, async () => (await me())?.workplaces[0] ?? BERLIN),
   };

@@ -4,7 +4,6 @@ import { anyDevice } from '../common/device';
 import { browserCamera } from './camera';
 import { browserFiles } from './files';
 import { browserLocation } from './location';
-import { browserPush } from './push';
 import { browserStorage } from './storage';
 
 export function browserServices(serverUrl: string): Services {
@@ -12,7 +11,6 @@ export function browserServices(serverUrl: string): Services {
   return {
     server,
     auth: serverAuth(server, browserStorage.values, browserStorage.values),
-    push: browserPush,
     camera: browserCamera,
     location: browserLocation,
     storage: browserStorage,

@@ -7,7 +7,7 @@ import { anyDevice } from '../common/device';
 import { phoneCamera } from './camera';
 import { phoneFiles } from './files';
 import { phoneLocation } from './location';
-import { phonePush } from './push';
+import { createPhonePush } from './push';
 import { openPhoneStorage, phoneSecrets } from './storage';
 
 export function phoneServices(): Services {
@@ -19,7 +19,7 @@ export function phoneServices(): Services {
   return {
     server,
     auth: serverAuth(server, phoneSecrets, storage.values),
-    push: phonePush,
+    push: createPhonePush(),
     camera: phoneCamera,
     location: phoneLocation,
     storage,

@@ -9,7 +9,8 @@ import type { Storage } from './storage';
 export interface Services {
   server: ServerAddress;
   auth: AuthService;
-  push: PushService;
+  /** Absent in a browser, where the bell has to do. */
+  push?: PushService;
   camera: Camera;
   location: Location;
   storage: Storage;

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { signedOutScreens } from '../features/accounts/screens';
 import { PhoneAlerts } from '../features/notifications/phone-alerts';
 import type { Screens } from '../navigation/screens';
+import { useServices } from '../sync/context';
 import { useColors, useWide } from '../ui/theme';
 import { ScreenGuard } from './screen-guard';
 import { stackedScreens, tabScreens } from './screens';
@@ -77,6 +78,7 @@ export function SignedOutNavigator(): ReactNode {
 }
 
 export function SignedInNavigator(): ReactNode {
+  const { push } = useServices();
   const [ready, setReady] = useState(false);
   return (
     <NavigationContainer
@@ -91,7 +93,7 @@ export function SignedInNavigator(): ReactNode {
           {STACKED}
         </Stack.Navigator>
       </View>
-      {ready && <PhoneAlerts />}
+      {ready && push && <PhoneAlerts push={push} />}
     </NavigationContainer>
   );
 }

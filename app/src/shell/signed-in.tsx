@@ -42,11 +42,7 @@ export function SignedIn({ account }: { account: Account }): ReactNode {
   const { device } = useServices();
   const { signOut } = useSession();
   const { cache } = account;
-  const { getMe } = accountRoutes;
-  const { data, error, refetch } = useQuery(
-    { queryKey: [getMe.name, {}], queryFn: () => cache.fetch(getMe, {}) },
-    cache.queries,
-  );
+  const { data, error, refetch } = useQuery(cache.optionsFor(accountRoutes.getMe, {}), cache.queries);
   useEffect(() => stayCurrent(account, device), [account, device]);
 
   if (!data) {

@@ -2,7 +2,7 @@ import { contract, type Contract } from '@tam/core/contract';
 import type { Topic } from '@tam/core/contract/live';
 import type { Problem } from '@tam/core/contract/problem';
 import type { RequestOf, Route } from '@tam/core/contract/route';
-import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
 import { isPassing, type AnswerOf, type Api } from './api';
 import type { Entries } from './outbox-entries';
 import { routeOf } from './outbox-lane';
@@ -24,6 +24,10 @@ export interface Cache {
   /** Its keys start with the route's name. */
   queries: QueryClient;
   fetch<R extends Route>(route: R, input: RequestOf<R>): Promise<Fetched<AnswerOf<R>>>;
+  optionsFor<R extends Route>(
+    route: R,
+    input: RequestOf<R>,
+  ): { queryKey: QueryKey; queryFn: () => Promise<Fetched<AnswerOf<R>>> };
   /** Marks answers as outdated, and fetches those that are on screen again. */
   refresh(topics: readonly Topic[] | 'all'): void;
   /** Takes in the stored answers: at the start, and when another tab has fetched newer ones. */
@@ -98,12 +102,15 @@ export function createCache(api: Api, entries: Entries, kept: Shelf<Fetched>): C
     refreshing = false;
   }
 
+  const fetch: Cache['fetch'] = async (route, input) => {
+    const asOf = entries.confirmations();
+    return { asOf, answer: await api(route, input) };
+  };
+
   return {
     queries,
-    async fetch(route, input) {
-      const asOf = entries.confirmations();
-      return { asOf, answer: await api(route, input) };
-    },
+    fetch,
+    optionsFor: (route, input) => ({ queryKey: [route.name, input], queryFn: () => fetch(route, input) }),
     refresh(topics) {
       for (const topic of topics === 'all' ? [topics] : topics) outdated.add(topic);
       if (!refreshing) void refreshInRounds();

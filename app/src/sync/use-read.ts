@@ -45,7 +45,7 @@ function useSharedOptions({ enabled = true, keepPrevious }: ReadOptions = {}): {
   };
 }
 
-function useUnsentFor(route: Route, asOf = 0): Unsent[] {
+export function useUnsentFor(route: Route, asOf = 0): Unsent[] {
   const bearsOnRoute = (write: Unsent): boolean =>
     routeOf(write).topics.some((topic) => route.topics.includes(topic));
   return useStore(
@@ -62,8 +62,7 @@ export function useRead<R extends Route>(
 ): Reading<AnswerOf<R>> {
   const { cache } = useAccount();
   const { data, error, refetch } = useQuery({
-    queryKey: [route.name, input],
-    queryFn: () => cache.fetch(route, input),
+    ...cache.optionsFor(route, input),
     ...useSharedOptions(options),
   });
   return {

@@ -70,7 +70,7 @@ export interface Tx extends Scope {
   /** Locks these members until the end. Call it once, before any write, with everyone affected. */
   lock(memberIds: readonly string[]): Promise<void>;
   notify(notice: Notice): void;
-  enqueue<Payload>(job: Job<Payload>, payload: Payload, options?: { delayMin: number }): void;
+  enqueue<Payload>(job: Job<Payload>, payload: Payload): void;
   hint(topic: Topic, id: string | null, audience: Audience): void;
   /** Closes those of these members' sockets whose token no longer holds. */
   recheckSockets(memberIds: readonly string[]): void;

@@ -1,7 +1,7 @@
 import { Logger, run, runOnce, type RunnerOptions } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { Job, Runtime } from './context';
-import { createPool } from './database/connect';
+import { createPool, type Db } from './database/connect';
 
 export interface JobQueue {
   /** Works through the queue, and adds the minute tick to it, until `stop`. */
@@ -56,4 +56,17 @@ export async function tidyJobs({ db }: Runtime): Promise<void> {
         select id from graphile_worker.jobs where attempts >= max_attempts and updated_at < now() - interval '7 days'
       )))
   `.execute(db);
+}
+
+/** Inside a transaction, the job is queued only if that commits. */
+export async function addJob<Payload>(
+  db: Db,
+  job: Job<Payload>,
+  payload: Payload,
+  delayMin = 0,
+): Promise<void> {
+  await sql`select graphile_worker.add_job(
+    ${job.name}, ${JSON.stringify(payload)}, max_attempts => ${job.maxAttempts},
+    run_at => now() + make_interval(mins => ${delayMin})
+  )`.execute(db);
 }

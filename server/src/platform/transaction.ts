@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Instant } from '@tam/core/time/instants';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Runtime, Signal, Tx } from './context';
+import { addJob } from './jobs';
 import { saveNotices, type Notice } from './notices';
 
 interface TransactionOptions {
@@ -20,7 +21,7 @@ export async function transact<Result>(
   work: (tx: Tx) => Promise<Result>,
 ): Promise<Result> {
   const notices: (Notice & { id: string })[] = [];
-  const jobs: RawBuilder<unknown>[] = [];
+  const jobs: (() => Promise<void>)[] = [];
   const signals: Signal[] = [];
   const locked = new Set<string>();
 
@@ -44,19 +45,14 @@ export async function transact<Result>(
         notices.push({ ...notice, id });
         tx.hint('notifications', id, [notice.memberId]);
       },
-      enqueue(job, payload, options) {
-        jobs.push(sql`select graphile_worker.add_job(
-          ${job.name}, ${JSON.stringify(payload)}, max_attempts => ${job.maxAttempts},
-          run_at => now() + make_interval(mins => ${options?.delayMin ?? 0})
-        )`);
-      },
+      enqueue: (job, payload) => void jobs.push(() => addJob(db, job, payload)),
       hint: (topic, id, audience) => void signals.push({ companyId, audience, message: { topic, id } }),
       recheckSockets: (audience) => void signals.push({ companyId, audience, message: 'recheck' }),
     };
     const lockCompany = companyWide ? sql`pg_advisory_xact_lock` : sql`pg_advisory_xact_lock_shared`;
     await sql`select ${lockCompany}(hashtextextended(${companyId}, 1))`.execute(db);
     const outcome = await work(tx);
-    await Promise.all([saveNotices(db, companyId, now, notices), ...jobs.map((job) => job.execute(db))]);
+    await Promise.all([saveNotices(db, companyId, now, notices), ...jobs.map((add) => add())]);
     return outcome;
   });
 

@@ -1,6 +1,6 @@
+import { lazy } from 'react';
 import type { Screens } from '../../navigation/screens';
-import { Unbuilt } from '../../navigation/unbuilt';
 
 export const notificationScreens = {
-  Notifications: { path: 'notifications', component: Unbuilt },
+  Notifications: { path: 'notifications', component: lazy(() => import('./notifications-screen')) },
 } as const satisfies Screens;

@@ -1,3 +1,4 @@
+import type { NotificationKind } from '@tam/core/notifications/kinds';
 import type { Instant } from '@tam/core/time/instants';
 import type { Generated } from 'kysely';
 
@@ -7,7 +8,7 @@ export interface NotificationTables {
     seq: Generated<number>;
     companyId: string;
     memberId: string;
-    kind: string;
+    kind: NotificationKind;
     refId: string | null;
     title: string;
     body: string;

@@ -1,0 +1,111 @@
+import type { InputOf } from '@tam/core/contract/route';
+import type { notificationRoutes } from '@tam/core/notifications/contract';
+import { PUSH_CHANNEL } from '@tam/core/notifications/push';
+import type { ExpoPushMessage, ExpoPushReceipt } from 'expo-server-sdk';
+import type { Job, Runtime, Write } from '../../platform/context';
+import { anyOf } from '../../platform/database/sql';
+import { addJob } from '../../platform/jobs';
+import { PUSH_JOB } from '../../platform/notices';
+import { PUSH_CHUNK } from '../../platform/push';
+
+const RECEIPTS_AFTER_MIN = 15;
+/** Keeps a message under Expo's 4,096 bytes in any script. */
+const MOST_CHARACTERS = 200;
+
+const clipped = (text: string): string => [...text].slice(0, MOST_CHARACTERS).join('');
+
+/** A token belongs to one phone, so it follows whoever signed in there last. */
+export async function registerPushToken(
+  { db, actor }: Write,
+  { token }: InputOf<typeof notificationRoutes.registerPushToken>,
+): Promise<void> {
+  const owner = { memberId: actor.id, sessionId: actor.sessionId };
+  await db.deleteFrom('push_tokens').where('sessionId', '=', actor.sessionId).execute();
+  await db
+    .insertInto('push_tokens')
+    .values({ token, ...owner })
+    .onConflict((conflict) => conflict.column('token').doUpdateSet(owner))
+    .execute();
+}
+
+async function dropDeadTokens(
+  { db, log }: Runtime,
+  outcomes: [token: string, outcome: ExpoPushReceipt | undefined][],
+): Promise<void> {
+  const dead: string[] = [];
+  for (const [token, outcome] of outcomes) {
+    if (outcome?.status !== 'error') continue;
+    if (outcome.details?.error === 'DeviceNotRegistered') dead.push(token);
+    else log.warn({ cause: outcome.details?.error }, 'A push was not delivered');
+  }
+  await db.deleteFrom('push_tokens').where('token', '=', anyOf(dead)).execute();
+}
+
+const checkReceipts: Job<{ tokenByTicket: Record<string, string> }> = {
+  name: 'check-push-receipts',
+  maxAttempts: PUSH_JOB.maxAttempts,
+  async run(runtime, { tokenByTicket }) {
+    const receipts = await runtime.push?.receipts(Object.keys(tokenByTicket));
+    await dropDeadTokens(
+      runtime,
+      Object.entries(tokenByTicket).map(([ticket, token]) => [token, receipts?.[ticket]]),
+    );
+  },
+};
+
+/** A job for each chunk, so that a retry repeats none of the chunks that went through. */
+const sendChunk: Job<{ messages: (ExpoPushMessage & { to: string })[] }> = {
+  name: 'send-push-chunk',
+  maxAttempts: PUSH_JOB.maxAttempts,
+  async run(runtime, { messages }) {
+    const tickets = (await runtime.push?.send(messages)) ?? [];
+    const tokenByTicket: Record<string, string> = {};
+    for (const [index, { to }] of messages.entries()) {
+      const ticket = tickets[index];
+      if (ticket?.status === 'ok') tokenByTicket[ticket.id] = to;
+    }
+    await dropDeadTokens(
+      runtime,
+      messages.map(({ to }, index) => [to, tickets[index]]),
+    );
+    if (Object.keys(tokenByTicket).length > 0)
+      await addJob(runtime.db, checkReceipts, { tokenByTicket }, RECEIPTS_AFTER_MIN);
+  },
+};
+
+const sendPush: Job<{ ids: string[] }> = {
+  ...PUSH_JOB,
+  run: (runtime, { ids }) =>
+    runtime.transaction(async (db) => {
+      const rows = await db
+        .selectFrom('notifications')
+        .innerJoin('push_tokens', 'push_tokens.memberId', 'notifications.memberId')
+        .selectAll('notifications')
+        .select('token')
+        .where('id', '=', anyOf(ids))
+        .orderBy('seq')
+        .execute();
+      const messages = rows.map(({ token, id, kind, refId, link, key, ...words }) => {
+        const [title, body] = [clipped(words.title), clipped(words.body)];
+        const ref =
+          kind.startsWith('task-') || kind === 'encouragement'
+            ? 'taskId'
+            : kind.startsWith('leave-')
+              ? 'leaveId'
+              : 'refId';
+        const data = { kind, title, [ref]: refId, link, key: key ?? id };
+        return {
+          to: token,
+          title,
+          body,
+          data,
+          sound: 'default',
+          priority: 'high' as const,
+          channelId: PUSH_CHANNEL,
+        };
+      });
+      while (messages.length > 0) await addJob(db, sendChunk, { messages: messages.splice(0, PUSH_CHUNK) });
+    }),
+};
+
+export const pushJobs = [sendPush, sendChunk, checkReceipts];
