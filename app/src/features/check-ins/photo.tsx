@@ -3,6 +3,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useMemo, type ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { useRead } from '../../sync/use-read';
+import { dataUri } from '../../ui/data-uri';
 import { Icon } from '../../ui/icon';
 import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -16,14 +17,11 @@ interface Props {
   full?: boolean;
 }
 
-const toDataUri = (bytes: Uint8Array): string =>
-  `data:image/jpeg;base64,${btoa(bytes.reduce((text, byte) => text + String.fromCharCode(byte), ''))}`;
-
 /** Fetched with the reviewer's token and held in memory only, so no image cache on the device keeps a face. */
 export function Photo({ checkInId, label, full }: Props): ReactNode {
   const route = full ? checkInRoutes.getCheckInPhoto : checkInRoutes.getCheckInThumbnail;
   const { data, error } = useRead(route, { id: checkInId ?? '' }, { enabled: checkInId !== null });
-  const uri = useMemo(() => data && toDataUri(data.bytes), [data]);
+  const uri = useMemo(() => data && dataUri(data), [data]);
   const backgroundColor = useColors().mutedWash;
   return (
     <Stack

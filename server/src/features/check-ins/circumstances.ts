@@ -10,7 +10,7 @@ import type { LocalDate } from '@tam/core/time/dates';
 import { addMinutes, DAY_MIN } from '@tam/core/time/instants';
 import { sql } from 'kysely';
 import type { Read } from '../../platform/context';
-import { instantText } from '../../platform/database/sql';
+import { instantText, listOf } from '../../platform/database/sql';
 
 export interface Circumstances extends Precedents, CheckInPolicy {
   lockedThrough: LocalDate | null;
@@ -33,11 +33,9 @@ export function loadCircumstances(
       'warningsFlag',
       'browserCheckIns',
       'lockedThrough',
-      sql<Site[]>`(
-        select coalesce(json_agg(site), '[]') from (
-          select id, name, lat, lng, "radiusM" from workplaces
-          where "companyId" = companies.id and "archivedAt" is null order by seq
-        ) as site)`.as('workplaces'),
+      listOf<Site>(sql`
+        select id, name, lat, lng, "radiusM" from workplaces
+        where "companyId" = companies.id and "archivedAt" is null order by seq`).as('workplaces'),
       sql<boolean>`exists (select ${inCompany} and "photoHash" = ${photoHash})`.as('photoSeen'),
       sql<boolean>`exists (
         select ${inCompany} and "deviceId" = ${deviceId} and "memberId" <> ${actor.id}

@@ -8,6 +8,7 @@ import { audit } from '../../platform/audit';
 import type { Read, Runtime, Write } from '../../platform/context';
 import type { Db } from '../../platform/database/connect';
 import { paged } from '../../platform/database/paging';
+import { anyOf } from '../../platform/database/sql';
 import type { Tables } from '../../platform/database/tables';
 import { isWaiting } from './approvals';
 
@@ -15,10 +16,10 @@ const BATCH = 500;
 
 /** The files go before the transaction commits, so a failure leaves none on disk that no row knows of. */
 async function erase(runtime: Runtime, db: Db, chosen: RawBuilder<unknown>): Promise<number> {
-  const { rows } = await sql<{ photoPath: string }>`
-    update check_ins set "photoPath" = null from (${chosen}) as chosen
-    where check_ins.id = chosen.id returning chosen."photoPath"
-  `.execute(db);
+  const { rows } = await chosen.$castTo<{ id: string; photoPath: string }>().execute(db);
+  if (rows.length === 0) return 0;
+  const ids = rows.map(({ id }) => id);
+  await db.updateTable('check_ins').set({ photoPath: null }).where('id', '=', anyOf(ids)).execute();
   for (const { photoPath } of rows) await runtime.photos.remove(photoPath);
   return rows.length;
 }
@@ -30,7 +31,7 @@ export async function eraseOldPhotos(runtime: Runtime): Promise<void> {
       select id, "photoPath" from check_ins
       where "companyId" = companies.id and "photoPath" is not null and not (${isWaiting} or "worthALook")
         and "receivedAt" <= ${runtime.clock.now()}::timestamptz - make_interval(days => "photoKeepDays")
-      limit ${sql.lit(BATCH)} for update skip locked
+      order by "receivedAt" limit ${sql.lit(BATCH)} for update skip locked
     ) as old
     where "photoKeepDays" is not null`;
   let erased: number;
