@@ -3,9 +3,16 @@ import { checkInsToday } from '../check-ins/today';
 import * as output from '../contract/output';
 import { routes } from '../contract/route';
 import { dailyToday } from '../daily/today';
+import { notificationsToday } from '../notifications/today';
 import { tasksToday } from '../tasks/today';
 
-const today = z.object({ date: output.date, ...tasksToday, ...checkInsToday, ...dailyToday });
+const today = z.object({
+  date: output.date,
+  ...tasksToday,
+  ...checkInsToday,
+  ...dailyToday,
+  ...notificationsToday,
+});
 export type Today = z.infer<typeof today>;
 
 export const todayRoutes = routes({

@@ -13,7 +13,10 @@ const FIELDS = sql`
   ${instantText(sql`"updatedAt"`)} as "updatedAt",
   ${instantText(sql`"completedAt"`)} as "completedAt"`;
 
-/** The caller's tasks that are on Today, or soon will be, in order of arrival. Core picks and sorts the list. */
+/**
+ * The caller's tasks that are on Today, or soon will be, in order of arrival. Core picks and sorts the list.
+ * `countedOn` only narrows the search, with room for a change of the company's zone.
+ */
 export const tasksToday = ({ actor, today }: Read): AliasedRawBuilder<Task[], 'tasks'>[] => [
   listOf<Task>(sql`
     select ${FIELDS} from (
@@ -22,7 +25,8 @@ export const tasksToday = ({ actor, today }: Read): AliasedRawBuilder<Task[], 't
         order by ${priorityRank}, "dueDate", "createdAt", seq limit ${sql.lit(MOST_ON_TODAY)}
       ) union all (
         select * from tasks
-        where "assigneeId" = ${actor.id} and status = 'done' and "countedOn" >= ${today}::date - 2
+        where "assigneeId" = ${actor.id} and status = 'done'
+          and "countedOn" between ${today}::date - 2 and ${today}::date + 2
           and "completedAt" >= ${instantAt(today, '00:00', actor.timezone)}
         order by ${priorityRank}, "dueDate", "createdAt", seq limit ${sql.lit(MOST_ON_TODAY)}
       ) union all (

@@ -1,4 +1,4 @@
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { createCompany, createTeam } from '../../../../test/api/company';
 import { noticesOf } from '../../../../test/api/tasks';
 import { useServer } from '../../../../test/api/use-server';
@@ -39,9 +39,7 @@ test("everyone sees and hears of a project's task, and only its circle of a pers
   const shared = await employee.post('/tasks', { title: 'Taste', source: 'project', sourceId: project.id });
 
   const heard = ({ hints }) => hints.filter((hint) => hint.topic === 'tasks').map((hint) => hint.id);
-  await vi.waitFor(() =>
-    expect([heard(inside), heard(outside)]).toEqual([[personal.id, shared.id], [shared.id]]),
-  );
+  await expect.poll(() => [heard(inside), heard(outside)]).toEqual([[personal.id, shared.id], [shared.id]]);
   expect(await accessOf(colleague, shared)).toEqual(FULL);
 });
 

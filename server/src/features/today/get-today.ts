@@ -4,13 +4,19 @@ import type { Today } from '@tam/core/today/contract';
 import type { Read } from '../../platform/context';
 import { checkInsToday } from '../check-ins/today';
 import { dailyToday } from '../daily/today';
+import { notificationsToday } from '../notifications/today';
 import { tasksToday } from '../tasks/today';
 
 /** The most frequent read of all, so every feature's part comes in one query. */
 export async function getToday(read: Read): Promise<Today> {
   const { db, actor, today } = read;
   const parts = await db
-    .selectNoFrom([...tasksToday(read), ...checkInsToday(read), ...dailyToday(read)])
+    .selectNoFrom([
+      ...tasksToday(read),
+      ...checkInsToday(read),
+      ...dailyToday(read),
+      ...notificationsToday(read),
+    ])
     .executeTakeFirstOrThrow();
   const viewpoint = { memberId: actor.id, today, timezone: actor.timezone };
   return {

@@ -34,7 +34,12 @@ create table tasks (
 create index on tasks ("companyId", seq);
 create index on tasks ("assigneeId", status, "dueDate");
 create index on tasks ("assigneeId", "countedOn") include ("companyId", "completedOn", "dueDate") where status = 'done';
-create index on tasks ("creatorId") where "creatorId" <> "assigneeId";
+-- "Assigned by me" in its order. The ranks are core's STATUS_RANK.
+create index on tasks (
+  "creatorId",
+  (('{"declined":0,"pending":1,"accepted":1,"in_progress":1,"done":2,"cancelled":3}'::jsonb -> status)::integer),
+  "dueDate"
+) where "creatorId" <> "assigneeId";
 create index on tasks ("companyId") where "sourceId" is not null;
 create index on tasks ("sourceId") where "sourceId" is not null;
 create index on tasks ("runId") where "runId" is not null;
