@@ -1,5 +1,5 @@
 import type { Rules } from '../company/rules';
-import { addDays, type LocalDate } from '../time/dates';
+import { addDays, latest, type LocalDate } from '../time/dates';
 import { addMinutes, minutesBetween, type Instant } from '../time/instants';
 import { instantAt, type LocalTime } from '../time/zones';
 import type { ShiftTerms } from './schedule';
@@ -41,10 +41,9 @@ export function dayTimes(
 
   const middle = midpoint(times.startsAt ?? times.planDueAt, times.endsAt ?? reportDueAt);
   if (halfOff === 'afternoon') return { ...times, endsAt: shift && middle };
-  const earliestPlan = addMinutes(middle, PLAN_AFTER_START_MIN);
   return {
     ...times,
     startsAt: shift && middle,
-    planDueAt: earliestPlan > times.planDueAt ? earliestPlan : times.planDueAt,
+    planDueAt: latest(times.planDueAt, addMinutes(middle, PLAN_AFTER_START_MIN)),
   };
 }

@@ -1,5 +1,5 @@
 import type { Rules } from '../company/rules';
-import { addDays, type LocalDate } from '../time/dates';
+import { addDays, latest, type LocalDate } from '../time/dates';
 import type { Instant } from '../time/instants';
 import { localDate } from '../time/zones';
 import { versionOn, type Schedule } from './schedule';
@@ -18,10 +18,8 @@ export function calendarDateAt(schedule: Schedule, instant: Instant): LocalDate 
   return localDate(instant, (version?.rules ?? rulesOn(schedule, '')).timezone);
 }
 
-export function firstDayOf(schedule: Schedule): LocalDate {
-  const joinedOn = calendarDateAt(schedule, schedule.joinedAt);
-  return schedule.startDate > joinedOn ? schedule.startDate : joinedOn;
-}
+export const firstDayOf = (schedule: Schedule): LocalDate =>
+  latest(schedule.startDate, calendarDateAt(schedule, schedule.joinedAt));
 
 /** An edit is valid from the next day, except on a member's first day, when it applies at once. */
 export const termsDateOf = (schedule: Schedule, date: LocalDate): LocalDate =>

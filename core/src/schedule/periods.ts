@@ -1,5 +1,5 @@
 import { badInput } from '../contract/problem';
-import { addDays, type LocalDate } from '../time/dates';
+import { addDays, earliest, latest, type LocalDate } from '../time/dates';
 
 /** An assignment's dates. Both ends are included, and a null `to` means that it has no end. */
 export interface Period {
@@ -27,6 +27,6 @@ export function datesChanged(
   if (before.from === after.from) {
     return firstEnd && firstEnd !== lastEnd ? { from: addDays(firstEnd, 1), to: lastEnd } : null;
   }
-  const [from, lastStart] = before.from < after.from ? [before.from, after.from] : [after.from, before.from];
-  return { from, to: before.to === after.to ? addDays(lastStart, -1) : lastEnd };
+  const to = before.to === after.to ? addDays(latest(before.from, after.from), -1) : lastEnd;
+  return { from: earliest(before.from, after.from), to };
 }

@@ -4,6 +4,8 @@ import { localTime } from '../time/zones';
 import type { Approvals } from './approvals';
 import type { BoardEntry, Presence } from './entities';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** In the order that the board's summary names them. */
 export const PRESENCE_NAMES: Record<Presence, string> = {
   in: 'In',
@@ -32,7 +34,7 @@ export const boardInWords = (board: BoardEntry[]): string =>
   Object.entries(PRESENCE_NAMES)
     .flatMap(([presence, name]) => {
       const count = board.filter((entry) => entry.presence === presence).length;
-      return count > 0 ? `${count} ${name.toLowerCase()}` : [];
+      return count > 0 ? `${count} ${name.toLowerCase()}`.replaceAll(' ', NO_BREAK_SPACE) : [];
     })
     .join(' · ');
 

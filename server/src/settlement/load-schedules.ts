@@ -3,13 +3,10 @@ import type { Schedule } from '@tam/core/schedule/schedule';
 import type { DateRange } from '@tam/core/time/dates';
 import { sql, type RawBuilder } from 'kysely';
 import type { Scope } from '../platform/context';
-import { instantText } from '../platform/database/sql';
+import { instantText, listOf } from '../platform/database/sql';
 
 type CompanyPart = Pick<Schedule, 'rules' | 'shifts' | 'holidays' | 'firstWorkplaceAt'>;
 type MemberPart = Omit<Schedule, keyof CompanyPart> & { id: string };
-
-const listOf = (rows: RawBuilder<unknown>): RawBuilder<unknown> =>
-  sql`(select coalesce(json_agg(item), '[]') from (${rows}) as item)`;
 
 const companyPart = (companyId: string, { from, to }: DateRange): RawBuilder<CompanyPart> => sql`
   select
@@ -80,3 +77,13 @@ export async function withSchedules<Member extends { id: string }>(
     return schedule ? [{ ...member, schedule }] : [];
   });
 }
+
+/** The company's newest rules, which may not hold yet. */
+export const latestRules = ({ db, companyId }: Scope): Promise<Schedule['rules'][number]> =>
+  db
+    .selectFrom('rule_versions')
+    .select(['validFrom', 'rules'])
+    .where('companyId', '=', companyId)
+    .orderBy('validFrom', 'desc')
+    .limit(1)
+    .executeTakeFirstOrThrow();

@@ -15,7 +15,7 @@ import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { Stepper } from '../../ui/stepper';
 import { Text } from '../../ui/text';
-import { space } from '../../ui/theme';
+import { space, useWide } from '../../ui/theme';
 import { toast } from '../../ui/toast';
 import { useAction, useSend } from '../../ui/use-write';
 import { OverrideDialog, type RosterCell } from './override-dialog';
@@ -52,25 +52,35 @@ export default function RosterScreen(): ReactNode {
   const week = weekOf(input.date.safeParse(useParams().week).data ?? today);
   const roster = usePages(scheduleRoutes.getRoster, { week: week.from, limit: 100 });
   const [picked, setPicked] = useState<RosterCell>();
+  const wide = useWide();
+  const copy = week.to >= today && <CopyButton week={week} />;
+  const legend = (
+    <Text variant="small" tone="muted" style={{ paddingTop: space.sm }}>
+      Tap a day to change it. An outlined day was set on its own, apart from the usual schedule.
+    </Text>
+  );
   return (
-    <Screen title="Roster" fullWidth scroll={false} footer={week.to >= today && <CopyButton week={week} />}>
-      <Stepper
-        unit="week"
-        text={rangeInWords(week.from, week.to)}
-        onStep={(step) => navigation.navigate('Roster', { week: addDays(week.from, 7 * step) })}
-      />
+    <Screen title="Roster" fullWidth scroll={false} footer={!wide && copy}>
+      <Inline justify="space-between" pad={wide ? 'md' : 'none'}>
+        <Stack grow style={wide && { maxWidth: 360 }}>
+          <Stepper
+            unit="week"
+            text={rangeInWords(week.from, week.to)}
+            onStep={(step) => navigation.navigate('Roster', { week: addDays(week.from, 7 * step) })}
+          />
+        </Stack>
+        {wide && copy}
+      </Inline>
       <Stack grow gap="none" role="table" aria-label="Roster">
         <RosterHead dates={datesIn(week)} rows={roster.loadMore ? undefined : roster.data} />
         <List
           reading={roster}
           keyOf={({ memberId }) => memberId}
           row={(row) => <RosterLine row={row} onPick={(day) => setPicked({ memberId: row.memberId, day })} />}
+          footer={roster.data && legend}
           empty={null}
         />
       </Stack>
-      <Text variant="small" tone="muted" center style={{ padding: space.xs }}>
-        Tap a day to change it. Changed days are outlined.
-      </Text>
       {picked && <OverrideDialog {...picked} onClose={() => setPicked(undefined)} />}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { scheduleRoutes } from '@tam/core/schedule/contract';
 import type { Shift } from '@tam/core/schedule/entities';
-import { defaultDeadlines } from '@tam/core/schedule/shift-rules';
+import { defaultDeadlines, isOvernight } from '@tam/core/schedule/shift-rules';
 import { weekdaysInWords } from '@tam/core/schedule/words';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactNode } from 'react';
@@ -85,7 +85,10 @@ function ShiftForm({ shift, older }: { shift?: Shift; older: Shift[] }): ReactNo
       <Section padded>
         <TextField label="Name" placeholder="Early, Late, Night" {...form.field('name')} />
         <HoursFields form={form} />
-        <WeekdaysField label="Starts on" {...form.field('weekdays')} />
+        <WeekdaysField
+          label={isOvernight(form.values) ? 'Days it starts on' : 'Days'}
+          {...form.field('weekdays')}
+        />
         <NumberField
           label="Unpaid break, in minutes"
           hint="Taken off paid time, unless it was clocked out for."
@@ -94,7 +97,7 @@ function ShiftForm({ shift, older }: { shift?: Shift; older: Shift[] }): ReactNo
         />
         <SwitchField
           label="For everyone"
-          hint={forEveryoneHint(older, form.values.weekdays)}
+          hint={forEveryoneHint(form.values.forEveryone ? older : [], form.values.weekdays)}
           {...form.field('forEveryone')}
         />
         <SwitchField label="Works on holidays" {...form.field('worksOnHolidays')} />

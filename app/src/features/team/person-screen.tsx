@@ -18,6 +18,7 @@ import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { PersonDay } from './person-day';
+import { PersonTasks } from './person-tasks';
 import { useEachMinute } from './use-each-minute';
 
 const RECORDS = [
@@ -54,6 +55,7 @@ export default function PersonScreen(): ReactNode {
         {(entry) => (
           <>
             {entry.day.employed && <PersonDay entry={entry} />}
+            <PersonTasks memberId={id} canAssign={person?.active === true} />
             <Section title="Records">
               {RECORDS.map(({ screen, ...row }) => (
                 <Row key={screen} {...row} onPress={() => navigation.navigate(screen, { memberId: id })} />

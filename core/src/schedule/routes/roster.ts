@@ -6,7 +6,7 @@ import { daysBetween } from '../../time/dates';
 import { dayOff, dayOverride, rosterRow } from '../entities';
 import { CHANGES } from './changes';
 
-const MOST_DAYS_OFF_DAYS = 42;
+const MOST_DAYS = { ofOne: 42, ofEveryone: 7 };
 
 export const rosterRoutes = routes({
   getRoster: {
@@ -52,10 +52,14 @@ export const rosterRoutes = routes({
     topics: ['schedule', 'leave'],
     query: z
       .object({ from: input.date, to: input.date, memberId: input.id.optional() })
-      .refine(({ from, to }) => from <= to && daysBetween(from, to) < MOST_DAYS_OFF_DAYS, {
-        path: ['to'],
-        error: `Ask for 1 to ${MOST_DAYS_OFF_DAYS} days.`,
-      }),
+      .refine(
+        ({ from, to, memberId }) =>
+          from <= to && daysBetween(from, to) < (memberId ? MOST_DAYS.ofOne : MOST_DAYS.ofEveryone),
+        {
+          path: ['to'],
+          error: `Ask for 1 to ${MOST_DAYS.ofOne} days of one member, or up to ${MOST_DAYS.ofEveryone} of everyone.`,
+        },
+      ),
     output: z.object({ items: z.array(dayOff) }),
   },
 });

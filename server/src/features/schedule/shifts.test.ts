@@ -38,6 +38,14 @@ test("on a member's first day an edit applies at once", async () => {
   expect((await employee.get('/attendance-days?month=2027-02')).items).toMatchObject([{ lateMin: 60 }]);
 });
 
+test('an edit just after a move to a zone where it is still yesterday leaves today alone', async () => {
+  const { admin, employee, shift } = await createOffice(server);
+  server.setClock('2027-02-09 08:00');
+  await admin.patch('/company', { timezone: 'America/Los_Angeles' });
+  await admin.patch(`/shifts/${shift.id}`, { start: '07:00' });
+  expect(await rosterOf(admin, employee, '2027-02-08')).toBe('09:00 09:00 07:00 07:00 07:00 off off');
+});
+
 test('a change is logged, and only those who work the shift are told', async () => {
   const { admin, employee, colleague } = await createTeam(server);
   const night = await admin.post('/shifts', { ...NIGHT, forEveryone: false });

@@ -1,20 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { changesBetween, type Change } from '@tam/core/company/audit';
+import { rulesValidFrom } from '@tam/core/company/settings';
 import type { InputOf } from '@tam/core/contract/route';
 import type { scheduleRoutes } from '@tam/core/schedule/contract';
 import type { Shift } from '@tam/core/schedule/entities';
 import type { ShiftTerms } from '@tam/core/schedule/schedule';
-import {
-  assertDeadlinesFit,
-  assertHoursFit,
-  defaultDeadlines,
-  type CompanyDeadlines,
-} from '@tam/core/schedule/shift-rules';
+import { assertDeadlinesFit, assertHoursFit, defaultDeadlines } from '@tam/core/schedule/shift-rules';
 import { SHIFT_WORDS, shiftInWords } from '@tam/core/schedule/words';
-import { addDays } from '@tam/core/time/dates';
+import { addDays, type LocalDate } from '@tam/core/time/dates';
 import { dateInWords } from '@tam/core/time/words';
 import { audit } from '../../platform/audit';
-import type { Scope, Write } from '../../platform/context';
+import type { Write } from '../../platform/context';
+import { latestRules } from '../../settlement/load-schedules';
 import { scheduleChanged } from './changed';
 import { memberIdsOnShift } from './members';
 import { liveShifts, loadShift, saveVersion } from './shift-store';
@@ -25,13 +22,6 @@ type Routes = typeof scheduleRoutes;
 const EARLIEST_DATE = '2000-01-01';
 const TOLD_AS = { Added: 'starts on', Changed: 'changes on', Removed: 'no longer runs from' };
 
-const companyDeadlines = ({ db, companyId }: Scope): Promise<CompanyDeadlines> =>
-  db
-    .selectFrom('companies')
-    .select(['planDeadline', 'reportDeadline'])
-    .where('id', '=', companyId)
-    .executeTakeFirstOrThrow();
-
 interface ShiftEdit {
   verb: keyof typeof TOLD_AS;
   /** The terms from tomorrow on. Null removes the shift. */
@@ -41,13 +31,14 @@ interface ShiftEdit {
   news: string;
 }
 
+/** Gives the first date that the edit holds on. */
 async function applyFromTomorrow(
   write: Write,
   shift: Shift,
   { verb, terms, changes, news }: ShiftEdit,
-): Promise<void> {
+): Promise<LocalDate> {
   const { id, name } = shift;
-  const tomorrow = addDays(write.today, 1);
+  const tomorrow = rulesValidFrom(write.now, await latestRules(write), write.actor.timezone);
   await saveVersion(write, id, tomorrow, terms);
   await audit(write, { kind: 'schedule', summary: `${verb} the shift ${name}`, changes });
 
@@ -58,11 +49,12 @@ async function applyFromTomorrow(
   // From today, because on a member's first day an edit applies at once.
   await scheduleChanged(write, memberIds, { from: write.today });
   write.hint('schedule', id, 'everyone');
+  return tomorrow;
 }
 
 export async function createShift(write: Write, input: InputOf<Routes['createShift']>): Promise<Shift> {
-  const [company, other] = await Promise.all([
-    companyDeadlines(write),
+  const [{ rules: company }, other] = await Promise.all([
+    latestRules(write),
     liveShifts(write).limit(1).executeTakeFirst(),
   ]);
   const defaults = defaultDeadlines(input, company);
@@ -103,7 +95,7 @@ export async function updateShift(
   if (changes.length === 0) return after;
   assertHoursFit(after);
   if (after.planDeadline !== before.planDeadline || after.reportDeadline !== before.reportDeadline) {
-    assertDeadlinesFit(after, await companyDeadlines(write));
+    assertDeadlinesFit(after, (await latestRules(write)).rules);
   }
 
   await write.db.updateTable('shifts').set(fields).where('id', '=', id).execute();
@@ -114,25 +106,26 @@ export async function updateShift(
 
 /** Archives the shift, so that its days can be settled again, and ends what put people on it. */
 export async function deleteShift(write: Write, { id }: InputOf<Routes['deleteShift']>): Promise<void> {
-  const { db, now, today } = write;
+  const { db, now } = write;
   const shift = await loadShift(write, id);
   const changes = [{ label: shift.name, from: shiftInWords(shift), to: null }];
-  await applyFromTomorrow(write, shift, {
+  const goneFrom = await applyFromTomorrow(write, shift, {
     verb: 'Removed',
     terms: null,
     changes,
     news: 'See when you work next.',
   });
+  const lastDay = addDays(goneFrom, -1);
   await Promise.all([
     db.updateTable('shifts').set({ archivedAt: now }).where('id', '=', id).execute(),
-    db.deleteFrom('day_overrides').where('shiftId', '=', id).where('date', '>', today).execute(),
-    db.deleteFrom('shift_assignments').where('shiftId', '=', id).where('from', '>', today).execute(),
+    db.deleteFrom('day_overrides').where('shiftId', '=', id).where('date', '>', lastDay).execute(),
+    db.deleteFrom('shift_assignments').where('shiftId', '=', id).where('from', '>', lastDay).execute(),
     db
       .updateTable('shift_assignments')
-      .set({ to: today })
+      .set({ to: lastDay })
       .where('shiftId', '=', id)
-      .where('from', '<=', today)
-      .where((eb) => eb('to', 'is', null).or('to', '>', today))
+      .where('from', '<=', lastDay)
+      .where((eb) => eb('to', 'is', null).or('to', '>', lastDay))
       .execute(),
   ]);
 }
