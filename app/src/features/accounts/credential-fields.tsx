@@ -20,7 +20,7 @@ export const EmailField = (props: Omit<TextFieldProps, 'label'>): ReactNode => (
 
 export function PasswordField({ isNew, ...box }: TextFieldProps & { isNew?: boolean }): ReactNode {
   const [shown, setShown] = useState(false);
-  const hint = isNew ? 'At least 8 characters. A few unrelated words work well.' : undefined;
+  const hint = isNew ? 'At least 8 characters, such as a few words.' : undefined;
   return (
     <Field label={box.label} hint={hint} error={box.error}>
       <Inline gap="xs">

@@ -38,9 +38,10 @@ function RecordRow({ summary, actorId, memberId, at, changes, reason }: AuditRec
   const nameOf = useNames();
   const when = momentInWords(at, useMe().company.timezone, useDate());
   const concerned = memberId && nameOf(memberId);
+  const isAddition = changes.every(({ from }) => from === null);
   const lines = [
     ...(concerned && !summary.includes(concerned) ? [`For ${concerned}`] : []),
-    ...changes.map(changeInWords),
+    ...(changes.length > 0 ? [changes.map(changeInWords).join(isAddition ? ' · ' : '\n')] : []),
     ...(reason ? [`“${reason}”`] : []),
   ];
   const detail = (

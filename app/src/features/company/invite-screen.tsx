@@ -9,6 +9,7 @@ import { useAccount, useMe, useServices } from '../../sync/context';
 import { useRead } from '../../sync/use-read';
 import { Button } from '../../ui/button';
 import { ConfirmButton } from '../../ui/confirm-button';
+import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
@@ -16,6 +17,8 @@ import { toast } from '../../ui/toast';
 import { useAction, useSend } from '../../ui/use-write';
 import { BigCode } from './big-code';
 import { QrCode } from './qr-code';
+
+const ON_THIS_COMPUTER = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])[:/]/;
 
 export default function InviteScreen(): ReactNode {
   const { device } = useServices();
@@ -43,6 +46,12 @@ export default function InviteScreen(): ReactNode {
           {link}
         </Text>
       </Section>
+      {ON_THIS_COMPUTER.test(link) && (
+        <Notice
+          tone="warn"
+          text="This link works only on this computer. For one that phones can use, open the app at the server's public address."
+        />
+      )}
       <ConfirmButton
         kind="secondary"
         label="Replace the code"

@@ -19,6 +19,8 @@ interface Props {
 
 export function WorkplaceMap(props: Props): ReactNode {
   const { api } = useAccount();
+  const { workplaces } = useMe();
+  const height = useWide() ? 340 : 220;
   const { fill, pressed } = useColors();
   const attribution = useRead(accountRoutes.getServerInfo, {}).data?.mapAttribution;
   const [hasTiles, setHasTiles] = useState<boolean>();
@@ -31,24 +33,20 @@ export function WorkplaceMap(props: Props): ReactNode {
 
   return (
     <Stack gap="xs">
-      <View
-        style={{
-          height: useWide() ? 340 : 220,
-          borderRadius: RADIUS,
-          overflow: 'hidden',
-          backgroundColor: pressed,
-        }}
-      >
-        <LeafletMap
-          {...props}
-          near={useMe().workplaces[0] ?? null}
-          color={fill}
-          buttonSize={TARGET}
-          maxZoom={MAX_ZOOM}
-          loadTile={loadTile}
-          dom={{ scrollEnabled: false, nestedScrollEnabled: true, style: { flex: 1 } }}
-        />
-      </View>
+      {/* With no tiles it still shows the circle to scale, once there is one. */}
+      {(hasTiles !== false || props.point) && (
+        <View style={{ height, borderRadius: RADIUS, overflow: 'hidden', backgroundColor: pressed }}>
+          <LeafletMap
+            {...props}
+            near={workplaces[0] ?? null}
+            color={fill}
+            buttonSize={TARGET}
+            maxZoom={MAX_ZOOM}
+            loadTile={loadTile}
+            dom={{ scrollEnabled: false, nestedScrollEnabled: true, style: { flex: 1 } }}
+          />
+        </View>
+      )}
       <Text variant="small" tone="muted">
         {hasTiles === false
           ? 'The map is not loading. Your location and pasted coordinates work without it.'

@@ -56,10 +56,15 @@ function WorkplaceForm({ workplace }: { workplace?: Workplace }): ReactNode {
   return (
     <FormScreen title={workplace?.name ?? 'New workplace'} form={form} submitLabel="Save">
       <Section padded>
-        <TextField label="Name" placeholder="Mill Street" autoCapitalize="words" {...form.field('name')} />
+        <TextField
+          label="Name"
+          placeholder="Such as Main office"
+          autoCapitalize="words"
+          {...form.field('name')}
+        />
         <TextField
           label="Coordinates or map link"
-          placeholder="Paste here, or tap the map"
+          placeholder="Such as 52.52, 13.405"
           autoCapitalize="none"
           autoCorrect={false}
           selectTextOnFocus

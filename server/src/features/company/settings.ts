@@ -8,6 +8,7 @@ import { audit } from '../../platform/audit';
 import type { Write } from '../../platform/context';
 import { settle } from '../../settlement/settle';
 import { leaveSettingsChanged } from '../leave/entitlements';
+import { replanReminders } from '../notifications/reminders';
 import { loadCompany } from './load-company';
 
 async function saveRuleVersion(write: Write, next: Rules): Promise<void> {
@@ -30,6 +31,7 @@ async function saveRuleVersion(write: Write, next: Rules): Promise<void> {
     .execute();
   // Today too, for those whose first day it is.
   await settle(write, 'everyone', { from: write.today });
+  await replanReminders(write, 'everyone');
   write.hint('schedule', null, 'everyone');
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createCompany, createTeam, MILL_STREET } from '../../../../test/api/company';
+import { dayOf } from '../../../../test/api/settled';
 import { useServer } from '../../../../test/api/use-server';
 
 const server = useServer();
@@ -32,6 +33,17 @@ test("a manager cannot change workplaces, and another company's admin cannot fin
   expect((await stranger.send('PATCH', `/workplaces/${id}`, { radiusM: 9000 })).status).toBe(404);
   expect((await stranger.send('DELETE', `/workplaces/${id}`)).status).toBe(404);
   expect((await stranger.get('/workplaces')).items).toEqual([]);
+});
+
+test('nobody is absent until the day after the first workplace, and removing it rewrites no day', async () => {
+  const { admin } = await createCompany(server);
+  await server.goTo('2027-02-02 08:00');
+  const { id } = await admin.post('/workplaces', MILL_STREET);
+  await server.goTo('2027-02-03 18:31');
+  await admin.delete(`/workplaces/${id}`);
+  await server.goTo('2027-02-03 20:00');
+  expect((await dayOf(admin, '2027-02-02'))?.status).not.toBe('absent');
+  expect((await dayOf(admin, '2027-02-03'))?.status).toBe('absent');
 });
 
 test.each([{ lat: 90.1 }, { lng: -180.1 }, { radiusM: 0 }, { radiusM: 1.5 }, { name: ' ' }])(
