@@ -2,9 +2,8 @@ import type { InputOf } from '@tam/core/contract/route';
 import type { taskRoutes } from '@tam/core/tasks/contract';
 import type { Task, TaskChange, TaskStatus } from '@tam/core/tasks/entities';
 import { applyMove, stepsTo } from '@tam/core/tasks/moves';
-import { addDays, monthOf } from '@tam/core/time/dates';
+import { addDays } from '@tam/core/time/dates';
 import { localDate } from '@tam/core/time/zones';
-import { lockedThrough } from '../../access/month-lock';
 import { loadPerson, lockPeople, type People } from '../../access/people';
 import { assertAssignee, audienceOf } from '../../access/tasks';
 import type { Write } from '../../platform/context';
@@ -17,12 +16,12 @@ import { actOf, findTask, storeChanged, type TaskRow } from './store';
 type Move = InputOf<typeof taskRoutes.moveTask>;
 
 /** A completion keeps its own time. If that lies in a locked month, it counts in the first open one. */
-async function completionDates(write: Write): Promise<Pick<TaskRow, 'completedOn' | 'countedOn'>> {
+function moved(write: Write, task: TaskRow, move: Omit<Move, 'id'>): TaskChange<TaskRow> {
+  if (move.to !== 'done') return applyMove(task, move, actOf(write));
+  const { lockedThrough } = task;
   const completedOn = localDate(write.actedAt, write.actor.timezone);
-  // No month is locked before its last day, so most ticks need not ask.
-  const mayBeLocked = monthOf(completedOn) < monthOf(addDays(write.today, 1));
-  const locked = mayBeLocked ? await lockedThrough(write) : null;
-  return { completedOn, countedOn: locked && completedOn <= locked ? addDays(locked, 1) : completedOn };
+  const countedOn = lockedThrough && completedOn <= lockedThrough ? addDays(lockedThrough, 1) : completedOn;
+  return applyMove({ ...task, completedOn, countedOn }, move, actOf(write));
 }
 
 function storeMoves(write: Write, changes: TaskChange<TaskRow>[], people: People): Promise<void> {
@@ -54,17 +53,11 @@ export async function moveOwnTasks(
   if (taskIds.length === 0) return [];
   const [people, tasks] = await Promise.all([
     lockPeople(write, [write.actor.id]),
-    write.db
-      .selectFrom('tasks')
-      .selectAll()
-      .where('id', '=', anyOf(taskIds))
-      .where('companyId', '=', write.companyId)
-      .execute(),
+    findTasks(write, anyOf(taskIds)),
   ]);
-  const dates = to === 'done' && (await completionDates(write));
   const changes = tasks
     .filter((task) => task.assigneeId === write.actor.id && stepsTo(task, to).length > 0)
-    .map((task) => applyMove({ ...task, ...dates }, { to }, actOf(write)));
+    .map((task) => moved(write, task, { to }));
   await storeMoves(write, changes, people);
   return changes.map(({ task }) => task);
 }
@@ -76,12 +69,10 @@ export async function moveTask(write: Write, move: Move): Promise<Task> {
   assertAssignee(actor, before);
   if (before.status === move.to) return before;
 
-  const completes = move.to === 'done';
-  const dates = completes && (await completionDates(write));
-  const change = applyMove({ ...before, ...dates }, move, actOf(write));
+  const change = moved(write, before, move);
   await Promise.all([
     storeMoves(write, [change], people),
-    completes && encourageIfOneLeft(write, actor.id, [move.id]),
+    move.to === 'done' && encourageIfOneLeft(write, actor.id, [move.id]),
   ]);
   if (move.to === 'declined') await tellOfDecline(write, change.task);
   return change.task;

@@ -6,7 +6,8 @@ import { loadPeople, type People } from '../../access/people';
 import type { Scope, Tx, Write } from '../../platform/context';
 import type { Tables } from '../../platform/database/tables';
 
-export type TaskRow = Selectable<Tables['tasks']>;
+/** The company's month lock comes with the row, which spares each tick a query. */
+export type TaskRow = Selectable<Tables['tasks'] & Pick<Tables['companies'], 'lockedThrough'>>;
 
 const SET_ONCE = sql.raw('id, "companyId", "runId", "creatorId", "createdAt"');
 const EDITABLE = sql.raw(
@@ -18,14 +19,22 @@ const SET_LATER = sql.raw(
 
 export const actOf = ({ actor, actedAt }: Write): Act => ({ actorId: actor.id, at: actedAt });
 
-/** Finds a deleted task too, so that a late write can be told what became of it. */
-export function findTask({ db, companyId }: Scope, id: string): Promise<TaskRow> {
-  return db
-    .selectFrom('tasks')
-    .selectAll()
-    .where('id', '=', id)
-    .where('companyId', '=', companyId)
-    .executeTakeFirstOrThrow(() => notFound('task'));
+/** Finds deleted tasks too, so that a late write can be told what became of its task. */
+export async function findTasks(
+  { db, companyId }: Scope,
+  id: string | RawBuilder<string>,
+): Promise<TaskRow[]> {
+  const { rows } = await sql<TaskRow>`
+    select *, (select "lockedThrough" from companies where id = tasks."companyId")
+    from tasks where id = ${id} and "companyId" = ${companyId}
+  `.execute(db);
+  return rows;
+}
+
+export async function findTask(scope: Scope, id: string): Promise<TaskRow> {
+  const [task] = await findTasks(scope, id);
+  if (!task) throw notFound('task');
+  return task;
 }
 
 /** A task is guarded by its assignee's lock. Gives it as it is under that lock, with its people and `others`. */

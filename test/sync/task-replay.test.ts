@@ -1,6 +1,6 @@
 import { newTask } from '@tam/core/tasks/edits';
 import { expect, test } from 'vitest';
-import { replayDetail, replayTasks } from './replay';
+import { replayDetail, replayTasks } from '../../app/src/features/tasks/replay';
 
 const at = '2027-02-01T23:30:00.000Z';
 const anna = { member: { id: 'anna' }, company: { id: 'bakery', timezone: 'Europe/Berlin' } };
