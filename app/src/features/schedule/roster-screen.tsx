@@ -10,7 +10,7 @@ import { useParams } from '../../navigation/screens';
 import { useDate } from '../../sync/use-now';
 import { usePages } from '../../sync/use-read';
 import { ConfirmButton } from '../../ui/confirm-button';
-import { Stack } from '../../ui/layout';
+import { Inline, Stack } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { Stepper } from '../../ui/stepper';

@@ -6,6 +6,7 @@ import { useRead } from '../../sync/use-read';
 import { Empty } from '../../ui/empty';
 import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
+import { AttendanceApprovalCards } from '../attendance/approvals';
 import { CheckInApprovals } from '../check-ins/approvals';
 import { LeaveApprovalCards } from '../leave/approvals';
 
@@ -19,6 +20,7 @@ export default function ApprovalsScreen(): ReactNode {
           <>
             <LeaveApprovalCards {...approvals} />
             <CheckInApprovals {...approvals} />
+            <AttendanceApprovalCards {...approvals} />
             {count === 0 && (
               <Empty
                 icon={CheckCheck}

@@ -4,6 +4,7 @@ import { circleOf } from '../../access/review';
 import type { Audience, Write } from '../../platform/context';
 import { settle } from '../../settlement/settle';
 import { recountLeave } from '../leave/recount';
+import { replanReminders } from '../notifications/reminders';
 
 async function withReviewers(write: Write, members: Audience): Promise<Audience> {
   if (members === 'everyone') return members;
@@ -20,5 +21,6 @@ export async function scheduleChanged(
   if (members !== 'everyone' && members.length === 0) return;
   await recountLeave(write, members, dates);
   await settle(write, members, dates);
+  await replanReminders(write, members);
   write.hint('schedule', null, await withReviewers(write, members));
 }
