@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import * as input from '../contract/input';
 import { routes } from '../contract/route';
-import { dailyPlan, dailyReport, lateSync } from './entities';
+import { dailyPlan, dailyReport, lateSync, routineDay } from './entities';
 
 /** As many as Today lists, so that the suggested plan always fits. */
 const MOST_PLANNED_TASKS = 500;
@@ -38,6 +38,15 @@ export const dailyRoutes = routes({
       items: input.list(answer, MOST_PLANNED_TASKS).refine(eachTaskOnce, 'Report on each task once.'),
     }),
     output: dailyReport,
+  },
+  listRoutineDays: {
+    method: 'GET',
+    path: '/routine-days',
+    summary: "A month of a member's plans and reports, newest first, with the working days that lack them",
+    role: 'employee',
+    topics: ['daily', 'rewards', 'tasks', 'schedule'],
+    query: z.object({ month: input.month, memberId: input.id.optional() }),
+    output: z.object({ items: z.array(routineDay) }),
   },
   decideLateSync: {
     method: 'POST',

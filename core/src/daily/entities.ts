@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import * as output from '../contract/output';
+import { excusedDay } from '../rewards/entities';
 import { task } from '../tasks/entities';
 
 /** A task as a plan shows it, also after it was deleted or given to someone else. */
@@ -33,6 +34,17 @@ export const dailyReport = z.object({
   afterClose: z.object({ items: z.array(reportItem), at: output.instant }).nullable(),
 });
 export type DailyReport = z.infer<typeof dailyReport>;
+
+/** One date of a member's routine. `outcome` is what it does to the streak. */
+export const routineDay = z.object({
+  date: output.date,
+  outcome: z.enum(['open', 'completed', 'missed', 'skipped']),
+  plan: dailyPlan.nullable(),
+  report: dailyReport.nullable(),
+  excused: excusedDay.nullable(),
+  closesAt: output.instant,
+});
+export type RoutineDay = z.infer<typeof routineDay>;
 
 const submission = z.enum(['plan', 'report']);
 export type Submission = z.infer<typeof submission>;

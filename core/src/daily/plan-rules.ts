@@ -1,7 +1,7 @@
 import { refused, type Problem } from '../contract/problem';
 import { calendarDateAt } from '../schedule/employment';
 import type { Schedule } from '../schedule/schedule';
-import { nextWorkingDay, workDateAt } from '../schedule/scheduled-day';
+import { nextWorkingDay, scheduledDay, workDateAt } from '../schedule/scheduled-day';
 import type { EditTimes } from '../tasks/edits';
 import type { Task } from '../tasks/entities';
 import { isOpen } from '../tasks/moves';
@@ -25,6 +25,12 @@ export function plannableDates(schedule: Schedule, at: Instant): LocalDate[] {
   const current = workDateAt(schedule, at);
   const next = nextWorkingDay(schedule, current);
   return next ? [current, next] : [current];
+}
+
+/** The date to plan unless the member picks another: the next working day once this one is over, or is off. */
+export function dateToPlan(schedule: Schedule, at: Instant): LocalDate {
+  const day = scheduledDay(schedule, workDateAt(schedule, at));
+  return day.expected && at < day.closesAt ? day.date : (nextWorkingDay(schedule, day.date) ?? day.date);
 }
 
 export function assertPlannableDate({ schedule, day, actedAt, arrivedAt }: Sending): void {
@@ -57,6 +63,10 @@ export function isPlannable(
     day.date,
   );
 }
+
+/** A plan starts with the tasks due that day which the member has taken on. */
+export const isSuggested = (task: Pick<Task, 'status' | 'dueDate'>, date: LocalDate): boolean =>
+  task.dueDate === date && task.status !== 'pending';
 
 const wasOwn = (task: Candidate, { memberId }: Sending): boolean =>
   task.assigneeId === memberId || task.formerAssigneeIds.includes(memberId);

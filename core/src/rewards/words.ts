@@ -12,3 +12,5 @@ export const DISCIPLINE_NAMES: Record<DisciplineKind, string> = {
 /** "Late plan on Mon 8 Feb". */
 export const recordInWords = ({ kind, date }: Pick<DisciplineRecord, 'kind' | 'date'>): string =>
   `${DISCIPLINE_NAMES[kind]} on ${dateInWords(date)}`;
+
+export const streakInWords = (length: number): string => `${length}-day streak`;

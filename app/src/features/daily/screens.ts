@@ -1,8 +1,10 @@
+import { lazy } from 'react';
 import type { Screens } from '../../navigation/screens';
-import { Unbuilt } from '../../navigation/unbuilt';
+import { PlanScreen } from './plan-screen';
+import { ReportScreen } from './report-screen';
 
 export const dailyScreens = {
-  Plan: { path: 'plan', component: Unbuilt },
-  Report: { path: 'report', component: Unbuilt },
-  PastDays: { path: 'plans', component: Unbuilt },
+  Plan: { path: 'plan', component: PlanScreen },
+  Report: { path: 'report', component: ReportScreen },
+  PastDays: { path: 'plans', component: lazy(() => import('./past-days-screen')) },
 } as const satisfies Screens;

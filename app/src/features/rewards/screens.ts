@@ -1,6 +1,6 @@
+import { lazy } from 'react';
 import type { Screens } from '../../navigation/screens';
-import { Unbuilt } from '../../navigation/unbuilt';
 
 export const rewardScreens = {
-  Rewards: { path: 'rewards', component: Unbuilt },
+  Rewards: { path: 'rewards', component: lazy(() => import('./rewards-screen')) },
 } as const satisfies Screens;

@@ -1,5 +1,6 @@
 import { dailyRoutes as routes } from '@tam/core/daily/contract';
-import { command, type Feature } from '../../platform/feature';
+import { command, query, type Feature } from '../../platform/feature';
+import { listRoutineDays } from './history';
 import { decideLateSync } from './late-syncs';
 import { submitPlan } from './plan';
 import { submitReport } from './report';
@@ -8,6 +9,7 @@ export const daily: Feature = {
   handlers: [
     command(routes.submitPlan, submitPlan),
     command(routes.submitReport, submitReport),
+    query(routes.listRoutineDays, listRoutineDays),
     command(routes.decideLateSync, decideLateSync),
   ],
 };
