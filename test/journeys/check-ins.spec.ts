@@ -53,7 +53,7 @@ test("Acceptance 8: a check-in out of range waits in the manager's Approvals", a
   await expect(seen(page, 'Waiting for Max Manager')).toBeVisible();
 
   const desk = await open(manager, '/approvals');
-  await expect(seen(desk, 'Mill Street · 500 m away')).toBeVisible();
+  await expect(seen(desk, '500 m from Mill Street')).toBeVisible();
   await expect(seen(desk, 'At the market stall')).toBeVisible();
   await expect(desk.getByRole('img', { name: 'This photo of Anna Baker' })).toBeAttached();
   await button(desk, "Approve Anna Baker's clock-in").click();

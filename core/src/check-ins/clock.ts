@@ -7,8 +7,8 @@ import {
 } from '../attendance/check-in-dates';
 import type { Schedule } from '../schedule/schedule';
 import { scheduledDay, workDateAt, type ScheduledDay } from '../schedule/scheduled-day';
-import { minutesBetween, type Instant } from '../time/instants';
-import { couldActAt } from '../schedule/employment';
+import { lateMinOf } from '../settlement/attendance';
+import type { Instant } from '../time/instants';
 import type { CheckInType } from './entities';
 
 /** What the clock button shows and does. */
@@ -42,9 +42,4 @@ export function clockStateAt<CheckIn extends Clocking>(
     checkIns,
     lateMin: lateMin > day.rules.lateGraceMin ? lateMin : null,
   };
-}
-
-function lateMinOf({ schedule, day }: { schedule: Schedule; day: ScheduledDay }, at: Instant): number {
-  if (!day.expected || !day.clocksIn || !day.startsAt || !couldActAt(schedule, day.startsAt)) return 0;
-  return minutesBetween(day.startsAt, at);
 }

@@ -1,6 +1,6 @@
 import type { CheckInToReview } from '@tam/core/check-ins/entities';
 import { delayMinOf } from '@tam/core/check-ins/verdict';
-import { distanceInWords, placeInWords, REASON_WORDS, WARNING_WORDS } from '@tam/core/check-ins/words';
+import { distanceInWords, REASON_WORDS, WARNING_WORDS } from '@tam/core/check-ins/words';
 import { minutesBetween } from '@tam/core/time/instants';
 import { durationInWords, momentInWords } from '@tam/core/time/words';
 import type { ReactNode } from 'react';
@@ -42,11 +42,12 @@ export function PhotoPair({ checkIn, full }: Props & { full?: boolean }): ReactN
 
 /** Where and how a check-in was made, and its other times where they differ from the one that counts. */
 export function Facts({ checkIn }: Props): ReactNode {
-  const { at, deviceAt, receivedAt, accuracyM, client } = checkIn;
+  const { at, deviceAt, receivedAt, accuracyM, client, distanceM, radiusM, workplaceName } = checkIn;
   const { timezone } = useMe().company;
   const today = useDate();
   const delayMin = delayMinOf(checkIn);
   const details = [
+    `Allowed ${distanceInWords(radiusM)}`,
     `${CLIENT_WORDS[client ?? 'other']}${accuracyM === null ? '' : ` · GPS ±${distanceInWords(accuracyM)}`}`,
     delayMin > 0 &&
       `Arrived ${durationInWords(delayMin)} later: ${momentInWords(receivedAt, timezone, today)}`,
@@ -56,7 +57,9 @@ export function Facts({ checkIn }: Props): ReactNode {
   ];
   return (
     <Stack gap="xs">
-      <Text>{placeInWords(checkIn)}</Text>
+      <Text>
+        {distanceInWords(distanceM)} from {workplaceName}
+      </Text>
       <Text variant="small" tone="muted">
         {details.filter(Boolean).join('\n')}
       </Text>

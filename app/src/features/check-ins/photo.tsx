@@ -31,7 +31,12 @@ export function Photo({ checkInId, label, full }: Props): ReactNode {
       style={{ width: '100%', aspectRatio: 3 / 4, borderRadius: RADIUS, overflow: 'hidden', backgroundColor }}
     >
       {uri ? (
-        <Image accessibilityLabel={label} source={{ uri }} style={StyleSheet.absoluteFill} />
+        <Image
+          accessibilityLabel={label}
+          source={{ uri }}
+          resizeMode={full ? 'contain' : 'cover'}
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
         (!checkInId || error) && (
           <>

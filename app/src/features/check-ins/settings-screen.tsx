@@ -81,7 +81,7 @@ export default function SettingsScreen(): ReactNode {
       <Section padded title="Review" note="These apply to check-ins from now on.">
         <SwitchField
           label="Warnings need approval"
-          hint="A warning is, say, a reused photo or a shared phone. With this off, the check-in counts and is listed under Worth a look."
+          hint="Such as a reused photo or a shared phone. With this off, the check-in counts and is listed under Worth a look."
           {...form.field('warningsFlag')}
         />
         <ChoiceField
