@@ -1,0 +1,90 @@
+import { expect, it } from 'vitest';
+import { waited } from '../../../../test/api/caller';
+import type { TestMember } from '../../../../test/api/company';
+import { standingOf, startTuesday, TUESDAY } from '../../../../test/api/daily';
+import { at } from '../../../../test/api/server';
+import { penaltiesOn } from '../../../../test/api/settled';
+import { noticesOf } from '../../../../test/api/tasks';
+import { useServer } from '../../../../test/api/use-server';
+
+const server = useServer();
+
+const lateSyncsFor = async (reviewer: TestMember) => (await reviewer.get('/approvals')).lateSyncs;
+const decide = (reviewer: TestMember, { id }: { id: string }, decision: object = { status: 'approved' }) =>
+  reviewer.send('POST', `/late-syncs/${id}/decision`, decision);
+
+it('judges a report that waited 15 min by its own time, even once the day has closed', async () => {
+  const { employee, manager, plan, report, rye } = await startTuesday(server);
+  await plan([rye]);
+  await server.goTo(`${TUESDAY} 19:10`);
+  await report({ [rye]: true }, waited(15.9));
+  expect(await penaltiesOn(employee, TUESDAY)).toEqual(['late_report']);
+  expect(await lateSyncsFor(manager)).toEqual([]);
+});
+
+it('judges a plan that waited 16 min by arrival, and shows a reviewer both times', async () => {
+  const { manager, plan, rye } = await startTuesday(server);
+  server.setClock(`${TUESDAY} 09:40`);
+  expect((await plan([rye], waited(16))).body).toMatchObject({
+    late: true,
+    submittedAt: at(`${TUESDAY} 09:40`),
+  });
+  expect(await lateSyncsFor(manager)).toMatchObject([
+    { kind: 'plan', actedAt: at(`${TUESDAY} 09:24`), arrivedAt: at(`${TUESDAY} 09:40`), points: 1 },
+  ]);
+  expect(await noticesOf(manager, 'approval-needed')).toHaveLength(1);
+});
+
+it('asks nobody about a long wait that cost nothing', async () => {
+  const { manager, plan, report, rye } = await startTuesday(server);
+  await plan([rye]);
+  server.setClock(`${TUESDAY} 17:00`);
+  await report({ [rye]: true }, waited(120));
+  expect(await lateSyncsFor(manager)).toEqual([]);
+});
+
+it('repairs a whole day spent offline, with its amendments', async () => {
+  const { employee, manager, plan, report, rye, flour } = await startTuesday(server);
+  await server.goTo('2027-02-03 09:00');
+  await plan([rye], waited(24 * 60));
+  await plan([rye, flour], waited(24 * 60 - 10));
+  await report({ [rye]: true, [flour]: false }, waited(16 * 60));
+  await report({ [rye]: true, [flour]: true }, waited(14.5 * 60));
+  expect(await standingOf(employee)).toMatchObject({ points: -4, currentStreak: 0 });
+
+  const syncs = await lateSyncsFor(manager);
+  expect(syncs).toMatchObject([{ kind: 'plan' }, { kind: 'report', points: 2, costsStreak: true }]);
+  for (const sync of syncs) await decide(manager, sync);
+  expect(await standingOf(employee)).toMatchObject({ points: 0, currentStreak: 2 });
+  expect(await noticesOf(employee, 'late-sync-decided')).toHaveLength(2);
+  expect(await lateSyncsFor(manager)).toEqual([]);
+});
+
+it('holds an amendment that was made before close and arrived after it', async () => {
+  const { admin, employee, manager, plan, report, rye } = await startTuesday(server);
+  await plan([rye]);
+  await report({ [rye]: false });
+  await server.goTo(`${TUESDAY} 21:00`);
+  await report({ [rye]: true }, waited(150));
+  expect((await standingOf(employee)).currentStreak).toBe(0);
+
+  await decide(manager, (await lateSyncsFor(manager))[0]);
+  expect(await standingOf(employee)).toMatchObject({ points: 0, currentStreak: 2 });
+  expect((await admin.get('/audit-log')).items[0]).toMatchObject({ kind: 'discipline', actorId: manager.id });
+});
+
+it('is decided once, by a reviewer, and rejected only with a reason', async () => {
+  const { employee, manager, join, plan, rye } = await startTuesday(server);
+  const otherManager = await join('Otto Other', { role: 'manager' });
+  server.setClock(`${TUESDAY} 10:00`);
+  await plan([rye], waited(45));
+  const [sync] = await lateSyncsFor(manager);
+
+  expect(await lateSyncsFor(otherManager)).toEqual([]);
+  expect((await decide(otherManager, sync)).status).toBe(403);
+  expect((await decide(manager, sync, { status: 'rejected' })).status).toBe(400);
+  expect((await decide(manager, sync, { status: 'rejected', reason: 'You were online' })).status).toBe(200);
+  expect((await decide(manager, sync)).status).toBe(409);
+  await server.goTo(`${TUESDAY} 19:00`);
+  expect(await penaltiesOn(employee, TUESDAY)).toContain('late_plan');
+});
