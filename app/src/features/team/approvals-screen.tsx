@@ -8,6 +8,7 @@ import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
 import { AttendanceApprovalCards } from '../attendance/approvals';
 import { CheckInApprovals } from '../check-ins/approvals';
+import { DailyApprovalCards } from '../daily/approvals';
 import { LeaveApprovalCards } from '../leave/approvals';
 
 export default function ApprovalsScreen(): ReactNode {
@@ -21,6 +22,7 @@ export default function ApprovalsScreen(): ReactNode {
             <LeaveApprovalCards {...approvals} />
             <CheckInApprovals {...approvals} />
             <AttendanceApprovalCards {...approvals} />
+            <DailyApprovalCards {...approvals} />
             {count === 0 && (
               <Empty
                 icon={CheckCheck}
