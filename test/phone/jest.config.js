@@ -17,7 +17,7 @@ const project = (platform) => ({
     ],
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!@?react-native|@?expo|@react-navigation|@shopify/flash-list|standard-navigation|jest-expo)',
+    '/node_modules/(?!@?react-native|@?expo|@react-navigation|@shopify/flash-list|standard-navigation|jest-expo|uuid)',
   ],
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
