@@ -60,7 +60,10 @@ export const dayDetail = attendanceDay.extend({
     startsAt: output.instant.nullable(),
     endsAt: output.instant.nullable(),
     breakMin: z.number(),
+    /** The start that lateness is counted from. Null where nobody can be late. */
+    dueInAt: output.instant.nullable(),
     lateGraceMin: z.number(),
+    lateCheckinPoints: z.number(),
     overtimeWeeklyMin: z.number().nullable(),
     holidayName: z.string().nullable(),
     leave: z.object({ morning: leaveType.nullable(), afternoon: leaveType.nullable() }),

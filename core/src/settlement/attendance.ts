@@ -33,9 +33,12 @@ function afterCorrection({ day, checkIns, correction }: DayFacts): Dated[] {
 }
 
 /** Nobody is late on a day off, with no set hours, or for a start that passed before they joined. */
-export function lateMinOf({ schedule, day }: Pick<DayFacts, 'schedule' | 'day'>, firstIn: Instant): number {
-  if (!day.expected || !day.clocksIn || !day.startsAt || !couldActAt(schedule, day.startsAt)) return 0;
-  return Math.max(0, minutesBetween(day.startsAt, firstIn));
+export const dueInAt = ({ schedule, day }: Pick<DayFacts, 'schedule' | 'day'>): Instant | null =>
+  day.expected && day.clocksIn && day.startsAt && couldActAt(schedule, day.startsAt) ? day.startsAt : null;
+
+export function lateMinOf(facts: Pick<DayFacts, 'schedule' | 'day'>, firstIn: Instant): number {
+  const due = dueInAt(facts);
+  return due ? Math.max(0, minutesBetween(due, firstIn)) : 0;
 }
 
 /** With no set hours, the plan deadline stands for the start that a joiner may have missed. */

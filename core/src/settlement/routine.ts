@@ -1,4 +1,4 @@
-import type { Submission } from '../daily/entities';
+import type { DailyPlan, Submission } from '../daily/entities';
 import { isAllDone, owedTaskIds } from '../daily/planned-tasks';
 import { isDue, timeliness, type Timeliness } from '../daily/timeliness';
 import type { DayFacts } from './facts';
@@ -6,21 +6,26 @@ import type { DayFacts } from './facts';
 /** What a day does to the streak. A day that is still open, and not yet completed, is skipped for now. */
 export type StreakOutcome = 'completed' | 'missed' | 'skipped';
 
-export const isClosed = ({ day, now }: DayFacts): boolean => now >= day.closesAt;
+type RoutineFacts = Pick<DayFacts, 'schedule' | 'day' | 'now' | 'plan' | 'report' | 'excused'>;
 
-export function timelinessOf(facts: DayFacts, kind: Submission): Timeliness {
+export const isClosed = ({ day, now }: RoutineFacts): boolean => now >= day.closesAt;
+
+export function timelinessOf(facts: RoutineFacts, kind: Submission): Timeliness {
   const submitted = facts[kind];
   return submitted ? timeliness(facts.day, kind, submitted.submittedAt) : 'missing';
 }
 
 /** No report is owed when every planned task is excused, or when no plan was owed and none was made. */
-export function isOwed(facts: DayFacts, kind: Submission): boolean {
+export function isOwed(
+  facts: Pick<DayFacts, 'schedule' | 'day'> & { plan?: Pick<DailyPlan, 'taskIds' | 'excusedTaskIds'> | null },
+  kind: Submission,
+): boolean {
   const { schedule, day, plan } = facts;
   if (!isDue(schedule, day, kind)) return false;
   return kind === 'plan' || (plan ? owedTaskIds(plan).length > 0 : isOwed(facts, 'plan'));
 }
 
-function reportedAllDone(facts: DayFacts): boolean {
+function reportedAllDone(facts: RoutineFacts): boolean {
   const { plan, report } = facts;
   if (!plan || !report) return false;
   if (timelinessOf(facts, 'plan') === 'missing' || timelinessOf(facts, 'report') === 'missing') return false;
@@ -28,7 +33,7 @@ function reportedAllDone(facts: DayFacts): boolean {
 }
 
 /** The streak rises when the report is submitted, and resets only at close. Attendance plays no part. */
-export function streakOutcome(facts: DayFacts): StreakOutcome {
+export function streakOutcome(facts: RoutineFacts): StreakOutcome {
   const { day, excused } = facts;
   if (!day.expected || !day.plansDaily || excused) return 'skipped';
   if (reportedAllDone(facts)) return 'completed';

@@ -1,4 +1,5 @@
 import type { Submission } from '../daily/entities';
+import { dueAt } from '../daily/timeliness';
 import type { DisciplineKind } from '../rewards/entities';
 import { localTime } from '../time/zones';
 import { attendanceOf } from './attendance';
@@ -18,14 +19,13 @@ function submissionReason(facts: DayFacts, kind: Submission): string {
   const { day, [kind]: submitted } = facts;
   if (!submitted || !isOwed(facts, kind)) return `No ${kind} was due on this day.`;
   const { timezone } = day.rules;
-  const [at, due] = [localTime(submitted.submittedAt, timezone), localTime(day[`${kind}DueAt`], timezone)];
+  const [at, due] = [localTime(submitted.submittedAt, timezone), localTime(dueAt(day, kind), timezone)];
   return `The ${kind} counts as submitted at ${at}, and was due by ${due}.`;
 }
 
 /** Says why a record that a day once brought has lost its cause. */
 export function voidReason(facts: DayFacts, kind: DisciplineKind): string {
   const { day, excused } = facts;
-  if (!day.employed) return 'This day lies outside the time of employment.';
   if (excused) return `The day was excused: ${excused.reason}`;
   if (day.kind === 'holiday') return `This day is a holiday: ${day.holidayName}.`;
   if (day.kind === 'weekend') return 'This day is now a day off.';

@@ -22,6 +22,8 @@ const MEMBERS_PER_BATCH = 100;
 const DAYS_PER_PASS = 31;
 /** Whatever the zone, a day that has begun and is still open lies this close to the date in UTC. */
 const OPEN_DAYS = { behind: 4, ahead: 2 };
+/** A change to one date can move a check-in to or from the dates this close to it. */
+const RIPPLE_DAYS = 2;
 
 export const inBatches = (memberIds: readonly string[]): string[][] =>
   Array.from({ length: Math.ceil(memberIds.length / MEMBERS_PER_BATCH) }, (_, index) =>
@@ -42,7 +44,7 @@ async function runPass(tx: Tx, backlog: Backlog, now: Instant, changed?: Changed
   const pass = nextPass(backlog, now, changed !== undefined);
   const memberIds = [...backlog.keys()];
   const [ledgers, people] = await Promise.all([loadLedgers(tx, memberIds, pass), loadPeople(tx, memberIds)]);
-  const moreChanged = changed !== undefined && (!changed.to || changed.to >= pass.to);
+  const moreChanged = changed !== undefined && (!changed.to || addDays(changed.to, RIPPLE_DAYS) > pass.to);
 
   const left: Backlog = new Map();
   const differences: Difference[] = [];
@@ -54,11 +56,8 @@ async function runPass(tx: Tx, backlog: Backlog, now: Instant, changed?: Changed
     }
     const replayed = replay(ledger, from, pass, now);
     differences.push(differenceOf(ledger, replayed, now));
-    if (!pass.isLast)
-      left.set(
-        ledger.memberId,
-        moreChanged || replayed.affectsLaterDays ? addDays(pass.to, 1) : replayed.progress.openFrom,
-      );
+    const goesOn = moreChanged || replayed.affectsLaterDays;
+    if (!pass.isLast) left.set(ledger.memberId, goesOn ? addDays(pass.to, 1) : replayed.progress.openFrom);
   }
   await saveDifferences(tx, differences);
   announce(tx, differences, people);
@@ -74,12 +73,12 @@ async function idsOf({ db, companyId }: Tx, members: Audience): Promise<readonly
 /**
  * Brings these members' days, records, badges, streaks and points in line with their facts and the time.
  * Nothing else writes those, and locked months are left as they are. The caller holds the members' locks.
+ * Without `changed`, only what time has changed is settled.
  */
 export async function settle(tx: Tx, members: Audience, changed?: Changed): Promise<void> {
   // Read under the lock: a request that waited behind the tick must not reopen the day that the tick closed.
   const now = tx.runtime.clock.now();
-  // A change to one date can move a check-in to or from its neighbours.
-  const from = changed ? addDays(changed.from, -1) : null;
+  const from = changed ? addDays(changed.from, -RIPPLE_DAYS) : null;
   for (const batch of inBatches(await idsOf(tx, members))) {
     let backlog: Backlog = new Map(batch.map((id) => [id, from]));
     while (backlog.size > 0) backlog = await runPass(tx, backlog, now, changed);

@@ -19,11 +19,11 @@ function arrivalInWords({ firstIn, lateMin, terms, records, checkIns, status }: 
     return status === null || status === 'absent' ? 'No clock-in.' : 'No work was expected.';
   }
   const arrival = `In ${localTime(firstIn, terms.timezone)}.`;
-  if (!terms.startsAt) return arrival;
-  if (lateMin === 0) return `Shift ${localTime(terms.startsAt, terms.timezone)}. ${arrival} Not late.`;
-  const lateness = latenessInWords(terms.startsAt, firstIn, terms);
+  if (!terms.dueInAt) return arrival;
+  if (lateMin === 0) return `Shift ${localTime(terms.dueInAt, terms.timezone)}. ${arrival} Not late.`;
+  const lateness = latenessInWords(terms.dueInAt, firstIn, terms);
   const penalty = records.find(({ kind, voidedAt }) => kind === 'late_checkin' && !voidedAt);
-  return penalty ? `${lateness} ${counted(penalty.points, 'point')}` : lateness;
+  return penalty ? `${lateness}\n${counted(penalty.points, 'point')}` : lateness;
 }
 
 function termsInWords({ terms }: DayDetail): string {

@@ -49,54 +49,60 @@ function Records({ day: { records, memberId } }: { day: DayDetail }): ReactNode 
   );
 }
 
+const awaitsCorrection = (day: DayDetail): boolean =>
+  day.corrections.some(({ status }) => status === 'pending');
+
+function ReviewNotice({ day }: { day: DayDetail }): ReactNode {
+  const reviewer = useReviewerName(day.memberId);
+  if (!day.needsReview || awaitsCorrection(day)) return null;
+  const text = day.canReview
+    ? 'The figures below may be wrong until you decide.'
+    : `Waiting for ${reviewer}. If the times are wrong, fix this day.`;
+  return <Notice tone="warn" title={reviewCausesInWords(day.reviewCauses)} text={text} />;
+}
+
+function DayActions({ day, onFix }: { day: DayDetail; onFix: () => void }): ReactNode {
+  const waiting = awaitsCorrection(day);
+  return (
+    <Inline wrap>
+      {day.canReview && !waiting && confirmable(day.reviewCauses).length > 0 && (
+        <ConfirmDayButton day={day} />
+      )}
+      <Button grow kind={waiting ? 'secondary' : 'primary'} label="Fix this day" onPress={onFix} />
+    </Inline>
+  );
+}
+
 export default function DayScreen(): ReactNode {
   const navigation = useNavigation();
   const params = useParams<'Day'>();
   const { date } = params;
   const { memberId, name } = useShownMember();
-  const reviewer = useReviewerName(memberId);
   const { lockedThrough } = useMe().company;
   const locked = lockedThrough !== null && date <= lockedThrough;
   const reading = useRead(attendanceRoutes.getAttendanceDay, { date, memberId });
-
-  const footer = reading.data && !locked && (
-    <Inline wrap>
-      {reading.data.canReview && confirmable(reading.data.reviewCauses).length > 0 && (
-        <ConfirmDayButton day={reading.data} />
-      )}
-      <Button
-        grow
-        kind="primary"
-        label="Fix this day"
-        onPress={() => navigation.navigate('FixDay', params)}
-      />
-    </Inline>
-  );
+  const fix = (): void => navigation.navigate('FixDay', params);
   return (
-    <Screen title={spellDate(date, 'dddd D MMMM')} subtitle={name} footer={footer}>
+    <Screen
+      title={spellDate(date, 'dddd D MMMM')}
+      subtitle={name}
+      footer={reading.data && !locked && <DayActions day={reading.data} onFix={fix} />}
+    >
       <Loaded reading={reading}>
         {(day) => (
           <>
-            {locked && (
+            {locked ? (
               <Notice
                 icon={Lock}
                 text={`${monthInWords(monthOf(date))} is locked for payroll. An admin can reopen it.`}
               />
+            ) : (
+              <ReviewNotice day={day} />
             )}
             <UnsentCorrection day={day} unsent={reading.unsent} />
-            {day.needsReview && !locked && (
-              <Notice
-                tone="warn"
-                title={reviewCausesInWords(day.reviewCauses)}
-                text={
-                  day.canReview
-                    ? 'The figures below may be wrong until you decide.'
-                    : `Waiting for ${reviewer}. If the times are wrong, fix this day.`
-                }
-              />
-            )}
+            {awaitsCorrection(day) && <DayCorrections day={day} />}
             <DayArithmetic day={day} />
-            <DayCorrections day={day} />
+            {!awaitsCorrection(day) && <DayCorrections day={day} />}
             {day.checkIns.length > 0 && (
               <Section title="Check-ins" note={checkInsNote(day)}>
                 {day.checkIns.map((checkIn) => (

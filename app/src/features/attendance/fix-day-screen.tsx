@@ -6,8 +6,8 @@ import { periodsAt, suggestTimes } from '@tam/core/attendance/picked-times';
 import * as input from '@tam/core/contract/input';
 import { badInput } from '@tam/core/contract/problem';
 import { minutesOf } from '@tam/core/settlement/periods';
-import type { Instant } from '@tam/core/time/instants';
-import { dateInWords, durationInWords } from '@tam/core/time/words';
+import { minutesBetween, type Instant } from '@tam/core/time/instants';
+import { counted, dateInWords, durationInWords } from '@tam/core/time/words';
 import { localDate } from '@tam/core/time/zones';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
@@ -38,6 +38,16 @@ const USUAL_REASONS = ['Forgot to clock in', 'Forgot to clock out', 'Phone was f
 const time = z.string().min(1, 'Pick a time.');
 const fix = z.object({ times: z.array(z.object({ in: time, out: time })), reason: input.reason });
 
+/** What the day would come to, with any penalty that these times bring. */
+function Outcome({ periods, terms }: Pick<DayDetail, 'periods' | 'terms'>): ReactNode {
+  const { workedMin, paidMin } = minutesOf(periods, terms.breakMin);
+  const hours = `Worked ${durationInWords(workedMin)}, paid ${durationInWords(paidMin)}.`;
+  const lateMin = terms.dueInAt && periods[0] ? minutesBetween(terms.dueInAt, periods[0].in) : 0;
+  if (lateMin <= terms.lateGraceMin || terms.lateCheckinPoints === 0) return <Notice text={hours} />;
+  const penalty = `${durationInWords(lateMin)} late: ${counted(terms.lateCheckinPoints, 'point')}.`;
+  return <Notice tone="warn" text={`${hours}\n${penalty}`} />;
+}
+
 function FixForm({ day }: { day: DayDetail }): ReactNode {
   const { date, memberId, terms } = day;
   const navigation = useNavigation();
@@ -59,7 +69,6 @@ function FixForm({ day }: { day: DayDetail }): ReactNode {
   const { times } = form.values;
   const periods = times.every((each) => each.in && each.out) ? periodsAt(day, times) : [];
   const fault = faultInPeriods(periods, now);
-  const { workedMin, paidMin } = minutesOf(periods, terms.breakMin);
 
   /** Names the date of a time that falls on another day. */
   function labelOf(word: string, at?: Instant): string {
@@ -109,12 +118,8 @@ function FixForm({ day }: { day: DayDetail }): ReactNode {
             onPress={() => form.set('times', [...times, { in: '', out: '' }])}
           />
         )}
-        {periods.length > 0 && (
-          <Notice
-            tone={fault ? 'warn' : 'info'}
-            text={fault ?? `Worked ${durationInWords(workedMin)}, paid ${durationInWords(paidMin)}.`}
-          />
-        )}
+        {periods.length > 0 &&
+          (fault ? <Notice tone="warn" text={fault} /> : <Outcome periods={periods} terms={terms} />)}
       </Section>
       <Section padded note="The check-ins stay on record beside the correction.">
         <TextField label="Reason" {...form.field('reason')} />

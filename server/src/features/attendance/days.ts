@@ -4,7 +4,9 @@ import type { AttendanceDay, DayDetail } from '@tam/core/attendance/entities';
 import type { Page } from '@tam/core/contract/output';
 import { notFound } from '@tam/core/contract/problem';
 import type { InputOf } from '@tam/core/contract/route';
+import type { Schedule } from '@tam/core/schedule/schedule';
 import { scheduledDay } from '@tam/core/schedule/scheduled-day';
+import { dueInAt } from '@tam/core/settlement/attendance';
 import type { Tally } from '@tam/core/settlement/tally';
 import { monthRange, type LocalDate } from '@tam/core/time/dates';
 import { loadPerson } from '../../access/people';
@@ -34,6 +36,12 @@ export const loadDay = ({ db }: Scope, memberId: string, date: LocalDate): Promi
     .selectAll()
     .where((row) => row.and({ memberId, date }))
     .executeTakeFirstOrThrow(() => notFound('day'));
+
+function termsOn(schedule: Schedule, date: LocalDate): DayDetail['terms'] {
+  const day = scheduledDay(schedule, date);
+  const { name = null, breakMin = 0 } = day.shift ?? {};
+  return { ...day, ...day.rules, shiftName: name, breakMin, dueInAt: dueInAt({ schedule, day }) };
+}
 
 export async function getDay(
   read: Read,
@@ -74,10 +82,9 @@ export async function getDay(
       .orderBy('seq')
       .execute(),
   ]);
-  const { shift, rules, ...scheduled } = scheduledDay(schedule, date);
   return {
     ...day,
-    terms: { ...scheduled, ...rules, shiftName: shift?.name ?? null, breakMin: shift?.breakMin ?? 0 },
+    terms: termsOn(schedule, date),
     checkIns: dateCheckIns(schedule, checkIns).filter((checkIn) => checkIn.date === date),
     corrections,
     confirmations,

@@ -1,6 +1,7 @@
 import { attendanceRoutes as routes } from '@tam/core/attendance/contract';
 import { command, query, type Feature } from '../../platform/feature';
-import { settleDue } from '../../settlement/settle-due';
+import { forDueMembers } from '../../settlement/due-members';
+import { settle } from '../../settlement/settle';
 import { confirmDay } from './confirm';
 import { createCorrection, decideCorrection } from './corrections';
 import { getDay, listDays } from './days';
@@ -13,5 +14,5 @@ export const attendance: Feature = {
     command(routes.createCorrection, createCorrection),
     command(routes.decideCorrection, decideCorrection),
   ],
-  tick: settleDue,
+  tick: (runtime) => forDueMembers(runtime, 'settleAt', settle),
 };
