@@ -8,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useMe, useNames } from '../../sync/context';
 import { useDate } from '../../sync/use-now';
+import { IconButton } from '../../ui/button';
 import { Chip, Chips } from '../../ui/chip';
 import { DateDialog } from '../../ui/fields/date-field';
 import { usePeopleOptions } from '../../ui/fields/person-field';

@@ -11,7 +11,7 @@ import { anyOf } from '../../platform/database/sql';
 import { encourageIfOneLeft } from '../daily/task-hooks';
 import { cancelTask } from './cancel';
 import { noticeAbout } from './notices';
-import { actOf, findTask, storeChanged, type TaskRow } from './store';
+import { actOf, findTask, findTasks, storeChanged, type TaskRow } from './store';
 
 type Move = InputOf<typeof taskRoutes.moveTask>;
 
