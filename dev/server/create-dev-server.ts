@@ -4,6 +4,7 @@ import { createServer, type Server } from '@tam/server/create-server';
 import { smtpMailer, type Mailer } from '@tam/server/platform/mail';
 import { diskPhotos } from '@tam/server/platform/photos';
 import { readSettings } from '@tam/server/platform/settings';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { devDatabase } from './database';
 import { settableClock, type SettableClock } from './settable-clock';
@@ -47,7 +48,10 @@ export async function createDevServer(): Promise<DevServer> {
     '/dev/clock',
     { schema: { body: clockSetting, hide: true } },
     async ({ body }) => {
+      const before = clock.now();
       clock.stoppedAt = body.now;
+      // Reminders are planned ahead from the old time, which a real clock never goes back on.
+      if (clock.now() < before) await sql`update members set "remindAt" = 'epoch'`.execute(server.runtime.db);
       await server.tick();
       // Any answer carries the new time, so a hint is enough to make open apps follow.
       const companies = await server.runtime.db.selectFrom('companies').select('id as companyId').execute();

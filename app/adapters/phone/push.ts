@@ -45,6 +45,7 @@ export function createPhonePush(): PushService {
     },
   });
 
+  let asked = false;
   let scheduled: string | undefined;
   let scheduling = Promise.resolve();
   function schedule(reminders: Reminder[]): Promise<void> {
@@ -61,8 +62,10 @@ export function createPhonePush(): PushService {
     async isAllowed() {
       await createChannel();
       const known = await Notifications.getPermissionsAsync();
-      const neverAsked = known.status === Notifications.PermissionStatus.UNDETERMINED;
-      return (neverAsked ? await Notifications.requestPermissionsAsync() : known).granted;
+      // Android reports a permission that was never asked for as denied, so the status tells nothing.
+      if (known.granted || !known.canAskAgain || asked) return known.granted;
+      asked = true;
+      return (await Notifications.requestPermissionsAsync()).granted;
     },
     // A build with no EAS project id, and a phone with no network, can get no token.
     getToken: () =>

@@ -1,7 +1,7 @@
 import type { Reminder } from '@tam/core/notifications/reminders';
 
 export interface PushService {
-  /** Asks the user the first time only. */
+  /** Asks the user at most once while the app runs. */
   isAllowed(): Promise<boolean>;
   /** The Expo push token, or null where push is not set up. */
   getToken(): Promise<string | null>;

@@ -1,5 +1,6 @@
 import { dateCheckIns, openClockIn, type Clocking } from '../attendance/check-in-dates';
 import type { DailyPlan } from '../daily/entities';
+import { couldActAt } from '../schedule/employment';
 import type { Schedule } from '../schedule/schedule';
 import { scheduledDay, type ScheduledDay } from '../schedule/scheduled-day';
 import { isOwed } from '../settlement/routine';
@@ -73,7 +74,7 @@ export function shiftReminders(
   const ofDay = dateCheckIns(schedule, checkIns).filter(
     (each) => each.date === date && each.status !== 'rejected',
   );
-  if (ofDay.length === 0 && startsAt >= schedule.joinedAt) {
+  if (ofDay.length === 0 && couldActAt(schedule, startsAt)) {
     const words = {
       title: 'Your shift has started',
       body: `It began at ${time(startsAt)}. Clock in when you are there.`,

@@ -99,6 +99,8 @@ const sendPush: Job<{ ids: string[] }> = {
           title,
           body,
           data,
+          // Android replaces a local reminder that has the same tag.
+          tag: data.key,
           sound: 'default',
           priority: 'high' as const,
           channelId: PUSH_CHANNEL,
