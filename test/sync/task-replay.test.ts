@@ -48,3 +48,11 @@ test('a write brings in a task from another answer, unless it was deleted', () =
   expect(replayTasks([], unsent(edit), anna, () => given)).toMatchObject([{ dueDate: '2027-02-09' }]);
   expect(replayTasks([], unsent(['deleteTask', { id: 'given' }], edit), anna, () => given)).toEqual([]);
 });
+
+test("a plan accepts the member's own tasks, and a report completes those marked done", () => {
+  const tasks = [given, { ...given, id: 'unfinished' }, { ...given, id: 'reassigned', assigneeId: 'carl' }];
+  const taskIds = tasks.map((task) => task.id);
+  const items = taskIds.map((taskId) => ({ taskId, done: taskId !== 'unfinished' }));
+  const replayed = replayTasks(tasks, unsent(['submitPlan', { taskIds }], ['submitReport', { items }]), anna);
+  expect(replayed.map((task) => task.status)).toEqual(['done', 'accepted', 'pending']);
+});

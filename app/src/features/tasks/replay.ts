@@ -1,6 +1,6 @@
 import { Problem } from '@tam/core/contract/problem';
 import { applyEdit, newTask } from '@tam/core/tasks/edits';
-import type { Task, TaskChange, TaskDetail } from '@tam/core/tasks/entities';
+import type { Task, TaskChange, TaskDetail, TaskStatus } from '@tam/core/tasks/entities';
 import { applyMove } from '@tam/core/tasks/moves';
 import { localDate } from '@tam/core/time/zones';
 import type { Unsent } from '../../sync/outbox-entries';
@@ -24,6 +24,19 @@ export function taskIdOf(write: Unsent): string | null {
   }
 }
 
+/** A plan accepts its tasks, and a report completes those that it marks done. */
+function asTaskWrites(write: Unsent): Unsent[] {
+  const move = (id: string, to: TaskStatus): Unsent => ({
+    ...write,
+    route: 'moveTask',
+    input: { id, to },
+    answer: undefined,
+  });
+  if (write.route === 'submitPlan') return write.input.taskIds.map((id) => move(id, 'accepted'));
+  if (write.route !== 'submitReport') return [write];
+  return write.input.items.filter((item) => item.done).map((item) => move(item.taskId, 'done'));
+}
+
 /** What a write makes of its task, which is gone if it gives nothing. Applying a write twice is harmless. */
 function changeBy(
   write: Unsent,
@@ -37,7 +50,10 @@ function changeBy(
   }
   if (!task || write.route === 'deleteTask') return undefined;
   try {
-    if (write.route === 'moveTask') return applyMove(task, write.input, act);
+    const isMine = task.assigneeId === member.id;
+    if (write.route === 'moveTask' && (isMine || write.input.to === 'cancelled')) {
+      return applyMove(task, write.input, act);
+    }
     if (write.route === 'updateTask') return applyEdit(task, write.input, act);
   } catch (error) {
     // Either the answer already shows this write and later ones, or the server will refuse it and say why.
@@ -54,7 +70,7 @@ export function replayTasks(
   lookUp?: (id: string) => Task | undefined,
 ): Task[] {
   const byId = new Map<string, Task | undefined>(tasks.map((task) => [task.id, task]));
-  for (const write of unsent) {
+  for (const write of unsent.flatMap(asTaskWrites)) {
     const id = taskIdOf(write);
     if (id) byId.set(id, changeBy(write, byId.has(id) ? byId.get(id) : lookUp?.(id), author)?.task);
   }
@@ -71,7 +87,7 @@ export function replayDetail(
   let task: Task | undefined = answer;
   const events = [...(answer?.events ?? [])];
   const comments = [...(answer?.comments ?? [])];
-  for (const write of unsent) {
+  for (const write of unsent.flatMap(asTaskWrites)) {
     if (taskIdOf(write) === id) {
       const change = changeBy(write, task, author);
       task = change?.task;

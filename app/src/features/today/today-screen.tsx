@@ -5,6 +5,8 @@ import { useDate } from '../../sync/use-now';
 import { Screen } from '../../ui/screen';
 import { ShiftStrip } from '../check-ins/shift-strip';
 import { SetupChecklist } from '../company/setup-checklist';
+import { DailyBanners } from '../daily/daily-banners';
+import { Bell } from '../notifications/bell';
 import { AddTaskButton, NoTasks } from '../tasks/add-task-button';
 import { GroupedTasks } from '../tasks/task-list';
 import { useToday } from './use-today';
@@ -14,6 +16,7 @@ const ABOVE_TASKS = (
   <>
     <SetupChecklist />
     <ShiftStrip />
+    <DailyBanners />
   </>
 );
 
@@ -27,6 +30,7 @@ export function TodayScreen(): ReactNode {
     <Screen
       title="Today"
       subtitle={tasks?.length ? `${date} · ${done} of ${tasks.length} done` : date}
+      actions={<Bell unread={reading.data?.unread} />}
       scroll={false}
     >
       <GroupedTasks
