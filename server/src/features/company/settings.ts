@@ -6,6 +6,7 @@ import { assertDeadlinesInOrder, rulesValidFrom, type CompanySettings } from '@t
 import { SETTING_WORDS } from '@tam/core/company/words';
 import { audit } from '../../platform/audit';
 import type { Write } from '../../platform/context';
+import { latestRules } from '../../settlement/load-schedules';
 import { settle } from '../../settlement/settle';
 import { leaveSettingsChanged } from '../leave/entitlements';
 import { replanReminders } from '../notifications/reminders';
@@ -13,13 +14,7 @@ import { loadCompany } from './load-company';
 
 async function saveRuleVersion(write: Write, next: Rules): Promise<void> {
   const { db, companyId, now } = write;
-  const latest = await db
-    .selectFrom('rule_versions')
-    .select(['validFrom', 'rules'])
-    .where('companyId', '=', companyId)
-    .orderBy('validFrom', 'desc')
-    .limit(1)
-    .executeTakeFirstOrThrow();
+  const latest = await latestRules(write);
   if (isDeepStrictEqual(latest.rules, next)) return;
 
   // By arrival, not by action time: an edit that waited on a device must not reach a day that has begun.

@@ -10,6 +10,7 @@ import { audit } from '../../platform/audit';
 import type { Read, Scope, Write } from '../../platform/context';
 import { paged } from '../../platform/database/paging';
 import type { Tables } from '../../platform/database/tables';
+import { replanReminders } from '../notifications/reminders';
 
 type Routes = typeof companyRoutes;
 
@@ -51,6 +52,8 @@ export async function createWorkplace(
     .insertInto('workplaces')
     .values({ ...workplace, createdAt: now })
     .execute();
+  // Nobody is reminded to clock in until there is a workplace.
+  await replanReminders(write, 'everyone');
   const changes = changesBetween(WORDS, null, workplace);
   await audit(write, { kind: 'rule', summary: `Added the workplace ${workplace.name}`, changes });
   write.hint('company', workplace.id, 'everyone');
