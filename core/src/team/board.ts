@@ -29,7 +29,7 @@ export function submissionStateOf(facts: BoardFacts, kind: Submission): Submissi
   const sent = facts[kind];
   if (sent)
     return !excused && isDue(schedule, day, kind) ? timeliness(day, kind, sent.submittedAt) : 'on_time';
-  const owed = !excused && isOwed({ ...facts, checkIns: [], confirmed: [] }, kind);
+  const owed = !excused && isOwed(facts, kind);
   return owed ? UNSENT[timeliness(day, kind, now)] : 'not_owed';
 }
 
