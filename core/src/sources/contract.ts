@@ -1,3 +1,5 @@
-import { routes } from '../contract/route';
+import { meetingRoutes } from './routes/meetings';
+import { processRoutes } from './routes/processes';
+import { projectRoutes } from './routes/projects';
 
-export const sourceRoutes = routes({});
+export const sourceRoutes = { ...projectRoutes, ...processRoutes, ...meetingRoutes };

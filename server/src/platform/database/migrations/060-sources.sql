@@ -9,6 +9,7 @@ create table projects (
   unique ("companyId", id),
   foreign key ("companyId", "ownerId") references members ("companyId", id)
 );
+create index on projects ("companyId", archived, lower(name), seq);
 
 create table processes (
   id uuid primary key,
@@ -21,6 +22,7 @@ create table processes (
   unique ("companyId", id),
   foreign key ("companyId", "ownerId") references members ("companyId", id)
 );
+create index on processes ("companyId", lower(name), seq);
 
 create table process_runs (
   id uuid primary key,
@@ -28,11 +30,13 @@ create table process_runs (
   "companyId" uuid not null,
   "processId" uuid not null,
   "runnerId" uuid not null,
+  "assigneeId" uuid not null,
   "startDate" date not null,
   "createdAt" timestamptz not null,
   unique ("companyId", id),
   foreign key ("companyId", "processId") references processes ("companyId", id),
-  foreign key ("companyId", "runnerId") references members ("companyId", id)
+  foreign key ("companyId", "runnerId") references members ("companyId", id),
+  foreign key ("companyId", "assigneeId") references members ("companyId", id)
 );
 create index on process_runs ("processId", seq);
 
@@ -49,3 +53,4 @@ create table meetings (
   unique ("companyId", id),
   foreign key ("companyId", "ownerId") references members ("companyId", id)
 );
+create index on meetings ("companyId", "heldAt", seq);

@@ -1,3 +1,4 @@
+import type { Step } from '@tam/core/sources/entities';
 import type { LocalDate } from '@tam/core/time/dates';
 import type { Instant } from '@tam/core/time/instants';
 import type { Generated } from 'kysely';
@@ -19,7 +20,7 @@ export interface SourceTables {
     companyId: string;
     name: string;
     ownerId: string;
-    steps: Json<unknown>;
+    steps: Json<Step[]>;
     deletedAt: Instant | null;
   };
   process_runs: {
@@ -28,6 +29,7 @@ export interface SourceTables {
     companyId: string;
     processId: string;
     runnerId: string;
+    assigneeId: string;
     startDate: LocalDate;
     createdAt: Instant;
   };
