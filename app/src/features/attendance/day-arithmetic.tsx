@@ -86,7 +86,7 @@ export function DayArithmetic({ day }: { day: DayDetail }): ReactNode {
             {day.corrected && <Tag label="Corrected" />}
           </Inline>
         )}
-        <Text variant="heading">{arrivalInWords(day)}</Text>
+        <Text variant="strong">{arrivalInWords(day)}</Text>
         {terms ? (
           <Text variant="small" tone="muted">
             {terms}
