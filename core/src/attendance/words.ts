@@ -13,7 +13,7 @@ export const DAY_STATUS_NAMES: Record<DayStatus, string> = {
   weekend: 'Day off',
 };
 
-export const REVIEW_CAUSE_WORDS: Record<ReviewCause, string> = {
+const REVIEW_CAUSE_WORDS: Record<ReviewCause, string> = {
   undecided_check_in: 'A check-in is waiting for a decision',
   missing_clock_out: 'No clock-out',
   stray_clock_out: 'A clock-out has no clock-in',
