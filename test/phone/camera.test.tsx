@@ -1,9 +1,11 @@
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { AppState } from 'react-native';
 import { VisionCamera } from 'react-native-vision-camera';
 import { phoneCamera } from '../../app/adapters/phone/camera';
+import { Obstacle } from '../../app/src/features/check-ins/obstacle';
+import { ServicesContext } from '../../app/src/sync/context';
 
 // Vision Camera's own hooks and view run here. Only the native objects beneath them are stand-ins.
 jest.mock('react-native-nitro-modules', () => ({
@@ -120,4 +122,16 @@ test('the camera is unavailable for as long as another app has it', async () => 
   expect(state).toBe('unavailable');
   events.InterruptionEnded();
   expect(state).toHaveProperty('takePhoto');
+});
+
+test("Acceptance 11: a denied camera is explained, with a link to the phone's settings", () => {
+  const openSettings = jest.fn();
+  render(
+    <ServicesContext value={{ device: { openSettings } }}>
+      <Obstacle need="camera" why="denied" />
+    </ServicesContext>,
+  );
+  expect(screen.getByText(/needs a live photo/)).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
+  expect(openSettings).toHaveBeenCalledTimes(1);
 });

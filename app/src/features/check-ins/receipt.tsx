@@ -1,17 +1,14 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { awaitsDecision, LONGEST_DELAY_MIN } from '@tam/core/check-ins/verdict';
 import { reasonsInWords } from '@tam/core/check-ins/words';
-import { workDateAt } from '@tam/core/schedule/scheduled-day';
+import { owedTaskIds } from '@tam/core/daily/planned-tasks';
 import { localTime } from '@tam/core/time/zones';
-import { todayRoutes } from '@tam/core/today/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import type { Position } from '../../ports/location';
 import { useMe } from '../../sync/context';
-import { useNow } from '../../sync/use-now';
-import { useRead } from '../../sync/use-read';
 import { useReviewerName } from '../../sync/use-reviewers';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
@@ -21,6 +18,7 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { useRoutine } from '../daily/use-routine';
 import { PlaceLine } from './place-line';
 import { StatusTag } from './status-tag';
 import type { ShownCheckIn } from './use-recent-check-ins';
@@ -39,10 +37,8 @@ const MARKS = {
 } as const;
 
 function useReportIsOpen(): boolean {
-  const date = workDateAt(useMe().schedule, useNow());
-  const { data } = useRead(todayRoutes.getToday, {});
-  const ofTheDay = (each: { date: string }): boolean => each.date === date;
-  return data !== undefined && data.plans.some(ofTheDay) && !data.reports.some(ofTheDay);
+  const { plan, report } = useRoutine().data ?? {};
+  return !report && !!plan && owedTaskIds(plan).length > 0;
 }
 
 export function Receipt({ checkIn, position, sending }: Props): ReactNode {

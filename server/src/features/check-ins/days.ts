@@ -18,8 +18,11 @@ function calendarRange({ actor, today }: Write, checkIns: Moment[], marginDays =
   return { from: addDays(dates[0] ?? today, -marginDays), to: addDays(dates.at(-1) ?? today, marginDays) };
 }
 
-export const settleAround = (write: Write, checkIns: Moment[]): Promise<void> =>
-  settle(write, membersOf(checkIns), calendarRange(write, checkIns));
+/** A clock-out can end yesterday's clock-in, which itself can belong to the night before. */
+export function settleAround(write: Write, checkIns: Moment[]): Promise<void> {
+  const marginDays = checkIns.some(({ type }) => type === 'out') ? 1 : 0;
+  return settle(write, membersOf(checkIns), calendarRange(write, checkIns, marginDays));
+}
 
 /** The days that these check-ins belong to, stored yet or not. A night's clock-out belongs to the date before. */
 export async function daysOf(write: Write, checkIns: Moment[]): Promise<ScheduledDay[]> {

@@ -8,6 +8,7 @@ const RECORDS = {
   checkIns: 'check_ins',
   attendanceDays: 'attendance_days',
   corrections: 'corrections',
+  dayConfirmations: 'day_confirmations',
   shiftAssignments: 'shift_assignments',
   dayOverrides: 'day_overrides',
   leaveRequests: 'leave_requests',
