@@ -42,7 +42,6 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: './assets/mark.png', color: '#FF7A1A' }],
     ['expo-secure-store', { faceIDPermission: false }],
   ],
-  experiments: { baseUrl: process.env.WEB_BASE_URL },
   extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
 };
 

@@ -1,27 +1,49 @@
-import { execFileSync } from 'node:child_process';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import { gzipSync } from 'node:zlib';
+import { build } from 'vite';
 import { generateSW } from 'workbox-build';
 
 // Builds the browser app into dist/: the bundle, its service worker, and a compressed copy of each text file.
+// Metro bundles for phones and for development. It keeps unused code, which a browser would have to download.
 
-execFileSync(
-  process.execPath,
-  [createRequire(import.meta.url).resolve('expo/bin/cli'), 'export', '--platform', 'web'],
-  {
-    stdio: ['ignore', 'ignore', 'inherit'],
-    env: { ...process.env, WEB_BASE_URL: '/app', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+/** Warnings about library code that only Metro runs. */
+const EXPECTED = ['MODULE_LEVEL_DIRECTIVE', 'SHIMMED_EXPORT', 'EVAL'];
+
+await build({
+  configFile: false,
+  logLevel: 'warn',
+  base: '/app/',
+  // What React Native for Web and Expo's modules ask of any bundler.
+  resolve: {
+    alias: { 'react-native': 'react-native-web' },
+    extensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.js', '.json'],
   },
-);
+  define: {
+    __DEV__: 'false',
+    global: 'globalThis',
+    'process.env.NODE_ENV': '"production"',
+    'process.env.EXPO_OS': '"web"',
+  },
+  oxc: { jsx: { development: false } },
+  build: {
+    assetsDir: 'static',
+    chunkSizeWarningLimit: 1600,
+    rolldownOptions: {
+      moduleTypes: { '.js': 'jsx' },
+      // Expo's sources import some types as if they were values.
+      shimMissingExports: true,
+      onwarn: (warning, warn) => EXPECTED.includes(warning.code ?? '') || warn(warning),
+      output: { codeSplitting: { groups: [{ name: 'start', tags: ['$initial'] }] } },
+    },
+  },
+});
 
 await generateSW({
   globDirectory: 'dist',
   globPatterns: ['**/*.{html,js,css,png,webmanifest}'],
   swDest: 'dist/service-worker.js',
   navigateFallback: 'index.html',
-  dontCacheBustURLsMatching: /^_expo\/static\//,
-  maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+  dontCacheBustURLsMatching: /^static\//,
   clientsClaim: true,
   inlineWorkboxRuntime: true,
   sourcemap: false,

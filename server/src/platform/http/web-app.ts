@@ -11,11 +11,11 @@ export async function serveWebApp(http: FastifyInstance, root: string): Promise<
     async (app) => {
       await app.register(fastifyStatic, { root, preCompressed: true, cacheControl: false });
       app.addHook('onSend', async (request, reply) => {
-        const isNamedByContent = request.url.startsWith('/app/_expo/static/') && reply.statusCode === 200;
+        const isNamedByContent = request.url.startsWith('/app/static/') && reply.statusCode === 200;
         reply.header('cache-control', isNamedByContent ? 'public, max-age=31536000, immutable' : 'no-cache');
       });
       app.setNotFoundHandler((request, reply) => {
-        if (request.method !== 'GET' || request.url.startsWith('/app/_expo/')) throw notFound('file');
+        if (request.method !== 'GET' || request.url.startsWith('/app/static/')) throw notFound('file');
         return reply.status(200).sendFile('index.html');
       });
     },

@@ -9,9 +9,9 @@
     <meta name="theme-color" content="#24282D" />
     <meta name="color-scheme" content="light dark" />
     <title>Task Attendance</title>
-    <link rel="manifest" href="/app/manifest.webmanifest" />
-    <link rel="icon" href="/app/icon-192.png" />
-    <link rel="apple-touch-icon" href="/app/icon-192.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="icon" href="/icon-192.png" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <style>
       html,
       body,
@@ -35,5 +35,6 @@
   <body>
     <noscript>This app needs JavaScript.</noscript>
     <div id="root"></div>
+    <script type="module" src="./index.web.ts"></script>
   </body>
 </html>
