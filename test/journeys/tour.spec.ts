@@ -1,0 +1,27 @@
+import { expect, seen, test } from './fixtures';
+import { demoTour, SCREENS, seriousViolations, settled } from './tour';
+
+const LOOKS = {
+  'a small phone in the light': { viewport: { width: 360, height: 640 }, colorScheme: 'light' },
+  'a desk in the dark': { viewport: { width: 1280, height: 800 }, colorScheme: 'dark' },
+} as const;
+
+for (const [name, look] of Object.entries(LOOKS)) {
+  test(`every screen opens by its address on ${name}, with no serious fault of access`, async ({
+    server,
+    open,
+  }) => {
+    test.setTimeout(600_000);
+    const { people, addressOf } = await demoTour(server);
+    for (const role of Object.keys(people)) {
+      const page = await open(people[role], '/', look);
+      for (const { path } of SCREENS.filter((screen) => screen.role === role)) {
+        await page.goto(`/app${addressOf(path)}`);
+        await settled(page);
+        expect.soft(await seen(page, /Not allowed|can't be shown|could not open/).count(), path).toBe(0);
+        expect.soft(await seriousViolations(page), path).toEqual([]);
+      }
+      await page.close();
+    }
+  });
+}

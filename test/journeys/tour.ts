@@ -1,0 +1,66 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import { DEMO_PASSWORD, DEMO_SIGN_INS, seedDemo } from '../../dev/demo/seed';
+import { callerOf } from '../api/caller';
+import type { TestServer } from '../api/server';
+
+const FEATURES = new URL('../../app/src/features/', import.meta.url);
+const SIGNED_OUT = ['sign-in', 'register', 'reset-password'];
+
+/** For each word that stands before an id in an address, the list that such an id comes from. */
+const LISTS = ['tasks', 'check-ins', 'workplaces', 'shifts', 'projects', 'processes', 'meetings'];
+
+/** Every screen's address and lowest role, read from the features' own lists, so that none is left out. */
+export const SCREENS = readdirSync(FEATURES).flatMap((feature) =>
+  readFileSync(new URL(`${feature}/screens.ts`, FEATURES), 'utf8')
+    .split("path: '")
+    .slice(1)
+    .map((entry) => {
+      const path = entry.slice(0, entry.indexOf("'"));
+      return {
+        path,
+        role: SIGNED_OUT.includes(path) ? 'nobody' : (/role: '(\w+)'/.exec(entry)?.[1] ?? 'employee'),
+      };
+    }),
+);
+
+/** Seeds the demo company on a Thursday morning. Gives its people by role, and each screen's address in it. */
+export async function demoTour(server: TestServer, moment = '2027-02-18 10:20') {
+  server.setClock(moment);
+  await seedDemo(server);
+  const people = { nobody: null };
+  for (const [role, email] of Object.entries(DEMO_SIGN_INS)) {
+    const { token, member } = await server.nobody.post('/auth/login', { email, password: DEMO_PASSWORD });
+    people[role] = { ...callerOf(server.url, token), id: member.id, token };
+  }
+  const ids = { members: people.employee.id, people: people.employee.id, days: '2027-02-17' };
+  for (const list of LISTS) ids[list] = (await people.employee.get(`/${list}`)).items[0].id;
+  const addressOf = (path: string) =>
+    `/${path.replace(/([\w-]+)\/:\w+/g, (_, word) => `${word}/${ids[word]}`)}`;
+  return { people, addressOf };
+}
+
+/** Waits until the screen has its title, and nothing is loading. */
+export async function settled(page: Page) {
+  await expect(page.getByRole('main').getByRole('heading').first()).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+}
+
+/** Doubles all text, as a phone's largest text setting does. */
+export const doubleText = (page: Page) =>
+  page.evaluate(() => {
+    const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea')];
+    const sizes = texts.map((text) => parseFloat(getComputedStyle(text).fontSize));
+    texts.forEach((text, index) => (text.style.fontSize = `${sizes[index] * 2}px`));
+  });
+
+export async function seriousViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+}
