@@ -1,20 +1,43 @@
+import { contract } from '@tam/core/contract';
 import type { DevServer } from '../server/create-dev-server';
+import { DEMO_SIGN_INS } from './cast';
+import { foundCompany, HISTORY_DAYS } from './company';
+import { scriptLeave, scriptReviews } from './reviews';
+import { scriptSharedWork } from './shared-work';
+import { createStage } from './stage';
+import { scriptWorkingDays } from './working-days';
 
-export const DEMO_PASSWORD = 'fresh bread daily';
-export const DEMO_SIGN_INS = {
-  admin: 'admin@example.com',
-  manager: 'manager@example.com',
-  employee: 'employee@example.com',
-};
+export { DEMO_PASSWORD, DEMO_SIGN_INS } from './cast';
 
-/** Makes the demo company, unless it is there. The server is not listening yet, so calls go through `http.inject`. */
-export async function seedDemo({ http }: DevServer): Promise<void> {
-  const payload = {
-    email: DEMO_SIGN_INS.admin,
-    password: DEMO_PASSWORD,
-    name: 'Olga',
-    companyName: 'Demo',
-    timezone: 'UTC',
-  };
-  await http.inject({ method: 'POST', url: '/auth/register', payload });
+/**
+ * Makes the demo company, unless it is there, with a month of history up to the clock's present. All of it
+ * goes through the product's own routes, so it is what a real company would have after that month.
+ */
+export async function seedDemo(
+  server: DevServer,
+  timezone = Intl.DateTimeFormat().resolvedOptions().timeZone,
+): Promise<void> {
+  const { clock, runtime } = server;
+  const owner = runtime.db.selectFrom('accounts').select('email').where('email', '=', DEMO_SIGN_INS.admin);
+  if (await owner.executeTakeFirst()) return;
+
+  const stage = createStage(server, timezone);
+  const { stoppedAt } = clock;
+  try {
+    clock.stoppedAt = stage.moment(-HISTORY_DAYS - 1, '15:00');
+    const staff = await foundCompany(stage);
+    for (const player of Object.values(staff)) {
+      scriptWorkingDays(stage, player);
+      stage.at(stage.moment(-1, '12:00'), () => player.call(contract.markAllRead, {}));
+    }
+    scriptSharedWork(stage, staff);
+    scriptLeave(stage, staff);
+    scriptReviews(stage, staff);
+    // The tick catches up on whatever it has missed, so one each evening is enough.
+    for (let days = -HISTORY_DAYS; days <= 0; days++) stage.at(stage.moment(days, '19:30'), server.tick);
+    await stage.play();
+  } finally {
+    clock.stoppedAt = stoppedAt;
+  }
+  await server.tick();
 }
