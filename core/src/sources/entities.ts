@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import * as output from '../contract/output';
-import { priority, type Source } from '../tasks/entities';
+import { priority, source, type Source } from '../tasks/entities';
 
 /** The sources that belong to the company, whose tasks everyone sees. */
 export type SharedSource = Exclude<Source, 'personal'>;
@@ -47,3 +47,26 @@ export const meeting = z.object({
   progress,
 });
 export type Meeting = z.infer<typeof meeting>;
+
+export const every = z.enum(['day', 'week', 'month'], 'Pick day, week or month.');
+
+/** A task or a process run that is made again on each of its dates. */
+export const repeat = z.object({
+  id: output.id,
+  /** The task's title, or the process's name. */
+  title: z.string(),
+  source,
+  sourceId: output.id.nullable(),
+  creatorId: output.id,
+  assigneeId: output.id,
+  every,
+  weekdays: z.array(z.number()),
+  skipDaysOff: z.boolean(),
+  /** A monthly repeat keeps to this date's day of the month. */
+  startDate: output.date,
+  /** Null where the assignee is off on all of its dates in the next five weeks. */
+  nextDate: output.date.nullable(),
+  /** Why its latest instance could not be made. */
+  heldUpBy: z.string().nullable(),
+});
+export type Repeat = z.infer<typeof repeat>;

@@ -7,8 +7,10 @@ import type { People } from './people';
 import { circleOf } from './review';
 
 /** Who may see a task, and so who hears that it changed. `people` holds its assignee. */
-export const audienceOf = (task: Task, people: People): Audience =>
-  task.sourceId ? 'everyone' : [task.creatorId, ...circleOf(people(task.assigneeId))];
+export const audienceOf = (
+  task: Pick<Task, 'sourceId' | 'creatorId' | 'assigneeId'>,
+  people: People,
+): Audience => (task.sourceId ? 'everyone' : [task.creatorId, ...circleOf(people(task.assigneeId))]);
 
 export const isInAudience = (memberId: string, audience: Audience): boolean =>
   audience === 'everyone' || audience.includes(memberId);

@@ -5,6 +5,7 @@ import { routes } from '../../contract/route';
 import { taskFields } from '../../tasks/contract';
 import { priority, task } from '../../tasks/entities';
 import { processTemplate, run } from '../entities';
+import { repeatRule } from '../repeats';
 import { onSources, onSourcesAndTasks } from './topics';
 
 export const MOST_STEPS = 100;
@@ -81,6 +82,7 @@ export const processRoutes = routes({
       id: input.id.nullish(),
       startDate: input.date.nullish(),
       assigneeId: input.id.nullish(),
+      repeat: repeatRule.nullish(),
     }),
     output: run.extend({ tasks: z.array(task) }),
     status: 201,

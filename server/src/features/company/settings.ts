@@ -10,6 +10,7 @@ import { latestRules } from '../../settlement/load-schedules';
 import { settle } from '../../settlement/settle';
 import { leaveSettingsChanged } from '../leave/entitlements';
 import { replanReminders } from '../notifications/reminders';
+import { retimeRepeats } from '../sources/repeats';
 import { loadCompany } from './load-company';
 
 async function saveRuleVersion(write: Write, next: Rules): Promise<void> {
@@ -39,6 +40,7 @@ export async function updateCompany(write: Write, settings: Partial<CompanySetti
   await write.db.updateTable('companies').set(settings).where('id', '=', write.companyId).execute();
   await saveRuleVersion(write, rules.parse(after));
   await leaveSettingsChanged(write, before, after);
+  if (after.timezone !== before.timezone) await retimeRepeats(write);
   const changes = changesBetween(SETTING_WORDS, before, after);
   await audit(write, { kind: 'rule', summary: 'Changed the company settings', changes });
   write.hint('company', write.companyId, 'everyone');

@@ -4,6 +4,9 @@ import { createMeeting, getMeeting, listMeetings, updateMeeting } from './meetin
 import { createProcess, getProcess, listProcesses, updateProcess } from './processes';
 import { createProject, getProject, listProjects, updateProject } from './projects';
 import { removeSource } from './remove';
+import { listRepeats } from './repeat-queries';
+import { makeDueRepeats } from './repeat-tick';
+import { repeatTask, stopRepeat } from './repeats';
 import { getRun, listRuns, runProcess } from './runs';
 
 export const sources: Feature = {
@@ -28,5 +31,10 @@ export const sources: Feature = {
     query(routes.getMeeting, getMeeting),
     command(routes.updateMeeting, updateMeeting),
     command(routes.deleteMeeting, removeSource('meeting')),
+
+    query(routes.listRepeats, listRepeats),
+    command(routes.repeatTask, repeatTask),
+    command(routes.stopRepeat, stopRepeat),
   ],
+  tick: makeDueRepeats,
 };

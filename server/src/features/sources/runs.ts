@@ -13,6 +13,7 @@ import { paged } from '../../platform/database/paging';
 import { assertAssignable, insertTasks } from '../tasks/create';
 import { assertStepsAssignable, getProcess } from './processes';
 import { progressOf } from './progress';
+import { saveRepeat } from './repeats';
 
 type Routes = typeof sourceRoutes;
 type StartedRun = OutputOf<Routes['runProcess']>;
@@ -50,6 +51,15 @@ export async function runProcess(write: Write, input: InputOf<Routes['runProcess
     startDate: input.startDate ?? localDate(actedAt, actor.timezone),
     createdAt: actedAt,
   });
+  if (input.repeat) {
+    const { id, assigneeId, startDate } = run;
+    const work = { source: 'process', sourceId: run.processId, assigneeId, task: null } as const;
+    await saveRepeat(
+      write,
+      { ...input.repeat, ...work, id: randomUUID(), startDate },
+      { id, date: startDate },
+    );
+  }
   return run;
 }
 

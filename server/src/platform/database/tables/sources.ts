@@ -1,7 +1,8 @@
-import type { Step } from '@tam/core/sources/entities';
+import type { Repeat, Step } from '@tam/core/sources/entities';
+import type { Task } from '@tam/core/tasks/entities';
 import type { LocalDate } from '@tam/core/time/dates';
 import type { Instant } from '@tam/core/time/instants';
-import type { Generated } from 'kysely';
+import type { ColumnType, Generated } from 'kysely';
 import type { Json } from '../sql';
 
 export interface SourceTables {
@@ -44,4 +45,13 @@ export interface SourceTables {
     attendeeIds: string[];
     deletedAt: Instant | null;
   };
+  repeats: Omit<Repeat, 'title' | 'nextDate'> & {
+    seq: Generated<number>;
+    companyId: string;
+    task: ColumnType<Pick<Task, 'title' | 'description' | 'priority'> | null, string | null, string | null>;
+    nextDate: LocalDate;
+    dueAt: Instant;
+    stoppedAt: Instant | null;
+  };
+  repeat_instances: { id: string; repeatId: string; date: LocalDate };
 }
