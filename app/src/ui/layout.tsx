@@ -12,8 +12,8 @@ interface Props extends ViewProps {
 }
 
 /** Children one under the other. */
-export function Stack({ gap = 'md', pad = 'none', grow, align, justify, style, ...rest }: Props): ReactNode {
-  const box = { gap: space[gap], padding: space[pad], alignItems: align, justifyContent: justify };
+export function Stack({ gap = 'md', pad, grow, align, justify, style, ...rest }: Props): ReactNode {
+  const box = { gap: space[gap], padding: pad && space[pad], alignItems: align, justifyContent: justify };
   return <View style={[box, grow && { flex: 1 }, style]} {...rest} />;
 }
 
