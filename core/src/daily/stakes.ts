@@ -19,6 +19,7 @@ export interface Routine {
   now: Instant;
   plan?: DailyPlan;
   report?: DailyReport;
+  excused?: { reason: string };
 }
 
 export interface Stake {
@@ -31,7 +32,7 @@ export const timeOn = (day: ScheduledDay, at: Instant): string => localTime(at, 
 /** Only the first submission can be late. */
 export function latenessAtStake(routine: Routine, kind: Submission): Stake | null {
   const { schedule, day, now } = routine;
-  const points = penaltyFor(day, kind, 'late');
+  const points = routine.excused ? 0 : penaltyFor(day, kind, 'late');
   if (routine[kind] || points === 0 || now >= day.closesAt || !isLate(schedule, day, kind, now)) return null;
   const text = `It was due by ${timeOn(day, dueAt(day, kind))}. A late ${kind} costs ${counted(-points, 'point')}.`;
   return { good: false, text };
@@ -39,8 +40,8 @@ export function latenessAtStake(routine: Routine, kind: Submission): Stake | nul
 
 /** `streak` is the current one, which already counts this day if it was reported all done. */
 export function streakAtStake(routine: Routine, answers: Answer[], streak: number): Stake | null {
-  const { schedule, day, now, plan, report } = routine;
-  if (!plan || now >= day.closesAt || !isDue(schedule, day, 'report')) return null;
+  const { schedule, day, now, plan, report, excused } = routine;
+  if (!plan || excused || now >= day.closesAt || !isDue(schedule, day, 'report')) return null;
   if (!isAllDone(plan, answers)) {
     const loss = streak > 0 ? `ends your ${streakInWords(streak)}` : 'starts no streak';
     const text = `An unfinished task ${loss}, but costs no points. You can amend until ${timeOn(day, day.closesAt)}.`;

@@ -10,6 +10,7 @@ import { TextBox } from '../../ui/fields/text-field';
 import { Inline } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
+import { SectionTitle } from '../../ui/section';
 import { TaskFacts } from '../tasks/task-facts';
 import { CheckRow } from './check-row';
 import { SubmitBar } from './submit-bar';
@@ -70,6 +71,7 @@ export function PlanEditor({ routine, header }: { routine: ShownRoutine; header:
           <>
             {header}
             {adder}
+            {draft.choices.length > 0 && <SectionTitle title="Pick what you will finish" />}
           </>
         }
         row={({ task, picked }) => (

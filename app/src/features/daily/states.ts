@@ -13,6 +13,7 @@ export interface State {
 
 function awaited(routine: ShownRoutine, kind: Submission, isNext: boolean): State {
   const { day, now } = routine;
+  if (routine.excused) return { text: 'Excused', tone: 'muted' };
   if (!isOwed(routine, kind)) return { text: 'Not needed', tone: 'muted' };
   const deadline = timeOn(day, dueAt(day, kind));
   const states = {

@@ -16,7 +16,7 @@ interface Draft {
   newTitle: string;
 }
 
-export interface PlanChoice {
+interface PlanChoice {
   /** A planned task that no list on the device holds is known only in part. */
   task: Task | PlannedTask;
   picked: boolean;

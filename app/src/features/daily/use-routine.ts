@@ -29,7 +29,11 @@ export function useRoutine(wanted?: LocalDate): Reading<ShownRoutine> {
     listed.find((task) => task.id === id) ?? planned ?? knownTasks(cache).get(id);
   const answer = { plan: today.plans.find(ofDate), report: today.reports.find(ofDate) };
   const submissions = replayRoutine(answer, reading.unsent, { memberId: member.id, date, lookUp });
-  return { ...reading, data: { schedule, day: scheduledDay(schedule, date), now, today, ...submissions } };
+  const excused = today.excusedDays.find(ofDate);
+  return {
+    ...reading,
+    data: { schedule, day: scheduledDay(schedule, date), now, today, excused, ...submissions },
+  };
 }
 
 /** What was entered for a date and not yet submitted. It survives a restart, until its day is long over. */

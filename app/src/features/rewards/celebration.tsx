@@ -48,7 +48,7 @@ function BadgeDialog({ badge, onClose }: { badge: Badge; onClose: () => void }):
           {streakInWords(badge.streakLength)}
         </Text>
         <Text tone="muted" center>
-          Every planned task done. You earned {counted(badge.points, 'point')}.
+          You earned {counted(badge.points, 'point')}.
         </Text>
       </Stack>
     </Dialog>

@@ -70,6 +70,9 @@ it('holds an amendment that was made before close and arrived after it', async (
 
   await decide(manager, (await lateSyncsFor(manager))[0]);
   expect(await standingOf(employee)).toMatchObject({ points: 0, currentStreak: 2 });
+  expect((await employee.get('/today')).reports).toContainEqual(
+    expect.objectContaining({ date: TUESDAY, afterClose: null }),
+  );
   expect((await admin.get('/audit-log')).items[0]).toMatchObject({ kind: 'discipline', actorId: manager.id });
 });
 

@@ -54,12 +54,17 @@ async function acceptOwnTime(
   sync: LateSync & { heldItems: ReportItem[] | null },
 ): Promise<void> {
   const { memberId, date, kind, actedAt, arrivedAt, heldItems } = sync;
+  const items = heldItems && JSON.stringify(heldItems);
   await assertMonthOpen(write, date);
   await write.db
     .updateTable(kind === 'plan' ? 'daily_plans' : 'daily_reports')
     .set({
       submittedAt: sql`least("submittedAt", ${actedAt})`,
-      ...(heldItems && { items: JSON.stringify(heldItems), afterClose: null }),
+      ...(items && {
+        items,
+        // An amendment that was really made after close stays where it is.
+        afterClose: sql`case when "afterClose" -> 'items' <> ${items} then "afterClose" end`,
+      }),
     })
     .where('memberId', '=', memberId)
     .where('date', '=', date)

@@ -17,6 +17,8 @@ export function dailyToday({ actor, today }: Read): Fragment[] {
       from daily_plans where ${recent}`).as('plans'),
     listOf<DailyToday['reports'][number]>(sql`
       select ${SUBMISSION}, items, "afterClose" from daily_reports where ${recent}`).as('reports'),
+    listOf<DailyToday['excusedDays'][number]>(sql`
+      select date, reason from excused_days where ${recent}`).as('excusedDays'),
     sql<number>`(select "currentStreak" from members where id = ${actor.id})`.as('streak'),
     sql<DailyToday['newBadge']>`(
       select json_build_object('id', id, 'streakLength', "streakLength", 'points', points)

@@ -88,6 +88,7 @@ describe('excusing a day', () => {
     const excuse = async (date: string) =>
       (await manager.send('PUT', `/excused-days/${date}`, { memberId: employee.id, reason })).status;
     expect(await Promise.all(['2027-01-29', TUESDAY, '2027-02-03'].map(excuse))).toEqual([409, 200, 409]);
+    expect((await employee.get('/today')).excusedDays).toEqual([{ date: TUESDAY, reason }]);
     await server.goTo(`${TUESDAY} 19:00`);
     expect(await standingOf(employee)).toMatchObject({ points: 0, currentStreak: 1 });
   });
