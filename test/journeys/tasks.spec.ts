@@ -108,8 +108,11 @@ test('a tick can be undone, four tasks fit a small phone, and midnight needs no 
   const [last, tabs] = [await row(anna, 'Bake, low').boundingBox(), await tab(anna, 'Work').boundingBox()];
   expect(last.y + last.height).toBeLessThanOrEqual(tabs.y);
 
+  // The time for Undo stands still, however slow the machine is.
+  await anna.clock.pauseAt(server.clock.now());
   await checkbox(anna, 'Bake, urgent').click();
   await button(anna, 'Undo').click();
+  await anna.clock.resume();
   await expect(checkbox(anna, 'Bake, urgent')).not.toBeChecked();
   await checkbox(anna, 'Bake, high').click();
   await expect
