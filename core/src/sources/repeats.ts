@@ -34,11 +34,15 @@ export type RepeatRule = z.infer<typeof repeatRule>;
 export type Rhythm = RepeatRule & Pick<Repeat, 'startDate'>;
 
 /** Every month goes by the start's day, so the 31st comes back after a February that had none. */
-export function fallsOn({ every, weekdays, startDate }: Rhythm, date: LocalDate): boolean {
+function fallsOn({ every, weekdays, startDate }: Rhythm, date: LocalDate): boolean {
   if (every === 'day') return true;
   if (every === 'week') return weekdays.includes(weekdayOf(date));
   return date === earliest(`${monthOf(date)}-${startDate.slice(8)}`, monthRange(monthOf(date)).to);
 }
+
+/** Where a repeat counts from, once it is set on a task. Editing February's must not turn the 31st into the 28th. */
+export const startDateFor = (dueDate: LocalDate, before?: Rhythm | null): LocalDate =>
+  before?.every === 'month' && fallsOn(before, dueDate) ? before.startDate : dueDate;
 
 export function nextDateAfter(rhythm: Rhythm, after: LocalDate): LocalDate {
   const date = addDays(after, 1);

@@ -1,6 +1,6 @@
 import { weekdaysInWords } from '../schedule/words';
 import { counted } from '../time/words';
-import type { TaskProgress } from './entities';
+import type { Step, TaskProgress } from './entities';
 import type { Rhythm } from './repeats';
 
 export const progressInWords = ({ done, total }: TaskProgress): string => `${done} of ${total} done`;
@@ -8,6 +8,12 @@ export const progressInWords = ({ done, total }: TaskProgress): string => `${don
 /** When a step is due: "On the first day", or "After 3 days". */
 export const offsetInWords = (offsetDays: number): string =>
   offsetDays === 0 ? 'On the first day' : `After ${counted(offsetDays, 'day')}`;
+
+/** "3 steps over 8 days". */
+export function stepsInWords(steps: readonly Step[]): string {
+  const days = Math.max(...steps.map((step) => step.offsetDays)) + 1;
+  return `${counted(steps.length, 'step')} ${days > 1 ? `over ${days} days` : 'in one day'}`;
+}
 
 function dayOfMonthInWords(day: number): string {
   if (day === 31) return 'last day';

@@ -12,7 +12,7 @@ import { PriorityTag, SourceTag, StatusTag } from './tags';
 export interface TaskFactsProps {
   task: Task;
   /** What the heading above the row already says. */
-  under?: 'priority' | 'dueDate';
+  under?: 'priority' | 'dueDate' | 'source';
 }
 
 /** The line under a task's title. It leaves out what is usual: mine, accepted, normal and due today. */
@@ -23,14 +23,17 @@ export function TaskFacts({ task, under }: TaskFactsProps): ReactNode {
   const mine = task.assigneeId === member.id;
   const overdue = overdueInWords(task, today);
   const facts = [
-    task.sourceId && task.sourceName,
+    under !== 'source' && task.sourceId && task.sourceName,
     mine ? task.creatorId !== member.id && `From ${nameOf(task.creatorId)}` : nameOf(task.assigneeId),
-    under !== 'dueDate' && isOpen(task) && task.dueDate > today && dateInWords(task.dueDate, today),
+    under !== 'dueDate' &&
+      isOpen(task) &&
+      (under === 'source' ? !overdue : task.dueDate > today) &&
+      dateInWords(task.dueDate, today),
   ].filter(Boolean);
 
   return (
     <Inline wrap style={{ columnGap: 6, rowGap: 2 }}>
-      <SourceTag source={task.source} />
+      {under !== 'source' && <SourceTag source={task.source} />}
       {!(mine && ['accepted', 'done'].includes(task.status)) && <StatusTag status={task.status} />}
       {under !== 'priority' && isOpen(task) && task.priority !== 'normal' && (
         <PriorityTag priority={task.priority} />

@@ -76,14 +76,15 @@ interface ListProps {
 export function GroupedTasks({
   reading,
   by,
+  inSource,
   ...list
-}: ListProps & { reading: PagedReading<Task>; by: Grouping }): ReactNode {
+}: ListProps & { reading: PagedReading<Task>; by: Grouping; inSource?: boolean }): ReactNode {
   const viewpoint = useViewpoint();
   const data = useMemo(
     () => reading.data && withHeadings(reading.data, by, viewpoint),
     [reading.data, by, viewpoint],
   );
-  const under = by === 'priority' || by === 'dueDate' ? by : undefined;
+  const under = by === 'priority' || by === 'dueDate' ? by : inSource ? 'source' : undefined;
   return (
     <List
       {...list}
@@ -112,5 +113,14 @@ export function TaskList({ filter, header, empty }: ListProps & { filter: TaskFi
       )}
     </>
   );
-  return <GroupedTasks reading={reading} by={groupingOf(filter)} header={above} empty={empty} />;
+  const inSource = Boolean(filter.sourceId ?? filter.runId);
+  return (
+    <GroupedTasks
+      reading={reading}
+      by={groupingOf(filter)}
+      inSource={inSource}
+      header={above}
+      empty={empty}
+    />
+  );
 }

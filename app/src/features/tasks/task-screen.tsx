@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { rhythmInWords } from '@tam/core/sources/words';
 import type { Task } from '@tam/core/tasks/entities';
 import { overdueInWords, SOURCE_NAMES } from '@tam/core/tasks/words';
 import { dateInWords } from '@tam/core/time/words';
@@ -14,6 +15,7 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
+import { useRepeatOf } from '../sources/use-repeat-of';
 import { Activity, CommentBox } from './activity';
 import { NotSentTag, PriorityTag, SourceTag, StatusTag } from './tags';
 import { AssigneeActions, CreatorActions } from './task-actions';
@@ -52,17 +54,23 @@ function Summary({ task }: { task: Task }): ReactNode {
 function Fields({ task }: { task: Task }): ReactNode {
   const navigation = useNavigation();
   const nameOf = useNames();
-  const { source, sourceId } = task;
+  const repeat = useRepeatOf(task);
+  const { source, sourceId, runId } = task;
   return (
     <Section>
       <Row title="Due" value={dateInWords(task.dueDate, useDate())} />
+      {repeat && (
+        <Row title="Repeats" value={rhythmInWords(repeat)} onPress={() => navigation.navigate('Repeats')} />
+      )}
       <Row title="Assigned to" value={nameOf(task.assigneeId)} />
       {task.creatorId !== task.assigneeId && <Row title="From" value={nameOf(task.creatorId)} />}
       {source !== 'personal' && sourceId !== null && (
         <Row
           title={SOURCE_NAMES[source]}
           value={task.sourceName ?? undefined}
-          onPress={() => navigation.navigate(SOURCE_SCREENS[source], { id: sourceId })}
+          onPress={() =>
+            navigation.navigate(runId ? 'Run' : SOURCE_SCREENS[source], { id: runId ?? sourceId })
+          }
         />
       )}
     </Section>

@@ -10,19 +10,28 @@ import { onSources, onSourcesAndTasks } from './topics';
 
 export const MOST_STEPS = 100;
 
+const offsetDays = input.integer(0, 1000).describe("Calendar days from the run's start to the due date");
+
 export const stepFields = z.object({
   title: taskFields.shape.title,
-  offsetDays: input
-    .integer(0, 1000)
-    .default(0)
-    .describe("Calendar days from the run's start to the due date"),
-  priority: priority.default('normal'),
+  offsetDays,
+  priority,
   assigneeId: input.id.nullish(),
 });
 
+const stepsOf = <Step extends z.ZodType>(step: Step): z.ZodArray<Step> =>
+  input.list(step, MOST_STEPS).min(1, 'Add at least one step.');
+
 export const processFields = z.object({
   name: input.requiredText(200, 'Enter a name.'),
-  steps: input.list(stepFields, MOST_STEPS).min(1, 'Add at least one step.'),
+  steps: stepsOf(stepFields),
+});
+
+/** In a request, a step needs only its title. */
+const processBody = processFields.extend({
+  steps: stepsOf(
+    stepFields.extend({ offsetDays: offsetDays.default(0), priority: priority.default('normal') }),
+  ),
 });
 
 export const processRoutes = routes({
@@ -40,7 +49,7 @@ export const processRoutes = routes({
     method: 'POST',
     path: '/processes',
     summary: 'Add a process: a template of steps',
-    body: processFields.extend({ id: input.id.nullish() }),
+    body: processBody.extend({ id: input.id.nullish() }),
     output: processTemplate,
     status: 201,
   },
@@ -56,7 +65,7 @@ export const processRoutes = routes({
     method: 'PATCH',
     path: '/processes/:id',
     summary: 'Edit a process. Earlier runs stay as they are',
-    body: processFields.partial(),
+    body: processBody.partial(),
     output: processTemplate,
   },
   deleteProcess: {

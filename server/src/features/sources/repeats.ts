@@ -3,7 +3,7 @@ import { notFound, refused } from '@tam/core/contract/problem';
 import type { InputOf } from '@tam/core/contract/route';
 import type { sourceRoutes } from '@tam/core/sources/contract';
 import type { Repeat } from '@tam/core/sources/entities';
-import { fallsOn, firstRepeatDate, nextDateAfter, type Rhythm } from '@tam/core/sources/repeats';
+import { firstRepeatDate, nextDateAfter, startDateFor, type Rhythm } from '@tam/core/sources/repeats';
 import type { LocalDate } from '@tam/core/time/dates';
 import { instantAt } from '@tam/core/time/zones';
 import { loadPeople } from '../../access/people';
@@ -83,8 +83,7 @@ export async function repeatTask(
 
   const before = await selectRepeats(write).where(hasInstance(taskId)).forUpdate().executeTakeFirst();
   const { title, description, priority, assigneeId, dueDate } = task;
-  // Editing February's instance must not turn "the 31st" into "the 28th".
-  const startDate = before?.every === 'month' && fallsOn(before, dueDate) ? before.startDate : dueDate;
+  const startDate = startDateFor(dueDate, before);
   const id = before?.id ?? randomUUID();
   const work = { ...(await resolveSource(write, task)), assigneeId, task: { title, description, priority } };
   await saveRepeat(write, { ...rule, ...work, id, startDate }, { id: taskId, date: dueDate });
