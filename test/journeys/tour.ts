@@ -12,18 +12,14 @@ const SIGNED_OUT = ['sign-in', 'register', 'reset-password'];
 const LISTS = ['tasks', 'check-ins', 'workplaces', 'shifts', 'projects', 'processes', 'meetings'];
 
 /** Every screen's address and lowest role, read from the features' own lists, so that none is left out. */
-export const SCREENS = readdirSync(FEATURES).flatMap((feature) =>
-  readFileSync(new URL(`${feature}/screens.ts`, FEATURES), 'utf8')
-    .split("path: '")
-    .slice(1)
-    .map((entry) => {
-      const path = entry.slice(0, entry.indexOf("'"));
-      return {
-        path,
-        role: SIGNED_OUT.includes(path) ? 'nobody' : (/role: '(\w+)'/.exec(entry)?.[1] ?? 'employee'),
-      };
-    }),
-);
+export const SCREENS = readdirSync(FEATURES).flatMap((feature) => {
+  const [top, ...entries] = readFileSync(new URL(`${feature}/screens.ts`, FEATURES), 'utf8').split("path: '");
+  return entries.map((entry) => {
+    const path = entry.slice(0, entry.indexOf("'"));
+    const role = /role(?::| =) '(\w+)'/.exec(entry + top)?.[1] ?? 'employee';
+    return { path, role: SIGNED_OUT.includes(path) ? 'nobody' : role };
+  });
+});
 
 /** Seeds the demo company on a Thursday morning. Gives its people by role, and each screen's address in it. */
 export async function demoTour(server: TestServer, moment = '2027-02-18 10:20') {
@@ -47,6 +43,15 @@ export async function settled(page: Page) {
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
 }
 
+/** Opens an address as the browser's Back and Forward do, which spares loading the app again. */
+export async function visit(page: Page, address: string) {
+  await page.evaluate((url) => {
+    history.replaceState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, `/app${address}`);
+  await settled(page);
+}
+
 /** Doubles all text, as a phone's largest text setting does. */
 export const doubleText = (page: Page) =>
   page.evaluate(() => {
@@ -56,7 +61,9 @@ export const doubleText = (page: Page) =>
   });
 
 export async function seriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
+  // Sending axe-core to the page takes longer than running it, so it is sent once.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? 'void 0' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();
