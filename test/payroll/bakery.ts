@@ -82,12 +82,12 @@ export const WORKERS: Worker[] = [
     unusual: { 16: [] },
     figures: month(22, 188, 177, { 'Overtime hours': 1 }),
   },
-  // Four hours on the holiday, with no shift and so no break, make a week of 36.
+  // Four hours on the holiday, less her shift's break, make a week of 35.5.
   {
     name: 'Hana Holiday',
     shift: 'early',
     unusual: { [HOLIDAY]: ['06:00', '10:00'] },
-    figures: month(23, 191, 180, { 'Holiday hours': 4 }),
+    figures: month(23, 191, 179.5, { 'Holiday hours': 3.5 }),
   },
   // Five, four and three days.
   { name: 'Jo Joiner', shift: 'early', firstDay: 15, figures: month(12, 102, 96) },

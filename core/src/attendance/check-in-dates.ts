@@ -1,5 +1,6 @@
 import { calendarDateAt } from '../schedule/employment';
 import type { Schedule } from '../schedule/schedule';
+import type { ScheduledDay } from '../schedule/scheduled-day';
 import { addDays, type DateRange, type LocalDate } from '../time/dates';
 import { addMinutes, minutesBetween, type Instant } from '../time/instants';
 import { dayOf } from './day-of';
@@ -28,9 +29,9 @@ export type Dated<CheckIn extends Clocking = Clocking> = CheckIn & {
   stray: boolean;
 };
 
-function hoursOn(schedule: Schedule, date: LocalDate): { startsAt: Instant; endsAt: Instant } | null {
-  const { employed, startsAt, endsAt } = dayOf(schedule, date);
-  return employed && startsAt && endsAt ? { startsAt, endsAt } : null;
+function hoursOn(schedule: Schedule, date: LocalDate): ScheduledDay['hours'] {
+  const { employed, hours } = dayOf(schedule, date);
+  return employed ? hours : null;
 }
 
 /** Whether the shift of the day before still runs, or ended under two hours ago. */

@@ -32,6 +32,12 @@ describe('counting', () => {
     expect([count.days, countInWords(count)]).toEqual([days, words]);
   });
 
+  test('nothing is charged after the last day, or for time away', () => {
+    const away = [{ leftAt: '2027-03-01T12:00:00.000Z', backAt: '2027-03-05T06:00:00.000Z' }];
+    expect(countLeave({ ...schedule, endDate: '2027-03-03' }, march(1, 5)).days).toBe(3);
+    expect(countLeave({ ...schedule, away }, march(1, 5)).days).toBe(2);
+  });
+
   test('each day is charged to the year that it falls in', () => {
     const span = { start: '2027-12-29', end: '2028-01-04', halfStart: true, halfEnd: true };
     expect(countLeave(schedule, span).charges).toEqual([

@@ -1,3 +1,4 @@
+import { isAwayOn } from '../schedule/employment';
 import type { Schedule } from '../schedule/schedule';
 import { scheduledDay, type ScheduledDay } from '../schedule/scheduled-day';
 import { datesIn, yearOf, type LocalDate } from '../time/dates';
@@ -24,12 +25,12 @@ export interface LeaveCount {
 export const sumDays = (items: { days: number }[]): number => items.reduce((sum, { days }) => sum + days, 0);
 
 /**
- * The working days in a span, less its half days. Dates from before the member joined count too, so that
- * a company that starts in mid-year can enter the leave already taken.
+ * The working days in a span, less its half days. Dates after the member left cost nothing. Those from before
+ * they joined do count, so that a company that starts in mid-year can enter the leave already taken.
  */
 export function countLeave(schedule: Schedule, span: LeaveSpan): LeaveCount {
   const dates = datesIn({ from: span.start, to: span.end }).map((date) => {
-    const { kind } = scheduledDay(schedule, date);
+    const kind = isAwayOn(schedule, date) ? 'weekend' : scheduledDay(schedule, date).kind;
     const { morning, afternoon } = halvesOn(span, date);
     return { date, kind, days: kind !== 'working' ? 0 : morning && afternoon ? 1 : 0.5 };
   });

@@ -20,6 +20,8 @@ export interface ScheduledDay extends DayTimes {
   holidayName: string | null;
   /** Null on a day off, and on a working day with no set hours. */
   shift: DatedShift | null;
+  /** What any work on this date is measured by. A holiday frees a member from their shift, but leaves these. */
+  hours: { startsAt: Instant; endsAt: Instant; breakMin: number } | null;
   /** The approved leave on each half of a working day. */
   leave: { morning: LeaveType | null; afternoon: LeaveType | null };
   leaveDays: number;
@@ -48,6 +50,8 @@ export function scheduledDay(schedule: Schedule, date: LocalDate): ScheduledDay 
   const leaveDays = (leave.morning ? 0.5 : 0) + (leave.afternoon ? 0.5 : 0);
   const halfOff = leaveDays !== 0.5 ? null : leave.morning ? 'morning' : 'afternoon';
   const employed = isEmployedOn(schedule, date);
+  const times = dayTimes(date, shift, rules, halfOff);
+  const { startsAt, endsAt } = shift === timed ? times : dayTimes(date, timed, rules, null);
 
   return {
     date,
@@ -55,13 +59,14 @@ export function scheduledDay(schedule: Schedule, date: LocalDate): ScheduledDay 
     kind: working ? 'working' : holidayName === null ? 'weekend' : 'holiday',
     holidayName,
     shift,
+    hours: timed && startsAt && endsAt ? { startsAt, endsAt, breakMin: timed.breakMin } : null,
     leave,
     leaveDays,
     expected: employed && working && leaveDays < 1,
     rules,
     clocksIn,
     plansDaily,
-    ...dayTimes(date, shift, rules, halfOff),
+    ...times,
   };
 }
 

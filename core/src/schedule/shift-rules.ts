@@ -40,6 +40,20 @@ export function defaultDeadlines(hours: Hours, company: CompanyDeadlines): OwnDe
   };
 }
 
+/** A deadline that was not set by hand follows the hours, so that a night is not asked for its plan at dawn. */
+export function deadlinesAfterMove(
+  shift: Hours & Partial<OwnDeadlines>,
+  hours: Hours,
+  company: CompanyDeadlines,
+): OwnDeadlines {
+  const [before, after] = [defaultDeadlines(shift, company), defaultDeadlines(hours, company)];
+  function follow(name: keyof OwnDeadlines): LocalTime | null {
+    const own = shift[name] ?? null;
+    return before[name] !== after[name] && (!own || own === before[name]) ? after[name] : own;
+  }
+  return { planDeadline: follow('planDeadline'), reportDeadline: follow('reportDeadline') };
+}
+
 /** The deadlines in force for a shift, or for a day with no set hours. */
 export function deadlinesOf(
   shift: (Hours & OwnDeadlines) | null,

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { DAY_OFF, HOLIDAY, moment, mondayWith, onLeave, type Setting } from '../../../test/days';
+import { DAY_OFF, HOLIDAY, moment, mondayWith, NIGHT, onLeave, type Setting } from '../../../test/days';
 import { attendanceOf, type Attendance } from './attendance';
 
 type Case = [name: string, setting: Setting, checkIns: string, expected: Partial<Attendance>, now?: string];
@@ -98,10 +98,10 @@ describe('minutes', () => {
       { status: 'absent', lastOut: null, reviewCauses: ['stray_clock_out'] },
     ],
     [
-      'a waiting clock-out does not count yet',
+      'a waiting clock-out does not count yet, and is not missing either',
       {},
       'in 09:00, flagged out 19:00',
-      { workedMin: 480, needsReview: true },
+      { workedMin: 480, reviewCauses: ['undecided_check_in'] },
     ],
     ['the break is unpaid', lunch, 'in 09:00, out 17:00', { workedMin: 480, paidMin: 450 }],
     [
@@ -112,6 +112,12 @@ describe('minutes', () => {
     ],
     ['a longer pause is not paid', lunch, 'in 09:00, out 12:00, in 13:00, out 17:00', { paidMin: 420 }],
     ['work on a holiday', HOLIDAY, 'in 10:00, out 12:00', { status: 'present', holidayMin: 120 }],
+    [
+      'a night worked on a holiday keeps its window, its end and its break',
+      { ...HOLIDAY, shift: { ...NIGHT, breakMin: 45 } },
+      'in 22:00, out 02-09 01:00, in 02-09 01:30',
+      { status: 'present', workedMin: 480, holidayMin: 435, reviewCauses: ['missing_clock_out'] },
+    ],
     [
       'a shift that works on holidays',
       { ...HOLIDAY, shift: { worksOnHolidays: true, breakMin: 30 } },
@@ -138,6 +144,13 @@ describe('a review', () => {
   test('check-ins made after a correction still count', () => {
     const facts = mondayWith({}, 'in 13:00, out 17:00', correction('09:00', '12:00', '12:30'));
     expect(attendanceOf(facts)).toMatchObject({ status: 'present', workedMin: 480, paidMin: 420 });
+  });
+
+  test('so does a stay that was going on when the morning was corrected', () => {
+    const dayWith = (checkIns: string) =>
+      attendanceOf(mondayWith({}, checkIns, correction('09:00', '12:00', '14:00')));
+    expect(dayWith('in 13:00, out 17:00')).toMatchObject({ paidMin: 420, needsReview: false });
+    expect(dayWith('in 13:00')).toMatchObject({ paidMin: 420, reviewCauses: ['missing_clock_out'] });
   });
 
   test('a confirmation answers only what the reviewer saw', () => {

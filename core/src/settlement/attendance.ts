@@ -2,7 +2,7 @@ import type { Dated } from '../attendance/check-in-dates';
 import { REVIEW_CAUSES, type AttendanceDay, type DayStatus, type ReviewCause } from '../attendance/entities';
 import { awaitsDecision } from '../check-ins/verdict';
 import type { LeaveType } from '../leave/halves';
-import { calendarDateAt, couldActAt } from '../schedule/employment';
+import { calendarDateAt, couldActAt, couldStartOn } from '../schedule/employment';
 import type { ScheduledDay } from '../schedule/scheduled-day';
 import { minutesBetween, type Instant } from '../time/instants';
 import type { DayFacts } from './facts';
@@ -12,23 +12,28 @@ export type Attendance = Omit<AttendanceDay, 'memberId' | 'overtimeMin'> &
   Record<`${LeaveType}LeaveDays`, number>;
 
 /** When absence and a missing clock-out are decided. */
-export const workEndsAt = (day: ScheduledDay): Instant => day.endsAt ?? day.reportDueAt;
+export const workEndsAt = (day: ScheduledDay): Instant => day.hours?.endsAt ?? day.reportDueAt;
 
 const counts = ({ status, stray }: Dated): boolean =>
   !stray && (status === 'accepted' || status === 'approved');
 
-/** A correction replaces the check-ins that were made before it. The rest of a day that went on still counts. */
+/**
+ * A correction replaces the check-ins that were made before it. The rest of a day that goes on still counts,
+ * and so does a later stay that the member was in the middle of.
+ */
 function afterCorrection({ day, checkIns, correction }: DayFacts): Dated[] {
   if (!correction) return checkIns;
+  const { periods, createdAt } = correction;
+  const { openSince } = pairUp(checkIns.filter(({ at, status }) => at <= createdAt && status !== 'rejected'));
+  const goesOn = ({ type, at }: Dated): boolean =>
+    at > createdAt || (type === 'in' && at === openSince && createdAt < workEndsAt(day));
   const common = { date: day.date, status: 'approved', stray: false } as const;
   return [
-    ...correction.periods.flatMap((period): Dated[] => [
+    ...periods.flatMap((period): Dated[] => [
       { ...common, type: 'in', at: period.in },
       { ...common, type: 'out', at: period.out },
     ]),
-    ...checkIns.filter(
-      ({ at }) => at > correction.createdAt && correction.periods.every(({ out }) => at > out),
-    ),
+    ...checkIns.filter((checkIn) => goesOn(checkIn) && periods.every(({ out }) => checkIn.at >= out)),
   ];
 }
 
@@ -41,11 +46,10 @@ export function lateMinOf(facts: Pick<DayFacts, 'schedule' | 'day'>, firstIn: In
   return due ? Math.max(0, minutesBetween(due, firstIn)) : 0;
 }
 
-/** With no set hours, the plan deadline stands for the start that a joiner may have missed. */
 function hadToClockIn({ schedule, day }: DayFacts): boolean {
   const { firstWorkplaceAt } = schedule;
   if (!firstWorkplaceAt || day.date <= calendarDateAt(schedule, firstWorkplaceAt)) return false;
-  return day.clocksIn && couldActAt(schedule, day.startsAt ?? day.planDueAt);
+  return day.clocksIn && couldStartOn(schedule, day);
 }
 
 function statusWithoutClockIn(facts: DayFacts, checkIns: Dated[]): DayStatus | null {
@@ -63,15 +67,16 @@ export function attendanceOf(facts: DayFacts): Attendance {
   const endsAt = workEndsAt(day);
   const leftOpen = openSince !== null && now >= endsAt;
   const periods = leftOpen && openSince < endsAt ? [...pairs, { in: openSince, out: endsAt }] : pairs;
-  const { workedMin, paidMin } = minutesOf(periods, day.shift?.breakMin ?? 0);
+  const { workedMin, paidMin } = minutesOf(periods, day.hours?.breakMin ?? 0);
 
   const firstIn = pairs[0]?.in ?? openSince;
   const lateMin = firstIn ? lateMinOf(facts, firstIn) : 0;
   const punctuality = lateMin > day.rules.lateGraceMin ? 'late' : 'present';
 
+  const undecided = checkIns.filter(awaitsDecision);
   const holds: Record<ReviewCause, boolean> = {
-    undecided_check_in: checkIns.some(awaitsDecision),
-    missing_clock_out: leftOpen,
+    undecided_check_in: undecided.length > 0,
+    missing_clock_out: leftOpen && !undecided.some(({ type, at }) => type === 'out' && at >= openSince),
     stray_clock_out: checkIns.some(({ stray, status }) => stray && status !== 'rejected'),
   };
   const reviewCauses = REVIEW_CAUSES.filter((cause) => holds[cause] && !confirmed.includes(cause));

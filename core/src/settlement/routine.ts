@@ -1,6 +1,7 @@
 import type { DailyPlan, Submission } from '../daily/entities';
 import { isAllDone, owedTaskIds } from '../daily/planned-tasks';
 import { isDue, timeliness, type Timeliness } from '../daily/timeliness';
+import { couldStartOn } from '../schedule/employment';
 import type { DayFacts } from './facts';
 
 /** What a day does to the streak. A day that is still open, and not yet completed, is skipped for now. */
@@ -15,14 +16,15 @@ export function timelinessOf(facts: RoutineFacts, kind: Submission): Timeliness 
   return submitted ? timeliness(facts.day, kind, submitted.submittedAt) : 'missing';
 }
 
-/** No report is owed when every planned task is excused, or when no plan was owed and none was made. */
+/** No report is owed when every planned task is excused, or by someone who joined once the day was under way and made no plan. */
 export function isOwed(
   facts: Pick<DayFacts, 'schedule' | 'day'> & { plan?: Pick<DailyPlan, 'taskIds' | 'excusedTaskIds'> | null },
   kind: Submission,
 ): boolean {
   const { schedule, day, plan } = facts;
   if (!isDue(schedule, day, kind)) return false;
-  return kind === 'plan' || (plan ? owedTaskIds(plan).length > 0 : isOwed(facts, 'plan'));
+  if (kind === 'plan') return true;
+  return plan ? owedTaskIds(plan).length > 0 : isOwed(facts, 'plan') && couldStartOn(schedule, day);
 }
 
 function reportedAllDone(facts: RoutineFacts): boolean {

@@ -86,6 +86,13 @@ describe('the streak and the penalties of a day', () => {
       '',
     ],
     ['joining after the plan deadline', joinedAtTen, {}, 'skipped', ''],
+    [
+      'joining between the start and that deadline',
+      { joinedAt: moment('09:15') },
+      {},
+      'skipped',
+      'missing_plan',
+    ],
     ['a joiner who plans owes a report', joinedAtTen, plan('11:00'), 'missed', 'missing_report'],
     [
       'a leaver owes nothing after leaving',

@@ -1,6 +1,12 @@
 import type { RequestOf } from '@tam/core/contract/route';
 import type { scheduleRoutes } from '@tam/core/schedule/contract';
-import { deadlinesOf, defaultDeadlines, isOvernight, lengthMin } from '@tam/core/schedule/shift-rules';
+import {
+  deadlinesAfterMove,
+  deadlinesOf,
+  defaultDeadlines,
+  isOvernight,
+  lengthMin,
+} from '@tam/core/schedule/shift-rules';
 import { durationInWords } from '@tam/core/time/words';
 import type { LocalTime } from '@tam/core/time/zones';
 import type { ReactNode } from 'react';
@@ -22,14 +28,10 @@ export function HoursFields({ form }: Props): ReactNode {
   const { company } = useMe();
   const hours = { start: form.values.start, end: form.values.end };
 
-  /** A deadline that was not set by hand follows the hours, so that a night is not asked for its plan at dawn. */
   function move(edge: 'start' | 'end', time: LocalTime): void {
-    const before = defaultDeadlines(hours, company);
-    const after = defaultDeadlines({ ...hours, [edge]: time }, company);
+    const deadlines = deadlinesAfterMove(form.values, { ...hours, [edge]: time }, company);
     form.set(edge, time);
-    for (const { name } of DEADLINES) {
-      if (!form.values[name] || form.values[name] === before[name]) form.set(name, after[name]);
-    }
+    for (const { name } of DEADLINES) form.set(name, deadlines[name]);
   }
 
   const length = durationInWords(lengthMin(hours));

@@ -39,8 +39,8 @@ export const loadDay = ({ db }: Scope, memberId: string, date: LocalDate): Promi
 
 function termsOn(schedule: Schedule, date: LocalDate): DayDetail['terms'] {
   const day = scheduledDay(schedule, date);
-  const { name = null, breakMin = 0 } = day.shift ?? {};
-  return { ...day, ...day.rules, shiftName: name, breakMin, dueInAt: dueInAt({ schedule, day }) };
+  const [shiftName, breakMin] = [day.shift?.name ?? null, day.hours?.breakMin ?? 0];
+  return { ...day, ...day.rules, shiftName, breakMin, dueInAt: dueInAt({ schedule, day }) };
 }
 
 export async function getDay(

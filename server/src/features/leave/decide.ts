@@ -11,7 +11,7 @@ import { lockPerson, type Person } from '../../access/people';
 import { assertCanReview, assertCanSee, canReview, circleOf } from '../../access/review';
 import { audit } from '../../platform/audit';
 import type { Write } from '../../platform/context';
-import { settle } from '../../settlement/settle';
+import { scheduleChanged } from '../schedule/changed';
 import { loadBooked } from './booked';
 import { loadLedger } from './ledger';
 
@@ -48,11 +48,9 @@ function tellMember(write: Write, request: Stored, kind: NotificationKind, reaso
   });
 }
 
-/** Approved leave is part of a member's schedule, so their days follow it. */
-async function approvedLeaveChanged(write: Write, person: Person, request: Stored): Promise<void> {
-  write.hint('schedule', null, circleOf(person));
-  await settle(write, [person.id], { from: request.start, to: request.end });
-}
+/** Approved leave is part of a member's schedule, so their days and reminders follow it. */
+const approvedLeaveChanged = (write: Write, { memberId, start, end }: Stored): Promise<void> =>
+  scheduleChanged(write, [memberId], { from: start, to: end });
 
 async function assertStillFits(write: Write, request: Stored): Promise<void> {
   const [booked, ledger] = await Promise.all([
@@ -83,7 +81,7 @@ export async function decideLeave(
     selfApproved: status === 'approved' && person.id === write.actor.id,
   });
   tellMember(write, decided, 'leave-decided', decided.decisionReason);
-  if (status === 'approved') await approvedLeaveChanged(write, person, decided);
+  if (status === 'approved') await approvedLeaveChanged(write, decided);
   return decided;
 }
 
@@ -117,7 +115,7 @@ export async function cancelLeave(
     tellMember(write, cancelled, 'leave-changed', cancelled.cancelReason);
     const summary = `Cancelled approved leave for ${spanInWords(request)}`;
     await audit(write, { kind: 'leave', summary, memberId: person.id, reason: cancelled.cancelReason });
-    await approvedLeaveChanged(write, person, cancelled);
+    await approvedLeaveChanged(write, cancelled);
   }
   return cancelled;
 }

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { waited } from '../../../../test/api/caller';
 import { clock, createOffice, metresAway, type TestMember } from '../../../../test/api/company';
 import { grantLeave, leaveFrom } from '../../../../test/api/leave';
+import { NIGHT } from '../../../../test/api/schedule';
 import { at } from '../../../../test/api/server';
 import { useServer } from '../../../../test/api/use-server';
 
@@ -83,6 +84,28 @@ test('closing lists what is unresolved up to the end of the month', async () => 
       { kind: 'leave', date: '2027-02-05' },
     ],
   });
+});
+
+test("an undecided clock-in after midnight is listed with its night's month", async () => {
+  const { admin, employee } = await createOffice(server);
+  const night = await admin.post('/shifts', { ...NIGHT, weekdays: [7] });
+  await admin.post('/shift-assignments', { memberId: employee.id, shiftId: night.id, from: '2027-02-28' });
+  server.setClock('2027-03-01 00:30');
+  await clock(employee, 'in', metresAway(500));
+
+  expect((await admin.get('/month-locks/2027-02')).unresolved).toMatchObject([
+    { kind: 'check-in', date: '2027-02-28' },
+  ]);
+});
+
+test('someone who returns is not added to the months that they were away for', async () => {
+  const { admin, employee } = await createOffice(server);
+  await admin.patch(`/members/${employee.id}`, { active: false });
+  await server.goTo('2027-04-01 08:00');
+  await admin.patch(`/members/${employee.id}`, { active: true });
+
+  expect(String(await admin.get('/reports/payroll.csv?month=2027-03'))).not.toContain(employee.name);
+  expect(String(await admin.get('/reports/payroll.csv?month=2027-04'))).toContain(employee.name);
 });
 
 test('a check-in that arrives after the lock is kept, and counts once the month is reopened', async () => {

@@ -56,7 +56,8 @@ async function loadClosing(read: Read, lock: MonthLock): Promise<{ closesAt: Ins
 export async function getMonthClosing(read: Read, { month }: { month: Month }): Promise<MonthClosing> {
   const lock = await loadMonthLock(read, month);
   const { closesAt, dates } = await loadClosing(read, lock);
-  return { ...lock, closesAt, ...(await loadUnresolved(read, dates, closesAt)) };
+  const closing = { ...lock, closesAt };
+  return { ...closing, ...(await loadUnresolved(read, dates, closing)) };
 }
 
 async function moveLock(

@@ -1,25 +1,23 @@
 import type { ReportQuery } from '@tam/core/reports/contract';
-import { addDays, monthRange } from '@tam/core/time/dates';
-import { instantAt } from '@tam/core/time/zones';
+import { monthRange } from '@tam/core/time/dates';
 import { sql, type RawBuilder } from 'kysely';
 import { seenBy, visibleMemberId } from '../../access/review';
 import type { Read } from '../../platform/context';
 
 /**
  * A table `people`: the members whom a report covers, each with the month's attendance sums.
- * Leavers stay in the months that they worked, and joiners are in none before their first.
+ * That is everyone with a day in it and, until it is over, everyone who will have one.
  */
 export async function reportedPeople(
   read: Read,
   { month, memberId }: ReportQuery,
 ): Promise<RawBuilder<unknown>> {
-  const { actor, companyId } = read;
+  const { actor, companyId, today } = read;
   const { from, to } = monthRange(month);
   const covered = memberId
     ? sql`members.id = ${await visibleMemberId(read, memberId)}`
     : sql`${seenBy(actor, 'members.id')} and (sums.month is not null or (
-        active and "joinedAt" < ${instantAt(addDays(to, 1), '00:00', actor.timezone)}
-        and "startDate" <= ${to} and ("endDate" is null or "endDate" >= ${from})
+        ${today <= to} and active and "startDate" <= ${to} and ("endDate" is null or "endDate" >= ${from})
       ))`;
   return sql`(
     select members.id as "memberId", name,

@@ -1,40 +1,48 @@
+import { CONFIRMABLE_CAUSES } from '@tam/core/attendance/corrections';
 import type { MonthClosing, UnresolvedItem } from '@tam/core/reports/entities';
-import { addDays, type DateRange, type LocalDate } from '@tam/core/time/dates';
+import { addDays, latest, type DateRange, type LocalDate } from '@tam/core/time/dates';
 import type { Instant } from '@tam/core/time/instants';
 import { instantAt, localDate } from '@tam/core/time/zones';
 import { sql } from 'kysely';
 import type { Read } from '../../platform/context';
+import { isWaiting } from '../check-ins/approvals';
 
 const MOST_ITEMS = 200;
 
-/** What still awaits a reviewer on these dates. A clock-out up to `closesAt` may end a night that began on them. */
+/** What still awaits a reviewer on these dates. Locked days know nothing of the check-ins that came after the lock. */
 export async function loadUnresolved(
   { db, companyId, actor }: Read,
   { from, to }: DateRange,
-  closesAt: Instant,
+  { locked, closesAt }: Pick<MonthClosing, 'locked' | 'closesAt'>,
 ): Promise<Pick<MonthClosing, 'unresolved' | 'unresolvedCount'>> {
   const midnight = (date: LocalDate): Instant => instantAt(date, '00:00', actor.timezone);
   const { rows } = await sql<UnresolvedItem & { at: Instant | null; total: number }>`
     with dated (kind, "companyId", "memberId", date) as (
       select 'day', "companyId", "memberId", date from attendance_days
-      where "needsReview" and to_jsonb("reviewCauses") <> '["undecided_check_in"]'
+      where "needsReview" and "reviewCauses" && ${CONFIRMABLE_CAUSES}
+      union all
+      select 'check-in', "companyId", "memberId", date from attendance_days
+      where "needsReview" and 'undecided_check_in' = any("reviewCauses")
       union all
       select 'correction', "companyId", "memberId", date from corrections where status = 'pending'
       union all
       select 'leave', "companyId", "memberId", greatest(start, ${from}) from leave_requests
       where status = 'pending' and "end" >= ${from}
       union all
-      select 'late-sync', "companyId", "memberId", date from late_syncs where status = 'pending'
+      select 'late-sync', "companyId", "memberId", date from late_syncs
+      where status = 'pending' and not exists (
+        select from excused_days where "memberId" = late_syncs."memberId" and date = late_syncs.date)
       union all
       select 'dispute', disputes."companyId", disputes."memberId", record.date
-      from disputes join discipline_records as record on record.id = "recordId" where status = 'pending'
+      from disputes join discipline_records as record on record.id = "recordId"
+      where status = 'pending' and record."voidedAt" is null
     ), waiting as (
       select kind, "memberId", date, null::timestamptz as at from dated
       where "companyId" = ${companyId} and date between ${from} and ${to}
       union all
       select 'check-in', "memberId", at::date, at from check_ins
-      where "companyId" = ${companyId} and status in ('out_of_range', 'flagged') and at >= ${midnight(from)}
-        and (at < ${midnight(addDays(to, 1))} or (type = 'out' and at < ${closesAt}))
+      where ${locked} and "companyId" = ${companyId} and ${isWaiting} and 'month_locked' = any(reasons)
+        and at >= ${midnight(from)} and at < ${latest(midnight(addDays(to, 1)), closesAt)}
     )
     select waiting.*, name, count(*) over () as total
     from waiting join members on members.id = "memberId"

@@ -15,6 +15,18 @@ test('only the first shift is for everyone, and a night gets deadlines of its ow
   expect(await admin.get('/shifts')).toEqual({ items: [early, night], nextCursor: null });
 });
 
+test('deadlines follow a change of hours, unless they were set by hand', async () => {
+  const { admin } = await createCompany(server);
+  const { id } = await admin.post('/shifts', EARLY);
+  const deadlinesAfter = async (changes: object) => {
+    const { planDeadline, reportDeadline } = await admin.patch(`/shifts/${id}`, changes);
+    return [planDeadline, reportDeadline];
+  };
+  expect(await deadlinesAfter({ start: '22:00', end: '06:00' })).toEqual(['22:30', '07:00']);
+  expect(await deadlinesAfter({ reportDeadline: '08:00' })).toEqual(['22:30', '08:00']);
+  expect(await deadlinesAfter({ start: '21:00', end: '05:00' })).toEqual(['21:30', '08:00']);
+});
+
 test('a shift for everyone is added, changed and removed from tomorrow', async () => {
   const { admin, employee } = await createTeam(server);
   server.setClock('2027-02-08 07:00');
@@ -50,7 +62,7 @@ test('a change is logged, and only those who work the shift are told', async () 
   const { admin, employee, colleague } = await createTeam(server);
   const night = await admin.post('/shifts', { ...NIGHT, forEveryone: false });
   await admin.post('/shift-assignments', { memberId: employee.id, shiftId: night.id, from: '2027-02-08' });
-  await admin.patch(`/shifts/${night.id}`, { end: '05:00' });
+  await admin.patch(`/shifts/${night.id}`, { end: '05:00', reportDeadline: '07:00' });
   await admin.patch(`/shifts/${night.id}`, {});
 
   expect(await noticesOf(employee, 'schedule-changed')).toMatchObject([

@@ -5,7 +5,12 @@ import type { InputOf } from '@tam/core/contract/route';
 import type { scheduleRoutes } from '@tam/core/schedule/contract';
 import type { Shift } from '@tam/core/schedule/entities';
 import type { ShiftTerms } from '@tam/core/schedule/schedule';
-import { assertDeadlinesFit, assertHoursFit, defaultDeadlines } from '@tam/core/schedule/shift-rules';
+import {
+  assertDeadlinesFit,
+  assertHoursFit,
+  deadlinesAfterMove,
+  defaultDeadlines,
+} from '@tam/core/schedule/shift-rules';
 import { SHIFT_WORDS, shiftInWords } from '@tam/core/schedule/words';
 import { addDays, type LocalDate } from '@tam/core/time/dates';
 import { dateInWords } from '@tam/core/time/words';
@@ -83,8 +88,9 @@ export async function updateShift(
   write: Write,
   { id, ...input }: InputOf<Routes['updateShift']>,
 ): Promise<Shift> {
-  const before = await loadShift(write, id);
+  const [before, { rules: company }] = await Promise.all([loadShift(write, id), latestRules(write)]);
   const fields = {
+    ...deadlinesAfterMove(before, { ...before, ...input }, company),
     ...input,
     forEveryone: input.forEveryone ?? before.forEveryone,
     worksOnHolidays: input.worksOnHolidays ?? before.worksOnHolidays,
@@ -95,7 +101,7 @@ export async function updateShift(
   if (changes.length === 0) return after;
   assertHoursFit(after);
   if (after.planDeadline !== before.planDeadline || after.reportDeadline !== before.reportDeadline) {
-    assertDeadlinesFit(after, (await latestRules(write)).rules);
+    assertDeadlinesFit(after, company);
   }
 
   await write.db.updateTable('shifts').set(fields).where('id', '=', id).execute();
