@@ -61,6 +61,10 @@ test('Acceptance 4: a process of three steps makes three tasks, dated by their o
   ]);
   await employee.post(`/tasks/${tasks[0].id}/moves`, { to: 'done' });
   await expect(seen(max, '1 of 3 done')).toBeVisible();
+  await tap(max, 'Back', 'Runs');
+  await expect(row(max, 'Today')).toContainText('1 of 3 done');
+  await tap(max, 'Tasks');
+  await expect(row(max, 'Show the ovens')).toContainText('Carl Cook');
 });
 
 test("a meeting keeps its notes, and its action item reaches the assignee's Today", async ({
@@ -87,7 +91,7 @@ test("a meeting keeps its notes, and its action item reaches the assignee's Toda
   await expect(seen(anna, 'That meeting does not exist, or was removed.')).toBeVisible();
 });
 
-test('a project gathers tasks from its own screen and from the editor, and is archived', async ({
+test('a project gathers tasks from its own screen and from the editor, and is archived and removed', async ({
   server,
   open,
 }) => {
@@ -96,9 +100,10 @@ test('a project gathers tasks from its own screen and from the editor, and is ar
   const anna = await open(employee, '/projects');
   await tap(anna, 'New project');
   await field(anna, 'Name').fill('Spring menu');
-  await tap(anna, 'Add project', 'Add a task');
+  await tap(anna, 'Add project', 'Add a task', 'More options');
+  await expect(button(anna, 'Project: Spring menu')).toBeVisible();
   await field(anna, 'Title').fill('Buy rhubarb');
-  await tap(anna, 'Add');
+  await tap(anna, 'Save');
   await expect(seen(anna, '0 of 1 done')).toBeVisible();
 
   await anna.goto(`/app/tasks/${task.id}`);
@@ -108,6 +113,9 @@ test('a project gathers tasks from its own screen and from the editor, and is ar
   await tap(anna, 'Edit project', 'Archive');
   await expect(seen(anna, 'This project is archived')).toBeVisible();
   await expect(button(anna, 'Add task')).toBeHidden();
+  await expect(anna.getByRole('dialog')).toBeHidden();
+  await tap(anna, 'Edit project', 'Remove project', 'Remove', 'Archived');
+  await expect(seen(anna, 'Nothing is archived')).toBeVisible();
 });
 
 test('a task repeats on chosen weekdays, takes an edit along, and is stopped', async ({ server, open }) => {

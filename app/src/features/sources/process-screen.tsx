@@ -2,65 +2,83 @@ import { useNavigation } from '@react-navigation/native';
 import type { Process } from '@tam/core/sources/entities';
 import { processRoutes } from '@tam/core/sources/routes/processes';
 import { stepsInWords } from '@tam/core/sources/words';
-import { dateInWords } from '@tam/core/time/words';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactNode } from 'react';
 import { useParams } from '../../navigation/screens';
-import { useNames } from '../../sync/context';
-import { useDate } from '../../sync/use-now';
-import { usePages, useRead } from '../../sync/use-read';
+import type { Unsent } from '../../sync/outbox-entries';
+import { useRead } from '../../sync/use-read';
 import { Button } from '../../ui/button';
-import { List } from '../../ui/list';
+import { Choices } from '../../ui/fields/choice-field';
 import { LoadedScreen } from '../../ui/loaded-screen';
-import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { Section, SectionTitle } from '../../ui/section';
-import { Text } from '../../ui/text';
+import { Section } from '../../ui/section';
+import { AddTaskButton, NoTasks } from '../tasks/add-task-button';
+import { SOURCE_ICONS } from '../tasks/tags';
+import { TaskList } from '../tasks/task-list';
 import { NotSent } from './not-sent';
 import { EditButton } from './owner-buttons';
-import { ProgressLine } from './progress-line';
+import { RunList } from './run-list';
 import { RunSheet } from './run-sheet';
 import { StepRow } from './step-row';
 
-function ProcessView({ template }: { template: Process }): ReactNode {
+const VIEWS = [
+  { value: 'steps', label: 'Steps' },
+  { value: 'runs', label: 'Runs' },
+  { value: 'tasks', label: 'Tasks' },
+] as const;
+
+const NO_TASKS = {
+  icon: SOURCE_ICONS.process,
+  title: 'No tasks yet',
+  text: 'The tasks of every run show here, with any that you add.',
+};
+
+function ProcessView({ template, unsent }: { template: Process; unsent: Unsent[] }): ReactNode {
   const navigation = useNavigation();
-  const nameOf = useNames();
-  const today = useDate();
+  const [view, setView] = useState<(typeof VIEWS)[number]['value']>('steps');
   const [running, setRunning] = useState(false);
   const { id, name, ownerId, steps } = template;
-  const runs = usePages(processRoutes.listRuns, { processId: id });
+  const preset = { source: 'process', sourceId: id } as const;
   const edit = (): void => navigation.navigate('ProcessEditor', { id });
+  const header = (
+    <>
+      <Choices options={VIEWS} value={view} onChange={setView} />
+      <NotSent unsent={unsent} routes={processRoutes} />
+    </>
+  );
   return (
     <Screen
       title={name}
       subtitle={`Process · ${stepsInWords(steps)}`}
-      scroll={false}
+      scroll={view === 'steps'}
       actions={<EditButton source="process" ownerId={ownerId} onPress={edit} />}
-      footer={<Button kind="primary" icon={Play} label="Run process" onPress={() => setRunning(true)} />}
+      footer={
+        view !== 'tasks' && (
+          <Button kind="primary" icon={Play} label="Run process" onPress={() => setRunning(true)} />
+        )
+      }
     >
-      <List
-        reading={runs}
-        keyOf={(run) => run.id}
-        header={
-          <>
-            <NotSent unsent={runs.unsent} routes={processRoutes} />
-            <Section title="Steps">
-              {steps.map((step, index) => (
-                <StepRow key={index} step={step} index={index} />
-              ))}
-            </Section>
-            <SectionTitle title="Runs" />
-          </>
-        }
-        row={(run) => (
-          <Row
-            title={dateInWords(run.startDate, today)}
-            detail={<ProgressLine text={nameOf(run.assigneeId)} progress={run.progress} />}
-            onPress={() => navigation.navigate('Run', { id: run.id })}
+      {view === 'steps' && (
+        <>
+          {header}
+          <Section>
+            {steps.map((step, index) => (
+              <StepRow key={index} step={step} index={index} />
+            ))}
+          </Section>
+        </>
+      )}
+      {view === 'runs' && <RunList processId={id} header={header} />}
+      {view === 'tasks' && (
+        <>
+          <TaskList
+            filter={{ sourceId: id }}
+            header={header}
+            empty={<NoTasks {...NO_TASKS} preset={preset} />}
           />
-        )}
-        empty={<Text tone="muted">None yet. Run it to make a task of each step.</Text>}
-      />
+          <AddTaskButton preset={preset} />
+        </>
+      )}
       {running && <RunSheet template={template} onClose={() => setRunning(false)} />}
     </Screen>
   );
@@ -70,7 +88,7 @@ export default function ProcessScreen(): ReactNode {
   const reading = useRead(processRoutes.getProcess, { id: useParams<'Process'>().id });
   return (
     <LoadedScreen title="Process" reading={reading}>
-      {(template) => <ProcessView template={template} />}
+      {(template) => <ProcessView template={template} unsent={reading.unsent} />}
     </LoadedScreen>
   );
 }

@@ -31,7 +31,7 @@ export function QuickAdd({ preset, onClose, onAdded }: Props): ReactNode {
   function openEditor(): void {
     onClose();
     navigation.navigate('TaskEditor', {
-      title,
+      ...(title.trim() && { title }),
       priority,
       dueDate,
       assigneeId,

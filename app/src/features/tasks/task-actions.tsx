@@ -8,6 +8,7 @@ import { useAccount, useMe } from '../../sync/context';
 import { Button } from '../../ui/button';
 import { ConfirmButton } from '../../ui/confirm-button';
 import { Inline } from '../../ui/layout';
+import { useRepeatOf } from '../sources/use-repeat-of';
 import { DeclineDialog } from './decline-dialog';
 import { ReassignDialog } from './reassign-dialog';
 import { useCreatorRights } from './use-creator-rights';
@@ -41,6 +42,7 @@ export function CreatorActions({ task }: { task: Task }): ReactNode {
   const { outbox } = useAccount();
   const { cancel } = useMoves(task);
   const [reassigning, setReassigning] = useState(false);
+  const goesOn = useRepeatOf(task) ? ' Later ones still come, until you stop them under Repeats.' : '';
   if (!useCreatorRights(task)) return null;
 
   function remove(): void {
@@ -60,7 +62,7 @@ export function CreatorActions({ task }: { task: Task }): ReactNode {
           spokenLabel="Cancel task"
           confirmLabel="Cancel task"
           question="Cancel this task?"
-          consequence="It keeps its history and comments, and cannot be reopened."
+          consequence={`It keeps its history and comments, and cannot be reopened.${goesOn}`}
           onPress={cancel}
         />
       )}
@@ -68,7 +70,7 @@ export function CreatorActions({ task }: { task: Task }): ReactNode {
         grow
         label="Delete"
         question="Delete this task?"
-        consequence="It disappears for everyone. Plans and reports keep its title."
+        consequence={`It disappears for everyone. Plans and reports keep its title.${goesOn}`}
         onPress={remove}
       />
       {reassigning && <ReassignDialog task={task} onClose={() => setReassigning(false)} />}

@@ -17,6 +17,7 @@ import { startRun } from './runs';
 /** Instances arrive at midnight, so they ring no phone. The morning's reminder of due tasks does. */
 const quietly = (tx: Tx): Tx => ({ ...tx, notify: (notice) => tx.notify({ ...notice, silent: true }) });
 
+/** A refusal must come before the first write, since the transaction goes on after it. */
 async function makeInstance(tx: Tx, repeat: RepeatRow, date: LocalDate): Promise<void> {
   const { creatorId, assigneeId, sourceId, task } = repeat;
   const id = randomUUID();

@@ -148,3 +148,12 @@ test('a repeating run follows its process, is all or nothing, and ends when the 
   await admin.delete(`/processes/${id}`);
   expect((await employee.get('/repeats')).items).toEqual([]);
 });
+
+test('a repeat outlives its creator, and gives nothing to an assignee who has left', async () => {
+  const { admin, manager, employee, colleague } = await createTeam(server);
+  for (const { id } of [colleague, employee]) await addRepeating(manager, DAILY, { assigneeId: id });
+  await admin.patch(`/members/${employee.id}`, { managerId: null });
+  for (const { id } of [colleague, manager]) await admin.patch(`/members/${id}`, { active: false });
+  await server.goTo('2027-02-02 07:00');
+  expect((await tasksOf(admin)).slice(2)).toMatchObject([{ assigneeId: employee.id, dueDate: '2027-02-02' }]);
+});
