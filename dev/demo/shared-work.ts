@@ -49,7 +49,12 @@ async function runStocktake({ today }: Stage, { olga, max, anna }: Staff): Promi
       { title: 'Book the stock value', offsetDays: 3, priority: 'low', assigneeId: olga.id },
     ],
   });
-  await max.call(contract.runProcess, { processId: id, startDate: today, assigneeId: anna.id });
+  await max.call(contract.runProcess, {
+    processId: id,
+    startDate: today,
+    assigneeId: anna.id,
+    repeat: { every: 'month' },
+  });
 }
 
 async function holdMeeting(stage: Stage, { olga, max, anna, priya }: Staff): Promise<void> {
