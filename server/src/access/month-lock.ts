@@ -2,15 +2,15 @@ import { refused } from '@tam/core/contract/problem';
 import { monthOf, type LocalDate } from '@tam/core/time/dates';
 import { monthInWords } from '@tam/core/time/words';
 import type { Scope, Tx } from '../platform/context';
+import { onlyRow, statement } from '../platform/database/statement';
+
+const selectLock = statement(({ companyId }: { companyId: string }, db) =>
+  db.selectFrom('companies').select('lockedThrough').where('id', '=', companyId),
+);
 
 /** The last date whose figures may not change. Locking is company-wide, so it holds for the transaction. */
 export async function lockedThrough({ db, companyId }: Scope): Promise<LocalDate | null> {
-  const company = await db
-    .selectFrom('companies')
-    .select('lockedThrough')
-    .where('id', '=', companyId)
-    .executeTakeFirstOrThrow();
-  return company.lockedThrough;
+  return (await onlyRow(db, selectLock({ companyId }))).lockedThrough;
 }
 
 /** Refuses a change whose earliest date lies in a locked month. */

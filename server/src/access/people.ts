@@ -2,6 +2,7 @@ import type { Role } from '@tam/core/company/roles';
 import { notFound } from '@tam/core/contract/problem';
 import { sql } from 'kysely';
 import type { Scope, Tx } from '../platform/context';
+import { statement } from '../platform/database/statement';
 
 /** A member, with what decides who may see and judge them. */
 export interface Person {
@@ -17,14 +18,18 @@ export interface Person {
 /** Looks up one of the members that were loaded. One who is not in the company is a 404. */
 export type People = (id: string) => Person;
 
-export async function loadPeople({ db, companyId }: Scope, ids: readonly string[]): Promise<People> {
-  const { rows } = await sql<Omit<Person, 'reviewerIds'>>`
+const selectWithAdmins = statement(
+  ({ companyId, ids }: { companyId: string; ids: readonly string[] }) => sql<Omit<Person, 'reviewerIds'>>`
     select id, name, role, "managerId", active from members
     where "companyId" = ${companyId} and role = 'admin' and active
     union all
     select id, name, role, "managerId", active from unnest(${ids}::uuid[]) as id join members using (id)
     where "companyId" = ${companyId}
-  `.execute(db);
+  `,
+);
+
+export async function loadPeople({ db, companyId }: Scope, ids: readonly string[]): Promise<People> {
+  const { rows } = await db.executeQuery(selectWithAdmins({ companyId, ids }));
   const byId = new Map(rows.map((row) => [row.id, row]));
   const adminIds = rows.filter((row) => row.role === 'admin' && row.active).map((row) => row.id);
   return (id) => {

@@ -5,7 +5,7 @@ import type { LocalDate } from '@tam/core/time/dates';
 import type { Instant } from '@tam/core/time/instants';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Clock } from './clock';
-import type { Database, Db } from './database/connect';
+import type { Database, Db, Send } from './database/connect';
 import type { Mailer } from './mail';
 import type { Notice } from './notices';
 import type { PhotoStore } from './photos';
@@ -37,6 +37,8 @@ export interface Signal {
 export interface Runtime extends Parts, Database {
   log: FastifyBaseLogger;
   publish(signals: Signal[]): void;
+  /** The active member who holds a session, read afresh. */
+  findSession(id: string): Promise<(Actor & { authUid: string; lastUsedAt: Instant }) | undefined>;
 }
 
 export interface Job<Payload = never> {
@@ -69,6 +71,8 @@ export interface Scope {
 export interface Tx extends Scope {
   /** Locks these members until the end. Call it once, before any write, with everyone affected. */
   lock(memberIds: readonly string[]): Promise<void>;
+  /** For a write whose answer is not needed, which then shares a round trip with what follows. */
+  send: Send;
   notify(notice: Notice): void;
   enqueue<Payload>(job: Job<Payload>, payload: Payload): void;
   hint(topic: Topic, id: string | null, audience: Audience): void;

@@ -1,7 +1,7 @@
 import type { NotificationKind } from '@tam/core/notifications/kinds';
 import type { Instant } from '@tam/core/time/instants';
 import { sql } from 'kysely';
-import type { Db } from './database/connect';
+import { statement } from './database/statement';
 
 /** Its payload is `{ ids }`, the notifications to push. */
 export const PUSH_JOB = { name: 'send-push', maxAttempts: 8 };
@@ -23,17 +23,11 @@ export interface Notice {
   evenToActor?: boolean;
 }
 
-/** Stores the notices, and queues one push job for those whose member has a phone to reach. */
-export async function saveNotices(
-  db: Db,
-  companyId: string,
-  at: Instant,
-  notices: (Notice & { id: string })[],
-): Promise<void> {
-  if (notices.length === 0) return;
-  await sql`
+/** Stores the notices, given as JSON with their ids, and queues one push job for those whose member has a phone to reach. */
+export const saveNotices = statement(
+  ({ companyId, at, notices }: { companyId: string; at: Instant; notices: string }) => sql`
     with given as (
-      select * from json_to_recordset(${JSON.stringify(notices)}) as notice (
+      select * from json_to_recordset(${notices}) as notice (
         id uuid, "memberId" uuid, kind text, "refId" uuid, title text, body text, link text, key text, silent boolean
       )
     ), saved as (
@@ -43,10 +37,10 @@ export async function saveNotices(
       returning id
     )
     select graphile_worker.add_job(
-      ${PUSH_JOB.name}, json_build_object('ids', json_agg(id)), max_attempts => ${PUSH_JOB.maxAttempts}
+      ${sql.lit(PUSH_JOB.name)}, json_build_object('ids', json_agg(id)), max_attempts => ${sql.lit(PUSH_JOB.maxAttempts)}
     )
     from saved join given using (id)
     where silent is not true and exists (select from push_tokens where "memberId" = given."memberId")
     having count(*) > 0
-  `.execute(db);
-}
+  `,
+);

@@ -4,6 +4,10 @@ import { DAY_MIN, minutesBetween } from '@tam/core/time/instants';
 import { jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import type { Actor, Runtime, Scope, Tx } from './context';
+import { batched } from './database/batch';
+import type { Db } from './database/connect';
+import { anyOf } from './database/sql';
+import { statement } from './database/statement';
 
 interface Claims {
   sub: string;
@@ -40,20 +44,31 @@ async function claimsOf(token: string, secret: string): Promise<Claims> {
   return payload;
 }
 
-/** The active member whom a token stands for, as they are now. */
-export async function authenticate({ db, settings, clock }: Runtime, token: string): Promise<Actor> {
-  const { sub, sid } = await claimsOf(token, settings.SESSION_SECRET);
-  const actor = await db
+const selectActors = statement(({ sessionIds }: { sessionIds: string[] }, db) =>
+  db
     .selectFrom('sessions')
     .innerJoin('members', 'members.id', 'sessions.memberId')
     .innerJoin('companies', 'companies.id', 'members.companyId')
     .select(['members.id', 'members.name', 'companyId', 'role', 'managerId', 'timezone'])
-    .select(['sessions.id as sessionId', 'lastUsedAt'])
-    .where('sessions.id', '=', sid)
-    .where('authUid', '=', sub)
-    .where('active', '=', true)
-    .executeTakeFirst();
-  if (!actor) throw notSignedIn();
+    .select(['sessions.id as sessionId', 'authUid', 'lastUsedAt'])
+    .where('sessions.id', '=', anyOf(sessionIds))
+    .where('active', '=', true),
+);
+
+/** Requests that arrive together are looked up together. */
+export function sessionFinder(db: Db): Runtime['findSession'] {
+  const load = batched((sessionIds: string[]) => db.executeQuery(selectActors({ sessionIds })));
+  return async (id) => (await load(id)).rows.find(({ sessionId }) => sessionId === id);
+}
+
+/** The active member whom a token stands for, as they are now. */
+export async function authenticate(
+  { db, settings, clock, findSession }: Runtime,
+  token: string,
+): Promise<Actor> {
+  const { sub, sid } = await claimsOf(token, settings.SESSION_SECRET);
+  const actor = await findSession(sid);
+  if (!actor || actor.authUid !== sub) throw notSignedIn();
 
   const now = clock.now();
   const idleMin = minutesBetween(actor.lastUsedAt, now);

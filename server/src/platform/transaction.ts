@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Instant } from '@tam/core/time/instants';
 import { sql } from 'kysely';
 import type { Runtime, Signal, Tx } from './context';
+import { statement } from './database/statement';
 import { addJob } from './jobs';
 import { saveNotices, type Notice } from './notices';
 
@@ -14,6 +15,17 @@ interface TransactionOptions {
   now?: Instant;
 }
 
+const lockCompanyAlone = statement(
+  ({ id }: { id: string }) => sql`select pg_advisory_xact_lock(hashtextextended(${id}, 1))`,
+);
+const shareCompanyLock = statement(
+  ({ id }: { id: string }) => sql`select pg_advisory_xact_lock_shared(hashtextextended(${id}, 1))`,
+);
+const lockMembers = statement(
+  ({ ids }: { ids: string[] }) =>
+    sql`select pg_advisory_xact_lock(hashtextextended(id, 0)) from unnest(${ids}::text[]) as id`,
+);
+
 /** Commits a change together with its notifications and jobs, then tells the open sockets. */
 export async function transact<Result>(
   runtime: Runtime,
@@ -25,19 +37,18 @@ export async function transact<Result>(
   const signals: Signal[] = [];
   const locked = new Set<string>();
 
-  const result = await runtime.transaction(async (db) => {
+  const result = await runtime.transaction(async (db, send) => {
     const tx: Tx = {
       runtime,
       db,
       companyId,
       now,
+      send,
       async lock(memberIds) {
         const wanted = memberIds.filter((id) => !locked.has(id)).sort();
         if (companyWide || wanted.length === 0) return;
         for (const id of wanted) locked.add(id);
-        await sql`select pg_advisory_xact_lock(hashtextextended(id, 0)) from unnest(${wanted}::text[]) as id`.execute(
-          db,
-        );
+        await db.executeQuery(lockMembers({ ids: wanted }));
       },
       notify(notice) {
         if (notice.memberId === actorId && !notice.evenToActor) return;
@@ -49,10 +60,12 @@ export async function transact<Result>(
       hint: (topic, id, audience) => void signals.push({ companyId, audience, message: { topic, id } }),
       recheckSockets: (audience) => void signals.push({ companyId, audience, message: 'recheck' }),
     };
-    const lockCompany = companyWide ? sql`pg_advisory_xact_lock` : sql`pg_advisory_xact_lock_shared`;
-    await sql`select ${lockCompany}(hashtextextended(${companyId}, 1))`.execute(db);
+    // Company-wide work takes no other lock, and must not read the clock before it holds this one.
+    if (companyWide) await db.executeQuery(lockCompanyAlone({ id: companyId }));
+    else send(shareCompanyLock({ id: companyId }));
     const outcome = await work(tx);
-    await Promise.all([saveNotices(db, companyId, now, notices), ...jobs.map((add) => add())]);
+    if (notices.length > 0) send(saveNotices({ companyId, at: now, notices: JSON.stringify(notices) }));
+    if (jobs.length > 0) await Promise.all(jobs.map((add) => add()));
     return outcome;
   });
 

@@ -1,8 +1,10 @@
 import { createHmac } from 'node:crypto';
 import { actionTime, type WriteHeaders } from '@tam/core/contract/action-time';
 import { Problem } from '@tam/core/contract/problem';
-import { sql } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Read, Tx } from './context';
+import { statement } from './database/statement';
+import type { Tables } from './database/tables';
 import type { Command } from './feature';
 import { transact } from './transaction';
 
@@ -14,22 +16,24 @@ interface Attempt {
   serialize: (result: unknown) => string | null;
 }
 
-/** Waits for any earlier attempt with this key to end, then finds the receipt that it left. */
-async function findReceipt(
-  { db }: Tx,
-  memberId: string,
-  key: string,
-): Promise<{ fingerprint: string; answer: string | null } | undefined> {
-  const wait = sql`select pg_advisory_xact_lock(hashtextextended(${memberId + key}, 2))`.compile(db);
-  const find = db
+type Receipt = Selectable<Tables['receipts']>;
+
+/** Waits for any earlier attempt with this key to end. */
+const lockKey = statement(
+  ({ name }: { name: string }) => sql`select pg_advisory_xact_lock(hashtextextended(${name}, 2))`,
+);
+
+const findReceipt = statement(({ memberId, key }: Pick<Receipt, 'memberId' | 'key'>, db) =>
+  db
     .selectFrom('receipts')
     .select(['fingerprint', 'answer'])
     .where('memberId', '=', memberId)
-    .where('key', '=', key)
-    .compile();
-  const [, found] = await Promise.all([db.executeQuery(wait), db.executeQuery(find)]);
-  return found.rows[0];
-}
+    .where('key', '=', key),
+);
+
+const saveReceipt = statement(({ memberId, key, fingerprint, answer, at }: Receipt, db) =>
+  db.insertInto('receipts').values({ memberId, key, fingerprint, answer, at }),
+);
 
 /** Runs a command in one transaction, at most once for each idempotency key, and gives the answer's body. */
 export function runCommand(
@@ -52,15 +56,13 @@ export function runCommand(
       const fingerprint = createHmac('sha256', runtime.settings.SESSION_SECRET)
         .update(command.route.name + JSON.stringify(input))
         .digest('base64url');
-      const receipt = await findReceipt(tx, actor.id, key);
+      tx.send(lockKey({ name: actor.id + key }));
+      const [receipt] = (await tx.db.executeQuery(findReceipt({ memberId: actor.id, key }))).rows;
       if (receipt?.fingerprint === fingerprint) return receipt.answer;
       if (receipt) throw new Problem(422, 'key_reused', 'This Idempotency-Key was used for another request.');
 
       const answer = await run(tx);
-      await tx.db
-        .insertInto('receipts')
-        .values({ memberId: actor.id, key, fingerprint, answer, at: now })
-        .execute();
+      tx.send(saveReceipt({ memberId: actor.id, key, fingerprint, answer, at: now }));
       return answer;
     },
   );

@@ -9,6 +9,7 @@ import type { Instant } from '@tam/core/time/instants';
 import { sql, type RawBuilder } from 'kysely';
 import type { Scope } from '../platform/context';
 import { instantText, listOf } from '../platform/database/sql';
+import { statement } from '../platform/database/statement';
 import { loadSchedules } from './load-schedules';
 
 type OnDates<Fact> = (NonNullable<Fact> & { date: LocalDate })[];
@@ -97,18 +98,39 @@ export interface Pass extends DateRange {
   recount: boolean;
 }
 
+/** `first` and `last` bound the pass, and the range holds its neighbours too. */
+interface Wanted extends DateRange, Pick<Pass, 'recount'> {
+  companyId: string;
+  memberIds: readonly string[];
+  first: LocalDate;
+  last: LocalDate;
+}
+
+const selectLedgers = statement(
+  ({ companyId, memberIds, first, last, from, to, recount }: Wanted) => sql<Omit<Ledger, 'schedule'>>`
+    with pass (first, last, before, after) as materialized (
+      select ${first}::date, ${last}::date, ${from}::date, ${to}::date
+    )
+    select ${LEDGER}, case when ${recount} then ${COUNTED_POINTS} else points end as points
+    from pass, members where id = any(${memberIds}) and "companyId" = ${companyId}
+  `,
+);
+
 /** One round trip, however many members there are. */
 export async function loadLedgers(scope: Scope, memberIds: readonly string[], pass: Pass): Promise<Ledger[]> {
   const around = withNeighbours(pass);
   const [schedules, { rows }] = await Promise.all([
     loadSchedules(scope, memberIds, around),
-    sql<Omit<Ledger, 'schedule'>>`
-      with pass (first, last, before, after) as materialized (
-        select ${pass.from}::date, ${pass.isLast ? 'infinity' : pass.to}::date, ${around.from}::date, ${around.to}::date
-      )
-      select ${LEDGER}, ${pass.recount ? COUNTED_POINTS : sql`points`} as points
-      from pass, members where id = any(${memberIds}) and "companyId" = ${scope.companyId}
-    `.execute(scope.db),
+    scope.db.executeQuery(
+      selectLedgers({
+        ...around,
+        companyId: scope.companyId,
+        memberIds,
+        first: pass.from,
+        last: pass.isLast ? 'infinity' : pass.to,
+        recount: pass.recount,
+      }),
+    ),
   ]);
   return rows.flatMap((row) => {
     const schedule = schedules.get(row.memberId);

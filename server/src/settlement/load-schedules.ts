@@ -1,14 +1,18 @@
 import { notFound } from '@tam/core/contract/problem';
 import type { Schedule } from '@tam/core/schedule/schedule';
 import type { DateRange } from '@tam/core/time/dates';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Scope } from '../platform/context';
 import { instantText, listOf } from '../platform/database/sql';
+import { statement } from '../platform/database/statement';
 
 type CompanyPart = Pick<Schedule, 'rules' | 'shifts' | 'holidays' | 'firstWorkplaceAt'>;
 type MemberPart = Omit<Schedule, keyof CompanyPart> & { id: string };
 
-const companyPart = (companyId: string, { from, to }: DateRange): RawBuilder<CompanyPart> => sql`
+type Wanted = DateRange & { companyId: string; ids: readonly string[] };
+
+const companyPart = statement(
+  ({ companyId, from, to }: Wanted) => sql<CompanyPart>`
   select
     ${listOf(sql`select "validFrom", rules from rule_versions where "companyId" = companies.id order by 1`)} as rules,
     ${listOf(sql`
@@ -19,13 +23,11 @@ const companyPart = (companyId: string, { from, to }: DateRange): RawBuilder<Com
     ${listOf(sql`
       select date, name from holidays where "companyId" = companies.id and date between ${from} and ${to}`)} as holidays,
     (select ${instantText(sql`min("createdAt")`)} from workplaces where "companyId" = companies.id) as "firstWorkplaceAt"
-  from companies where id = ${companyId}`;
+  from companies where id = ${companyId}`,
+);
 
-const memberParts = (
-  companyId: string,
-  ids: readonly string[],
-  { from, to }: DateRange,
-): RawBuilder<MemberPart> => sql`
+const memberParts = statement(
+  ({ companyId, ids, from, to }: Wanted) => sql<MemberPart>`
   select id, "joinedAt", "startDate", "endDate",
     ${listOf(sql`
       select ${instantText(sql`"leftAt"`)} as "leftAt", ${instantText(sql`"backAt"`)} as "backAt"
@@ -41,7 +43,8 @@ const memberParts = (
     ${listOf(sql`
       select type, start, "end", "halfStart", "halfEnd" from leave_requests
       where "memberId" = members.id and status = 'approved' and start <= ${to} and "end" >= ${from}`)} as leave
-  from unnest(${ids}::uuid[]) as id join members using (id) where "companyId" = ${companyId}`;
+  from unnest(${ids}::uuid[]) as id join members using (id) where "companyId" = ${companyId}`,
+);
 
 /** Each member's schedule, good for the dates in `range`. Two queries, however many members there are. */
 export async function loadSchedules(
@@ -49,9 +52,10 @@ export async function loadSchedules(
   memberIds: readonly string[],
   range: DateRange,
 ): Promise<Map<string, Schedule>> {
+  const wanted = { companyId, ids: memberIds, from: range.from, to: range.to };
   const [companies, members] = await Promise.all([
-    companyPart(companyId, range).execute(db),
-    memberParts(companyId, memberIds, range).execute(db),
+    db.executeQuery(companyPart(wanted)),
+    db.executeQuery(memberParts(wanted)),
   ]);
   const [company] = companies.rows;
   if (!company) throw notFound('company');

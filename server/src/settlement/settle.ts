@@ -39,7 +39,7 @@ function nextPass(backlog: Backlog, now: Instant, recount: boolean): Pass {
   return { from, to: isLast ? addDays(utcDate, OPEN_DAYS.ahead) : to, isLast, recount };
 }
 
-/** Settles the earliest stretch of the backlog, in one round trip to read and one to write, and gives what is left. */
+/** Settles the earliest stretch of the backlog, in one round trip, and gives what is left. */
 async function runPass(tx: Tx, backlog: Backlog, now: Instant, changed?: Changed): Promise<Backlog> {
   const pass = nextPass(backlog, now, changed !== undefined);
   const memberIds = [...backlog.keys()];
@@ -59,7 +59,7 @@ async function runPass(tx: Tx, backlog: Backlog, now: Instant, changed?: Changed
     const goesOn = moreChanged || replayed.affectsLaterDays;
     if (!pass.isLast) left.set(ledger.memberId, goesOn ? addDays(pass.to, 1) : replayed.progress.openFrom);
   }
-  await saveDifferences(tx, differences);
+  saveDifferences(tx, differences);
   announce(tx, differences, people);
   return left;
 }

@@ -7,25 +7,24 @@ import {
   type Precedents,
 } from '@tam/core/check-ins/warnings';
 import type { LocalDate } from '@tam/core/time/dates';
-import { addMinutes, DAY_MIN } from '@tam/core/time/instants';
 import { sql } from 'kysely';
 import type { Read } from '../../platform/context';
 import { instantText, listOf } from '../../platform/database/sql';
+import { onlyRow, statement } from '../../platform/database/statement';
 
 export interface Circumstances extends Precedents, CheckInPolicy {
   lockedThrough: LocalDate | null;
   workplaces: Site[];
 }
 
-/** All that a new check-in is judged against, in one query. */
-export function loadCircumstances(
-  { db, companyId, actor }: Read,
-  { at, deviceId }: Attempt,
-  photoHash: string,
-): Promise<Circumstances> {
+type Sought = Pick<Attempt, 'at' | 'deviceId'> & { companyId: string; memberId: string; photoHash: string };
+
+const SHARING = sql`make_interval(hours => ${sql.lit(SHARED_DEVICE_HOURS)})`;
+const HABIT = sql`make_interval(days => ${sql.lit(PHONE_HABIT_DAYS)})`;
+
+const selectCircumstances = statement(({ companyId, memberId, at, deviceId, photoHash }: Sought, db) => {
   const inCompany = sql`from check_ins where "companyId" = companies.id`;
-  const own = sql`from check_ins where "memberId" = ${actor.id}`;
-  const sharingMin = SHARED_DEVICE_HOURS * 60;
+  const own = sql`from check_ins where "memberId" = ${memberId}`;
   return db
     .selectFrom('companies')
     .where('id', '=', companyId)
@@ -38,17 +37,24 @@ export function loadCircumstances(
         where "companyId" = companies.id and "archivedAt" is null order by seq`).as('workplaces'),
       sql<boolean>`exists (select ${inCompany} and "photoHash" = ${photoHash})`.as('photoSeen'),
       sql<boolean>`exists (
-        select ${inCompany} and "deviceId" = ${deviceId} and "memberId" <> ${actor.id}
-        and at between ${addMinutes(at, -sharingMin)} and ${addMinutes(at, sharingMin)})`.as('deviceShared'),
+        select ${inCompany} and "deviceId" = ${deviceId} and "memberId" <> ${memberId}
+        and at between ${at}::timestamptz - ${SHARING} and ${at}::timestamptz + ${SHARING})`.as(
+        'deviceShared',
+      ),
       sql<boolean>`exists (select ${own} and "deviceId" = ${deviceId})`.as('deviceKnown'),
       sql<boolean>`exists (select ${own})`.as('hasCheckedIn'),
       sql<boolean>`exists (
-        select ${own} and client = 'phone' and at >= ${addMinutes(at, -PHONE_HABIT_DAYS * DAY_MIN)})`.as(
-        'usesPhone',
-      ),
+        select ${own} and client = 'phone' and at >= ${at}::timestamptz - ${HABIT})`.as('usesPhone'),
       sql<Precedents['previous']>`(
         select json_build_object('lat', lat, 'lng', lng, 'at', ${instantText(sql`at`)})
         ${own} and at <= ${at} order by at desc, seq desc limit 1)`.as('previous'),
-    ])
-    .executeTakeFirstOrThrow();
-}
+    ]);
+});
+
+/** All that a new check-in is judged against, in one query. */
+export const loadCircumstances = (
+  { db, companyId, actor }: Read,
+  { at, deviceId }: Attempt,
+  photoHash: string,
+): Promise<Circumstances> =>
+  onlyRow(db, selectCircumstances({ companyId, memberId: actor.id, at, deviceId, photoHash }));

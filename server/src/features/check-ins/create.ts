@@ -11,6 +11,7 @@ import { momentInWords } from '@tam/core/time/words';
 import { lockPerson, type Person } from '../../access/people';
 import { askedToReview, circleOf } from '../../access/review';
 import type { Write } from '../../platform/context';
+import { insertOf } from '../../platform/database/statement';
 import { loadCircumstances } from './circumstances';
 import { daysOf, mayBeLocked, settleAround } from './days';
 import { preparePhoto } from './prepare-photo';
@@ -72,8 +73,7 @@ export async function createCheckIn(
   const photoPath = `checkins/${companyId}/${attempt.id}.jpg`;
   const row = { ...attempt, ...nearest, ...verdict, companyId, warnings, photoPath, photoHash: photo.hash };
   // The row goes in first, so a reused id is refused before it can replace another check-in's photo.
-  await db.insertInto('check_ins').values(row).execute();
-  await settleAround(write, [row]);
+  await Promise.all([db.executeQuery(insertOf('check_ins', row)), settleAround(write, [row])]);
   await runtime.photos.write(photoPath, photo.jpeg);
 
   const checkIn = { ...row, reviewerId: null, decidedAt: null, decisionReason: null, selfApproved: false };

@@ -1,16 +1,18 @@
 import type { RecentCheckIn } from '@tam/core/check-ins/today';
-import { addMinutes } from '@tam/core/time/instants';
 import { sql, type AliasedRawBuilder } from 'kysely';
-import type { Read } from '../../platform/context';
 import { instantText, listOf } from '../../platform/database/sql';
+import type { TodayValues } from '../today/values';
 
 /** Reaches back to the start of any shift that can still be open or current. */
-const RECENT_MIN = 36 * 60;
+const RECENT = sql`interval '36 hours'`;
 
-export const checkInsToday = ({ actor, now }: Read): AliasedRawBuilder<RecentCheckIn[], 'checkIns'>[] => [
+export const checkInsToday = ({
+  memberId,
+  now,
+}: TodayValues): AliasedRawBuilder<RecentCheckIn[], 'checkIns'>[] => [
   listOf<RecentCheckIn>(sql`
     select id, type, ${instantText(sql`at`)} as at, status, reasons from (
       select * from check_ins
-      where "memberId" = ${actor.id} and at >= ${addMinutes(now, -RECENT_MIN)} order by at desc, seq desc limit 50
+      where "memberId" = ${memberId} and at >= ${now}::timestamptz - ${RECENT} order by at desc, seq desc limit 50
     ) as recent order by recent.at, seq`).as('checkIns'),
 ];

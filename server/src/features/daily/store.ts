@@ -15,7 +15,7 @@ export const PLANNED_TASKS = sql<PlannedTask[]>`${listOf(sql`
   from tasks where id = any(daily_plans."taskIds") order by array_position(daily_plans."taskIds", id)`)}`;
 
 export const plansOf = (
-  { db, companyId }: Scope,
+  { db, companyId }: Pick<Scope, 'db' | 'companyId'>,
   memberId: string,
 ): SelectQueryBuilder<Tables, 'daily_plans', DailyPlan & { updatedAt: Instant }> =>
   db

@@ -5,10 +5,11 @@ import { isOpen } from '@tam/core/tasks/moves';
 import { addDays, type LocalDate } from '@tam/core/time/dates';
 import { localDate } from '@tam/core/time/zones';
 import type { DailyPlan } from '@tam/core/daily/entities';
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import { lockedThrough } from '../../access/month-lock';
 import { loadPerson } from '../../access/people';
 import type { Write } from '../../platform/context';
+import { statement } from '../../platform/database/statement';
 import { loadSchedule } from '../../settlement/load-schedules';
 import { plansOf, routineChanged } from './store';
 
@@ -16,11 +17,20 @@ import { plansOf, routineChanged } from './store';
 const earliestOpenDate = ({ actedAt, actor }: Write): LocalDate =>
   addDays(localDate(actedAt, actor.timezone), -2);
 
-const recentPlansWith = (write: Write, memberId: string, taskIds: readonly string[]): Promise<DailyPlan[]> =>
-  plansOf(write, memberId)
-    .where('date', '>=', earliestOpenDate(write))
-    .where('taskIds', '&&', sql<string[]>`${taskIds}`)
-    .execute();
+const selectPlansWith = statement(
+  ({ companyId, memberId, from, taskId }: Record<'companyId' | 'memberId' | 'from' | 'taskId', string>, db) =>
+    plansOf({ db, companyId }, memberId)
+      .where('date', '>=', from)
+      .where(sql<SqlBool>`${taskId} = any("taskIds")`),
+);
+
+/** Those of a member's plans that hold a task and whose day may still be open. */
+export async function recentPlansWith(write: Write, memberId: string, taskId: string): Promise<DailyPlan[]> {
+  const { db, companyId } = write;
+  return (
+    await db.executeQuery(selectPlansWith({ companyId, memberId, from: earliestOpenDate(write), taskId }))
+  ).rows;
+}
 
 /**
  * Follows the cancelling or reassigning of a task, or with `postponedTo` its move to a later date.
@@ -32,7 +42,7 @@ export async function excusePlannedTask(
   postponedTo?: LocalDate,
 ): Promise<void> {
   if (task.assigneeId === write.actor.id || !isOpen(task)) return;
-  for (const { id, date, excusedTaskIds } of await recentPlansWith(write, task.assigneeId, [task.id])) {
+  for (const { id, date, excusedTaskIds } of await recentPlansWith(write, task.assigneeId, task.id)) {
     if (excusedTaskIds.includes(task.id) || (postponedTo && postponedTo <= date)) continue;
     const [person, schedule, locked] = await Promise.all([
       loadPerson(write, task.assigneeId),
@@ -52,11 +62,12 @@ export async function excusePlannedTask(
 /** Follows a completion. Encouragement comes once a day, when it leaves exactly one planned task. */
 export async function encourageIfOneLeft(
   write: Write,
-  memberId: string,
-  completedTaskIds: readonly string[],
+  completedId: string,
+  plansWithIt: DailyPlan[],
 ): Promise<void> {
-  for (const plan of await recentPlansWith(write, memberId, completedTaskIds)) {
-    const [last, ...others] = tasksLeft(plan);
+  const memberId = write.actor.id;
+  for (const plan of plansWithIt) {
+    const [last, ...others] = tasksLeft(plan).filter(({ id }) => id !== completedId);
     if (!last || others.length > 0) continue;
     const schedule = await loadSchedule(write, memberId, { from: addDays(write.today, -2), to: write.today });
     const isCurrent = workDateAt(schedule, write.now) === plan.date;

@@ -1,16 +1,15 @@
 import type { DailyToday } from '@tam/core/daily/today';
-import { addDays } from '@tam/core/time/dates';
 import { sql, type AliasedRawBuilder } from 'kysely';
-import type { Read } from '../../platform/context';
 import { instantText, listOf } from '../../platform/database/sql';
+import type { TodayValues } from '../today/values';
 import { PLANNED_TASKS } from './store';
 
 type Fragment = { [Name in keyof DailyToday]: AliasedRawBuilder<DailyToday[Name], Name> }[keyof DailyToday];
 
 const SUBMISSION = sql`id, "memberId", date, late, ${instantText(sql`"submittedAt"`)} as "submittedAt"`;
 
-export function dailyToday({ actor, today }: Read): Fragment[] {
-  const recent = sql`"memberId" = ${actor.id} and date >= ${addDays(today, -1)}`;
+export function dailyToday({ memberId, today }: TodayValues): Fragment[] {
+  const recent = sql`"memberId" = ${memberId} and date >= ${today}::date - 1`;
   return [
     listOf<DailyToday['plans'][number]>(sql`
       select ${SUBMISSION}, "taskIds", "excusedTaskIds", ${PLANNED_TASKS} as tasks
@@ -19,7 +18,7 @@ export function dailyToday({ actor, today }: Read): Fragment[] {
       select ${SUBMISSION}, items, "afterClose" from daily_reports where ${recent}`).as('reports'),
     listOf<DailyToday['excusedDays'][number]>(sql`
       select date, reason from excused_days where ${recent}`).as('excusedDays'),
-    sql<number>`(select "currentStreak" from members where id = ${actor.id})`.as('streak'),
+    sql<number>`(select "currentStreak" from members where id = ${memberId})`.as('streak'),
     sql<DailyToday['newBadge']>`(
       select json_build_object('id', id, 'streakLength', "streakLength", 'points', points)
       from rewards where ${recent} and kind = 'streak_badge' order by date desc limit 1)`.as('newBadge'),

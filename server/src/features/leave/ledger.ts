@@ -6,6 +6,7 @@ import { localDate } from '@tam/core/time/zones';
 import { sql, type RawBuilder } from 'kysely';
 import type { Read } from '../../platform/context';
 import { listOf } from '../../platform/database/sql';
+import { statement } from '../../platform/database/statement';
 
 type LedgerRow = Omit<LeaveLedger, 'firstYear'> & { id: string; joinedAt: Instant; startDate: LocalDate };
 
@@ -27,17 +28,21 @@ const ledgerColumns = sql`
   ${annualDays('approved')} as taken,
   ${annualDays('pending')} as pending`;
 
+const selectLedgers = statement(
+  ({ companyId, ids }: { companyId: string; ids: string[] }) => sql<LedgerRow>`
+    select ${ledgerColumns}
+    from unnest(${ids}::uuid[]) as wanted (id)
+    join members on members.id = wanted.id join companies on companies.id = members."companyId"
+    where companies.id = ${companyId}
+  `,
+);
+
 /** Loads any number of ledgers in one query, and looks one up. A member of another company is a 404. */
 export async function loadLedgers(
   { db, companyId, actor }: Read,
   memberIds: readonly string[],
 ): Promise<(memberId: string) => LeaveLedger> {
-  const { rows } = await sql<LedgerRow>`
-    select ${ledgerColumns}
-    from unnest(${[...new Set(memberIds)]}::uuid[]) as wanted (id)
-    join members on members.id = wanted.id join companies on companies.id = members."companyId"
-    where companies.id = ${companyId}
-  `.execute(db);
+  const { rows } = await db.executeQuery(selectLedgers({ companyId, ids: [...new Set(memberIds)] }));
   const byId = new Map(rows.map((row) => [row.id, row]));
   return (memberId) => {
     const row = byId.get(memberId);

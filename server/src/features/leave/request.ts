@@ -11,9 +11,21 @@ import { assertMonthOpen } from '../../access/month-lock';
 import { lockPerson, type Person } from '../../access/people';
 import { askedToReview, assertCanSee, circleOf } from '../../access/review';
 import type { Write } from '../../platform/context';
+import { insertOf } from '../../platform/database/statement';
 import { loadSchedule } from '../../settlement/load-schedules';
 import { loadBooked } from './booked';
 import { loadLedger } from './ledger';
+
+const UNDECIDED = {
+  status: 'pending',
+  approverId: null,
+  decidedAt: null,
+  decisionReason: null,
+  selfApproved: false,
+  cancelledBy: null,
+  cancelledAt: null,
+  cancelReason: null,
+} as const;
 
 function announce(write: Write, person: Person, request: LeaveRequest): void {
   const about = { refId: request.id, body: `${spanInWords(request)}, ${counted(request.days, 'day')}` };
@@ -51,23 +63,24 @@ export async function requestLeave(
   const problem = requestProblem(span, count, booked, ledger);
   if (problem) throw problem;
 
-  const request = await write.db
-    .insertInto('leave_requests')
-    .values({
-      ...span,
-      id: input.id ?? randomUUID(),
+  const request = {
+    ...span,
+    id: input.id ?? randomUUID(),
+    memberId,
+    type,
+    days: count.days,
+    reason: input.reason ?? '',
+    authorId: write.actor.id,
+    createdAt: write.actedAt,
+    ...UNDECIDED,
+  };
+  write.send(
+    insertOf('leave_requests', {
+      ...request,
       companyId: write.companyId,
-      memberId,
-      type,
-      days: count.days,
       charges: JSON.stringify(count.charges),
-      reason: input.reason ?? '',
-      status: 'pending',
-      authorId: write.actor.id,
-      createdAt: write.actedAt,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+    }),
+  );
   announce(write, person, request);
   return request;
 }

@@ -1,9 +1,9 @@
 import { MOST_UNREAD_COUNTED } from '@tam/core/notifications/today';
 import { sql, type AliasedRawBuilder } from 'kysely';
-import type { Read } from '../../platform/context';
+import type { TodayValues } from '../today/values';
 
-export const notificationsToday = ({ actor }: Read): AliasedRawBuilder<number, 'unread'>[] => [
+export const notificationsToday = ({ memberId }: TodayValues): AliasedRawBuilder<number, 'unread'>[] => [
   sql<number>`(select count(*) from (
-    select from notifications where "memberId" = ${actor.id} and not read limit ${sql.lit(MOST_UNREAD_COUNTED)}
+    select from notifications where "memberId" = ${memberId} and not read limit ${sql.lit(MOST_UNREAD_COUNTED)}
   ) as unread)`.as('unread'),
 ];

@@ -8,14 +8,32 @@ import type { Read } from '../../platform/context';
 import { reportedPeople } from './people';
 import { sheetOfFields, toCsv } from './sheets';
 
+type Sums = [string, string, number, number, number, number, number];
+
+function rowOf([
+  memberId,
+  name,
+  daysPresent,
+  daysLate,
+  daysAbsent,
+  leaveDays,
+  workedMin,
+]: Sums): AttendanceRow {
+  return { memberId, name, daysPresent, daysLate, daysAbsent, leaveDays, workedHours: toHours(workedMin) };
+}
+
 export async function getAttendanceReport(
   read: Read,
   query: ReportQuery,
 ): Promise<{ items: AttendanceRow[] }> {
-  const { rows } = await sql<Omit<AttendanceRow, 'workedHours'> & { workedMin: number }>`
-    select * from ${await reportedPeople(read, query)} order by name, "memberId"
+  // Many short rows arrive several times faster as one JSON value.
+  const { rows } = await sql<{ everyone: Sums[] | null }>`
+    select json_agg(
+      json_build_array("memberId", name, "daysPresent", "daysLate", "daysAbsent", "leaveDays", "workedMin")
+    ) as everyone
+    from (select * from ${await reportedPeople(read, query)} order by name, "memberId") as sorted
   `.execute(read.db);
-  return { items: rows.map((row) => Object.assign(row, { workedHours: toHours(row.workedMin) })) };
+  return { items: rows[0]?.everyone?.map(rowOf) ?? [] };
 }
 
 export async function exportAttendanceReport(read: Read, query: ReportQuery): Promise<FileAnswer> {

@@ -21,7 +21,7 @@ export async function cancelTask(write: Write, { id, reason, hide }: Cancellatio
 
   const uncounted = { ...before, countedOn: null, deletedAt: hide ? write.actedAt : null };
   const change = applyMove(uncounted, { to: 'cancelled', reason }, actOf(write));
-  await storeChanged(write, [change]);
+  storeChanged(write, [change]);
   await excusePlannedTask(write, before);
   write.hint('tasks', id, audienceOf(before, people));
   if (isOpen(before)) {

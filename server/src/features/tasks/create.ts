@@ -23,7 +23,7 @@ async function handOut(tx: Tx, creatorId: string, changes: TaskChange[]): Promis
   const assigneeIds = new Set(changes.map(({ task }) => task.assigneeId));
   const people = await loadPeople(tx, [creatorId, ...assigneeIds]);
   for (const id of assigneeIds) assertAssignable(people(id));
-  await storeNew(tx, changes);
+  storeNew(tx, changes);
 
   const pushed = new Set<string>();
   for (const { task } of changes) {

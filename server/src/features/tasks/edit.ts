@@ -54,7 +54,7 @@ export async function updateTask(
     const body = `${write.actor.name} moved it to ${dateInWords(task.dueDate)}.`;
     write.notify(changedNotice(task, 'New due date', body));
   }
-  await storeChanged(write, [{ task, events }]);
+  storeChanged(write, [{ task, events }]);
   if (task.assigneeId !== before.assigneeId) await excusePlannedTask(write, before);
   else if (task.dueDate > before.dueDate) await excusePlannedTask(write, before, task.dueDate);
 

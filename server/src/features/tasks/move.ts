@@ -7,8 +7,7 @@ import { localDate } from '@tam/core/time/zones';
 import { loadPerson, lockPeople, type People } from '../../access/people';
 import { assertAssignee, audienceOf } from '../../access/tasks';
 import type { Write } from '../../platform/context';
-import { anyOf } from '../../platform/database/sql';
-import { encourageIfOneLeft } from '../daily/task-hooks';
+import { encourageIfOneLeft, recentPlansWith } from '../daily/task-hooks';
 import { cancelTask } from './cancel';
 import { noticeAbout } from './notices';
 import { actOf, findTask, findTasks, storeChanged, type TaskRow } from './store';
@@ -24,9 +23,9 @@ function moved(write: Write, task: TaskRow, move: Omit<Move, 'id'>): TaskChange<
   return applyMove({ ...task, completedOn, countedOn }, move, actOf(write));
 }
 
-function storeMoves(write: Write, changes: TaskChange<TaskRow>[], people: People): Promise<void> {
+function storeMoves(write: Write, changes: TaskChange<TaskRow>[], people: People): void {
   for (const { task } of changes) write.hint('tasks', task.id, audienceOf(task, people));
-  return storeChanged(write, changes);
+  storeChanged(write, changes);
 }
 
 /** Whoever holds the creator's rights has to find someone else. */
@@ -51,29 +50,28 @@ export async function moveOwnTasks(
   to: Extract<TaskStatus, 'accepted' | 'done'>,
 ): Promise<Task[]> {
   if (taskIds.length === 0) return [];
-  const [people, tasks] = await Promise.all([
-    lockPeople(write, [write.actor.id]),
-    findTasks(write, anyOf(taskIds)),
-  ]);
+  const [people, tasks] = await Promise.all([lockPeople(write, [write.actor.id]), findTasks(write, taskIds)]);
   const changes = tasks
     .filter((task) => task.assigneeId === write.actor.id && stepsTo(task, to).length > 0)
     .map((task) => moved(write, task, { to }));
-  await storeMoves(write, changes, people);
+  storeMoves(write, changes, people);
   return changes.map(({ task }) => task);
 }
 
 export async function moveTask(write: Write, move: Move): Promise<Task> {
   if (move.to === 'cancelled') return cancelTask(write, move);
   const { actor } = write;
-  const [people, before] = await Promise.all([lockPeople(write, [actor.id]), findTask(write, move.id)]);
+  const [people, before, plans] = await Promise.all([
+    lockPeople(write, [actor.id]),
+    findTask(write, move.id),
+    move.to === 'done' ? recentPlansWith(write, actor.id, move.id) : [],
+  ]);
   assertAssignee(actor, before);
   if (before.status === move.to) return before;
 
   const change = moved(write, before, move);
-  await Promise.all([
-    storeMoves(write, [change], people),
-    move.to === 'done' && encourageIfOneLeft(write, actor.id, [move.id]),
-  ]);
+  storeMoves(write, [change], people);
+  if (move.to === 'done') await encourageIfOneLeft(write, move.id, plans);
   if (move.to === 'declined') await tellOfDecline(write, change.task);
   return change.task;
 }

@@ -6,6 +6,7 @@ import {
   PostgresQueryCompiler,
   type CompiledQuery,
   type DatabaseConnection,
+  type Driver,
   type QueryResult,
 } from 'kysely';
 import type pg from 'pg';
@@ -24,9 +25,11 @@ function nameOf({ sql, parameters }: CompiledQuery): string | undefined {
   return statementNames.get(sql);
 }
 
+type Send = (query: pg.QueryConfig) => Promise<pg.QueryResult>;
+
 /** Kysely's own driver neither prepares statements nor lets a transaction send several in one round trip. */
 class PreparingDriver extends DummyDriver implements DatabaseConnection {
-  constructor(private readonly client: pg.Pool | pg.PoolClient) {
+  constructor(private readonly send: Send) {
     super();
   }
 
@@ -44,17 +47,39 @@ class PreparingDriver extends DummyDriver implements DatabaseConnection {
 
   async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
     const values = query.parameters as unknown[];
-    const { rows, rowCount } = await this.client.query({ name: nameOf(query), text: query.sql, values });
+    const { rows, rowCount, command } = await this.send({ name: nameOf(query), text: query.sql, values });
+    // This is how PostgreSQL answers the commit of a transaction that has already failed.
+    if (command === 'ROLLBACK') throw new Error('A statement failed unnoticed, so nothing was committed.');
     return { rows: rows as Row[], numAffectedRows: BigInt(rowCount ?? 0) };
   }
 }
 
-export const kyselyOver = (client: pg.Pool | pg.PoolClient): Kysely<Tables> =>
+const kyselyOn = (driver: Driver): Kysely<Tables> =>
   new Kysely<Tables>({
     dialect: {
       createAdapter: () => new PostgresAdapter(),
-      createDriver: () => new PreparingDriver(client),
+      createDriver: () => driver,
       createIntrospector: (db) => new PostgresIntrospector(db),
       createQueryCompiler: () => new PostgresQueryCompiler(),
     },
   });
+
+/** Builds queries, and runs none. */
+export const offline = kyselyOn(new DummyDriver());
+
+export const kyselyOverPool = (pool: pg.Pool): Kysely<Tables> =>
+  kyselyOn(new PreparingDriver((query) => pool.query(query)));
+
+/** Statements that start together leave in one packet, since a write to the socket costs more than most of them. */
+export function kyselyOverClient(client: pg.PoolClient): Kysely<Tables> {
+  const { stream } = client.connection;
+  return kyselyOn(
+    new PreparingDriver((query) => {
+      if (!stream.writableCorked) {
+        stream.cork();
+        process.nextTick(() => stream.uncork());
+      }
+      return client.query(query);
+    }),
+  );
+}

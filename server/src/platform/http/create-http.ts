@@ -1,15 +1,19 @@
-import helmet from '@fastify/helmet';
+import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { SERVER_TIME_HEADER } from '@tam/core/contract/action-time';
 import { notFound } from '@tam/core/contract/problem';
 import fastify, { LogController, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { Parts } from '../context';
 import { sendProblem } from './problems';
 import { compileValidator } from './schemas';
 
 const BODY_LIMIT_BYTES = 256 * 1024;
+
+/** Below this, compressing an answer costs the server more than all else that it does for it. */
+const COMPRESSED_FROM_BYTES = 32 * 1024;
 
 const CONTENT_POLICY = {
   defaultSrc: ["'self'"],
@@ -52,7 +56,20 @@ export async function createHttp({ settings, clock }: Parts): Promise<FastifyIns
     done();
   });
 
-  await http.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY } });
+  // Fastify's plugin for helmet would build this anew for each request.
+  const setSecurityHeaders = helmet({
+    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+  });
+  http.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
+
+  await http.register(compress, {
+    threshold: COMPRESSED_FROM_BYTES,
+    encodings: ['gzip'],
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
   await http.register(websocket, { options: { maxPayload: 4096 } });
   await http.register(swagger, {
     openapi: {
