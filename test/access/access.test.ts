@@ -82,6 +82,14 @@ test.for(['manager', 'admin'])('becoming %s does not make a member their own rev
   }
 });
 
+test('nothing is public but signing in, and no route stands outside the contract', async () => {
+  const { paths } = await world.server.nobody.get('/openapi.json');
+  const open = Object.keys(paths).filter((path) =>
+    Object.values<{ security?: unknown[] }>(paths[path]).some(({ security }) => !security?.length),
+  );
+  expect(open.filter((path) => !path.startsWith('/auth/')).sort()).toEqual(['/health', '/openapi.json']);
+});
+
 test('the token is checked before the input', async () => {
   for (const { route, input } of world.rows.filter(({ allowed }) => !allowed.includes('nobody'))) {
     const nonsense = Object.fromEntries(Object.keys(input).map((key) => [key, 'nonsense']));
@@ -143,4 +151,14 @@ test('the hints of every write reach only those who may see what changed', async
         .toEqual([]);
     }
   }
+});
+
+test('an open socket stops hearing of a member who has moved to another manager', async () => {
+  const { admin, owner, otherManager, task } = world.ours;
+  const heard = await hintsDuring(async () => {
+    await admin.patch(`/members/${owner.id}`, { managerId: otherManager.id });
+    await owner.post(`/tasks/${task}/moves`, { to: 'done' });
+  });
+  const told = heard.filter(({ hints }) => hints.some(({ id }) => id === task));
+  expect(told.map(({ listener }) => listener)).toEqual(['owner', 'admin', 'otherManager']);
 });

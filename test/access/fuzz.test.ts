@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { LIVE_PATH } from '@tam/core/contract/live';
 import { problemDocument } from '@tam/core/contract/problem';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import WebSocket from 'ws';
 import { waited } from '../api/caller';
 import type { Expectation } from './expectations';
 import { fieldsOf, ROUTES, valueAt, withValue, type Input } from './fields';
@@ -90,6 +93,16 @@ test('no header gets a 500', async () => {
       await attempt(row, (valid) => valid, { headers });
     }
   }
+});
+
+test('a socket that greets with nonsense is closed, and the server carries on', async () => {
+  for (const greeting of [...BODIES, '{"token":7}', '{"token":"\\u0000"}']) {
+    const socket = new WebSocket(world.server.url.replace('http', 'ws') + LIVE_PATH);
+    await once(socket, 'open');
+    socket.send(greeting);
+    await once(socket, 'close');
+  }
+  expect((await world.server.nobody.send('GET', '/health')).status).toBe(200);
 });
 
 /** A row's request with up to four of its fields changed. */

@@ -4,20 +4,33 @@ import type { Company } from './company';
 import { CIRCLE, MEMBERS, type Caller } from './who';
 import type { World } from './world';
 
-const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+const MANAGER_OF = { owner: 'manager', manager: 'otherManager', colleague: 'otherManager' };
 
-/** Colleagues see each other's name and role, and that someone is off, never why. */
+/** Colleagues see each other's name and place in the company, and that someone is off, never why. */
 const OPEN_FIELDS = [
   ...['id', 'memberId', 'name', 'role', 'managerId', 'active'],
   ...['date', 'dates', 'part', 'start', 'end', 'halfStart', 'halfEnd'],
 ];
 
-/** Every id in the database, so that a new table is covered without being named here. */
+/** Every row of the database, so that a new table is covered without being named here. */
 async function storedRows({ server: { db } }: World): Promise<Record<string, string>[]> {
   const tables = (await db.introspection.getTables()).filter(({ schema }) => schema === 'public');
   const selects = tables.map(({ name }) => sql`select to_jsonb(t) as row from ${sql.table(name)} t`);
   const { rows } = await sql<{ row: never }>`${sql.join(selects, sql` union all `)}`.execute(db);
   return rows.map(({ row }) => row);
+}
+
+/** Who may know that a stored row exists. */
+function readersOf(row: Record<string, string>, company: Company): readonly Caller[] {
+  const callerWith = (id: string) => MEMBERS.filter((caller) => company[caller].id === id);
+  const circleOf = (id: string): Caller[] => [
+    'admin',
+    ...callerWith(id).flatMap((caller) => [caller, MANAGER_OF[caller]]),
+  ];
+  const isNotification = 'read' in row;
+  if (isNotification) return callerWith(row.memberId);
+  if (row.source === 'personal') return [...callerWith(row.creatorId), ...circleOf(row.assigneeId)];
+  return row.memberId ? circleOf(row.memberId) : MEMBERS;
 }
 
 function objectsIn(value: unknown): Record<string, unknown>[] {
@@ -34,9 +47,7 @@ export async function leakFinder(world: World) {
 
   for (const row of await storedRows(world)) {
     const company = [ours, theirs].find(({ id }) => id === (row.companyId ?? row.id));
-    const isOwners = row.memberId === ours.owner.id || row.source === 'personal';
-    if (company && String(row.id).match(UUID))
-      keep(company, row.id, JSON.stringify(row), isOwners ? CIRCLE : MEMBERS);
+    if (company && row.id) keep(company, row.id, JSON.stringify(row), readersOf(row, ours));
     if (row.passwordHash) secrets.set(row.passwordHash, { what: 'a password hash', readers: [] });
   }
   for (const company of [ours, theirs]) {
@@ -44,7 +55,6 @@ export async function leakFinder(world: World) {
     keep(company, company.owner.email, 'an e-mail address', CIRCLE);
     keep(company, company.ownerName, 'a name', MEMBERS);
     keep(company, company.inviteCode, 'the invite code', ['admin']);
-    keep(company, company.notification, 'a notification', ['owner']);
     secrets.set(company.owner.token, { what: 'a token', readers: [] });
   }
 

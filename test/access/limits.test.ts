@@ -1,3 +1,4 @@
+import { contract } from '@tam/core/contract';
 import { expect, test } from 'vitest';
 import { fieldsOf, ROUTES, valueAt, withValue, type Schema } from './fields';
 import { useWorld, withFreshId } from './world';
@@ -66,9 +67,33 @@ test('a date range of a hundred years is refused', async () => {
   }
 });
 
+test('a list of dates that spans a hundred years is refused', async () => {
+  const holidays = ['2000-01-01', '2099-12-31'].map((date) => ({ date, name: 'Jubilee' }));
+  expect((await world.call('admin', contract.importHolidays, { holidays })).statusCode).toBe(400);
+});
+
 test('a body past its limit is refused as too large', async () => {
   for (const { route, input, actor } of world.rows.filter((row) => row.route.method !== 'GET')) {
     const payload = '{}'.padEnd((route.bodyLimit ?? USUAL_BODY_BYTES) + 1);
     expect.soft((await world.call(actor, route, input, { payload })).statusCode, route.name).toBe(413);
   }
+});
+
+test('every list, read one item a page, gives the same items as one page does', async () => {
+  for (const { route, input, actor } of world.rows.filter((row) => row.route.query?.shape.cursor)) {
+    const pageOf = async (paging: object) => (await world.call(actor, route, { ...input, ...paging })).json();
+    const pages = [await pageOf({ limit: 1 })];
+    while (pages.at(-1).nextCursor) pages.push(await pageOf({ limit: 1, cursor: pages.at(-1).nextCursor }));
+    expect
+      .soft(
+        pages.flatMap(({ items }) => items),
+        route.name,
+      )
+      .toEqual((await pageOf({ limit: 200 })).items);
+  }
+});
+
+test('the room for a photo cannot be filled with brackets', async () => {
+  const payload = '['.repeat(1_000_000) + ']'.repeat(1_000_000);
+  expect((await world.call('owner', contract.createCheckIn, {}, { payload })).statusCode).toBe(413);
 });

@@ -89,7 +89,11 @@ export function table(the: Company): Record<keyof Contract, Rule | Rule[]> {
     createTask: [undefined, the.project].map((sourceId) =>
       members({ id: the.task, title: name, assigneeId: memberId, sourceId }),
     ),
-    getTask: [circle({ id: the.task }), members({ id: the.projectTask })],
+    getTask: [
+      circle({ id: the.task }),
+      only('owner', 'colleague', 'otherManager', 'admin')({ id: the.delegatedTask }),
+      members({ id: the.projectTask }),
+    ],
     updateTask: [
       owner({ id: the.task, title: name }),
       owner({ id: the.projectTask, source: 'meeting', sourceId: the.meeting }),

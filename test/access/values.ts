@@ -52,8 +52,9 @@ const FORMS: Record<string, Values> = {
 function textValues({ name, schema: { format, pattern = '$.', maxLength = 10 } }: Field): Values {
   const form = FORMS[format ?? (new RegExp(pattern).test('09:00') ? 'time' : name)];
   const longest = Math.min(maxLength, 100_000);
-  // The second letter becomes eighteen when it is normalised.
-  const long = ['x', '\ufdfa'].map((letter) => letter.repeat(longest));
+  const emoji = '🍞'.repeat(Math.floor((longest - 1) / 2));
+  // The first grows eighteenfold when normalised. Wherever the others are cut short, one splits a surrogate pair.
+  const long = ['\ufdfa'.repeat(longest), emoji, `x${emoji}`];
   const { extreme, bad } = form ?? { extreme: [...ODD_TEXT, ...long], bad: ['x'.repeat(longest + 1)] };
   return { extreme, bad: [...bad, ...BAD_TEXT] };
 }

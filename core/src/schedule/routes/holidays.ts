@@ -2,10 +2,25 @@ import { z } from 'zod';
 import * as input from '../../contract/input';
 import * as output from '../../contract/output';
 import { routes } from '../../contract/route';
+import { yearOf } from '../../time/dates';
 import { holiday, holidaySuggestion } from '../entities';
 import { CHANGES } from './changes';
 
 const holidayFields = z.object({ date: input.date, name: input.name });
+
+const holidayList = input
+  .list(holidayFields, 200)
+  .min(1, 'Choose at least one holiday.')
+  .refine(
+    (holidays) => {
+      const years = holidays.map(({ date }) => yearOf(date));
+      return Math.max(...years) - Math.min(...years) < 3;
+    },
+    {
+      error: 'Add the holidays of at most three years in a row at a time.',
+      when: ({ issues }) => issues.length === 0,
+    },
+  );
 
 /** A country, a state in it and a region in that, such as `DE`, `DE.BY` or `DE.BY.A`. */
 const place = input.requiredText(60, 'Pick a country.');
@@ -52,7 +67,7 @@ export const holidayRoutes = routes({
     summary: 'Add several holidays, skipping the dates that have one. Gives those that were added',
     role: 'admin',
     topics: CHANGES,
-    body: z.object({ holidays: input.list(holidayFields, 200).min(1, 'Choose at least one holiday.') }),
+    body: z.object({ holidays: holidayList }),
     output: z.object({ items: z.array(holiday) }),
   },
   listHolidayPlaces: {

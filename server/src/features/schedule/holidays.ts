@@ -53,7 +53,10 @@ async function datesChanged(write: Write, changed: Holiday[], title: string, bod
   if (!first) return;
   await assertMonthOpen(write, first.date);
   tell(write, await activeMemberIds(write), { refId: first.id, title, body });
-  await scheduleChanged(write, 'everyone', { from: first.date, to: (others.at(-1) ?? first).date });
+  const [from, to] = [first.date, (others.at(-1) ?? first).date];
+  // A holiday can move by years, and the days between its two dates have not changed.
+  const ranges = changed.length === 2 ? [from, to].map((date) => ({ from: date, to: date })) : [{ from, to }];
+  for (const dates of ranges) await scheduleChanged(write, 'everyone', dates);
 }
 
 async function holidaysAdded(write: Write, added: Holiday[]): Promise<void> {

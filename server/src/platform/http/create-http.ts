@@ -3,7 +3,7 @@ import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { SERVER_TIME_HEADER } from '@tam/core/contract/action-time';
 import { notFound } from '@tam/core/contract/problem';
-import fastify, { LogController, type FastifyInstance } from 'fastify';
+import fastify, { errorCodes, LogController, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 import type { Parts } from '../context';
@@ -11,6 +11,12 @@ import { sendProblem } from './problems';
 import { compileValidator } from './schemas';
 
 const BODY_LIMIT_BYTES = 256 * 1024;
+const MOST_VALUES_IN_LARGE_BODY = 1000;
+
+/** Only a photo, which is one value, needs more room. Parsing megabytes of brackets would hold up everyone. */
+const hasTooManyValues = (json: string): boolean =>
+  json.length > BODY_LIMIT_BYTES &&
+  json.split(/[[{,]/, MOST_VALUES_IN_LARGE_BODY).length === MOST_VALUES_IN_LARGE_BODY;
 
 /** Below this, compressing an answer costs the server more than all else that it does for it. */
 const COMPRESSED_FROM_BYTES = 32 * 1024;
@@ -40,7 +46,8 @@ export async function createHttp({ settings, clock }: Parts): Promise<FastifyIns
 
   const parseJson = http.getDefaultJsonParser('error', 'error');
   http.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
-    void parseJson(request, body || '{}', done);
+    if (hasTooManyValues(body)) done(new errorCodes.FST_ERR_CTP_BODY_TOO_LARGE());
+    else void parseJson(request, body || '{}', done);
   });
   http.setValidatorCompiler(compileValidator);
   http.setSerializerCompiler(() => JSON.stringify);
