@@ -1,5 +1,6 @@
 import { lazy } from 'react';
 import type { Screens } from '../../navigation/screens';
+import MeScreen from './me-screen';
 import { SignInScreen } from './sign-in-screen';
 
 export const signedOutScreens = {
@@ -9,7 +10,7 @@ export const signedOutScreens = {
 } as const satisfies Screens;
 
 export const meTab = {
-  Me: { path: 'me', component: lazy(() => import('./me-screen')) },
+  Me: { path: 'me', component: MeScreen },
 } as const satisfies Screens;
 
 export const accountScreens = {

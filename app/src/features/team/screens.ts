@@ -1,8 +1,9 @@
 import { lazy } from 'react';
 import type { Screens } from '../../navigation/screens';
+import TeamScreen from './team-screen';
 
 export const teamTab = {
-  Team: { path: 'team', component: lazy(() => import('./team-screen')), role: 'manager' },
+  Team: { path: 'team', component: TeamScreen, role: 'manager' },
 } as const satisfies Screens;
 
 export const teamScreens = {
