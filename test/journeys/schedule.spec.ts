@@ -53,7 +53,7 @@ test('an admin adds a night shift, sees its deadlines, and puts someone on it', 
   await expect(seen(page, 'Changes apply from tomorrow')).toBeVisible();
   await button(page, 'Assign someone').click();
   await button(page, 'Assign').click();
-  await expect(seen(page, 'Pick a person.')).toBeVisible();
+  await expect(seen(page, 'Pick one.')).toBeVisible();
   await button(page, 'Person: Choose').click();
   await button(page, 'Anna Baker').click();
   await button(page, 'Assign').click();

@@ -25,15 +25,25 @@ export const name = requiredText(100, 'Enter a name.');
 export const reason = requiredText(500, 'Give a reason.');
 export const optionalReason = text(500).nullish();
 
-export const id = z.guid('Must be a UUID.').toLowerCase();
+/** A picker can only be left empty, so a format is named only to the program that got it wrong. */
+const picked = (whenEmpty: string, whenMalformed: string): { error: z.core.$ZodErrorMap } => ({
+  error: ({ input }) => (input === undefined || input === null ? whenEmpty : whenMalformed),
+});
 
-export const date = z.iso.date('Pick a real date (YYYY-MM-DD).').refine(inCentury, IN_CENTURY);
+export const id = z.guid(picked('Pick one.', 'Must be a UUID.')).toLowerCase();
+
+export const date = z.iso
+  .date(picked('Pick a date.', 'Must be a real date (YYYY-MM-DD).'))
+  .refine(inCentury, IN_CENTURY);
 
 export const month = z
   .string('Pick a month (YYYY-MM).')
   .regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'Pick a month from 2000 to 2099 (YYYY-MM).');
 
-export const time = z.iso.time({ precision: -1, error: 'Pick a time of day (HH:mm).' });
+export const time = z.iso.time({
+  precision: -1,
+  ...picked('Pick a time.', 'Must be a time of day (HH:mm).'),
+});
 
 export const instant = z.iso
   .datetime({

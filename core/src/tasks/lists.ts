@@ -1,10 +1,11 @@
 import type { RequestOf } from '../contract/route';
+import { searchWords } from '../text/search';
 import type { LocalDate } from '../time/dates';
 import { localDate } from '../time/zones';
 import type { taskRoutes } from './contract';
 import { PRIORITIES, type Task, type TaskStatus } from './entities';
 import { isOpen } from './moves';
-import { searchTextOf, searchWords } from './search';
+import { searchTextOf } from './search';
 
 export type TaskFilter = Omit<RequestOf<typeof taskRoutes.listTasks>, 'cursor' | 'limit'>;
 

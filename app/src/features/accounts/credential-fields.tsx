@@ -1,10 +1,11 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { IconButton } from '../../ui/button';
 import { Field } from '../../ui/fields/field';
 import { TextBox, TextField, type TextFieldProps } from '../../ui/fields/text-field';
-import { Inline } from '../../ui/layout';
+import { TARGET } from '../../ui/theme';
 
 export const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
 
@@ -23,21 +24,23 @@ export function PasswordField({ isNew, ...box }: TextFieldProps & { isNew?: bool
   const hint = isNew ? 'At least 8 characters, such as a few words.' : undefined;
   return (
     <Field label={box.label} hint={hint} error={box.error}>
-      <Inline gap="xs">
+      <View style={{ justifyContent: 'center' }}>
         <TextBox
-          grow
+          style={{ paddingRight: TARGET }}
           secureTextEntry={!shown}
           autoComplete={isNew ? 'new-password' : 'current-password'}
           {...AS_TYPED}
           {...box}
         />
-        <IconButton
-          label={`${shown ? 'Hide' : 'Show'} ${box.label.toLowerCase()}`}
-          icon={shown ? EyeOff : Eye}
-          tone="muted"
-          onPress={() => setShown(!shown)}
-        />
-      </Inline>
+        <View style={{ position: 'absolute', right: 0 }}>
+          <IconButton
+            label={`${shown ? 'Hide' : 'Show'} ${box.label.toLowerCase()}`}
+            icon={shown ? EyeOff : Eye}
+            tone="muted"
+            onPress={() => setShown(!shown)}
+          />
+        </View>
+      </View>
     </Field>
   );
 }

@@ -1,21 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Colleague } from '@tam/core/company/entities';
 import { ROLE_NAMES } from '@tam/core/company/words';
-import { fold } from '@tam/core/tasks/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useAccount, useMe, useNames } from '../../sync/context';
 import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { Empty } from '../../ui/empty';
-import { TextBox } from '../../ui/fields/text-field';
+import { useSearch } from '../../ui/fields/use-search';
+import { Inline } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Tag } from '../../ui/tag';
-
-const SEARCH_FROM = 9;
+import { Text } from '../../ui/text';
 
 function MemberRow({ id, name, role, managerId, active }: Colleague): ReactNode {
   const { navigate } = useNavigation();
@@ -25,13 +24,17 @@ function MemberRow({ id, name, role, managerId, active }: Colleague): ReactNode 
     <Row
       leading={<Avatar name={name} />}
       title={name}
-      detail={active && reviewer}
-      value={
-        active ? (
-          <Tag label={ROLE_NAMES[role]} tone={role === 'employee' ? 'muted' : 'info'} />
-        ) : (
-          <Tag label="Deactivated" tone="warn" />
-        )
+      detail={
+        <Inline wrap>
+          {active ? (
+            <Tag label={ROLE_NAMES[role]} tone={role === 'employee' ? 'muted' : 'info'} />
+          ) : (
+            <Tag label="Deactivated" tone="warn" />
+          )}
+          <Text variant="small" tone="muted">
+            {active && reviewer}
+          </Text>
+        </Inline>
       }
       onPress={() => navigate('Member', { id })}
     />
@@ -42,11 +45,8 @@ export default function MembersScreen(): ReactNode {
   const { navigate } = useNavigation();
   const { colleagues } = useMe();
   const { cache } = useAccount();
-  const [search, setSearch] = useState('');
-  const wanted = fold(search.trim());
-  const found = colleagues
-    .filter(({ name }) => fold(name).includes(wanted))
-    .sort((a, b) => Number(b.active) - Number(a.active));
+  const leaversLast = [...colleagues].sort((a, b) => Number(b.active) - Number(a.active));
+  const { found, box } = useSearch(leaversLast, ({ name, role }) => `${name} ${ROLE_NAMES[role]}`);
   return (
     <Screen
       title="Members and roles"
@@ -59,17 +59,7 @@ export default function MembersScreen(): ReactNode {
         reading={{ data: found, error: null, refetch: () => cache.refresh(['company']) }}
         keyOf={({ id }) => id}
         row={(member) => <MemberRow {...member} />}
-        header={
-          colleagues.length >= SEARCH_FROM && (
-            <TextBox
-              label="Search"
-              placeholder="Search by name"
-              autoCorrect={false}
-              value={search}
-              onChange={setSearch}
-            />
-          )
-        }
+        header={box}
         empty={
           <Empty icon={SearchX} title="Nobody has that name" text="Check the spelling, or invite them." />
         }

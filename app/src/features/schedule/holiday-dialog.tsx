@@ -1,16 +1,12 @@
 import { scheduleRoutes } from '@tam/core/schedule/contract';
 import type { Holiday } from '@tam/core/schedule/entities';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
 import { DateField } from '../../ui/fields/date-field';
 import { TextField } from '../../ui/fields/text-field';
 import { FormDialog } from '../../ui/form';
 import { useForm } from '../../ui/use-form';
 
 export type HolidayDraft = Pick<Holiday, 'name' | 'date'>;
-
-const { body } = scheduleRoutes.createHoliday;
-const schema = body.extend({ date: z.string('Pick a date.').pipe(body.shape.date) });
 
 interface Props {
   holiday: Partial<HolidayDraft>;
@@ -21,7 +17,7 @@ interface Props {
 }
 
 export function HolidayDialog({ holiday: { name = '', date }, onSave, onClose, children }: Props): ReactNode {
-  const form = useForm(schema, { name, date }, async (values) => {
+  const form = useForm(scheduleRoutes.createHoliday.body, { name, date }, async (values) => {
     await onSave(values);
     onClose();
   });

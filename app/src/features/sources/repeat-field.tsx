@@ -4,9 +4,10 @@ import { dateInWords } from '@tam/core/time/words';
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
 import { useDate } from '../../sync/use-now';
-import { ChoiceField, WeekdaysField } from '../../ui/fields/choice-field';
+import { ChoiceField } from '../../ui/fields/choice-field';
 import type { FieldProps } from '../../ui/fields/field';
 import { SwitchField } from '../../ui/fields/switch-field';
+import { WeekdaysField } from '../../ui/fields/weekdays-field';
 
 const OPTIONS = [
   { value: null, label: 'Never' },

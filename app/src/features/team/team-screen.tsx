@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { fold } from '@tam/core/tasks/search';
+import { fold } from '@tam/core/text/search';
 import { teamRoutes } from '@tam/core/team/contract';
 import { boardInWords } from '@tam/core/team/words';
 import { dateInWords } from '@tam/core/time/words';

@@ -1,4 +1,3 @@
-import { WEEKDAY_NAMES } from '@tam/core/time/words';
 import type { ReactNode } from 'react';
 import { Chip, Chips } from '../chip';
 import { Field, type FieldProps } from './field';
@@ -37,24 +36,6 @@ export function ChoiceField<Value>(props: FieldProps<Value> & ChoicesProps<Value
   return (
     <Field {...props}>
       <Choices {...props} />
-    </Field>
-  );
-}
-
-export function WeekdaysField({ value, onChange, ...frame }: FieldProps<number[]>): ReactNode {
-  const chosen = value ?? [];
-  return (
-    <Field {...frame}>
-      <Chips>
-        {WEEKDAY_NAMES.map((name, index) => (
-          <Chip
-            key={name}
-            label={name}
-            selected={chosen.includes(index + 1)}
-            onPress={() => onChange(toggled(chosen, index + 1).sort())}
-          />
-        ))}
-      </Chips>
     </Field>
   );
 }

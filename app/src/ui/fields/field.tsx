@@ -83,12 +83,11 @@ export function PickerField({
       <Tap
         label={`${frame.label}: ${text || placeholder}`}
         onPress={() => setOpen(true)}
-        style={[
-          useBox(frame.error),
-          { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
-        ]}
+        style={[useBox(frame.error), { flexDirection: 'row', alignItems: 'center', gap: space.sm }]}
       >
-        <Text tone={text ? 'plain' : 'muted'}>{text || placeholder}</Text>
+        <Text tone={text ? 'plain' : 'muted'} numberOfLines={3} style={{ flex: 1 }}>
+          {text || placeholder}
+        </Text>
         <Icon glyph={icon} size={18} />
       </Tap>
       {open && dialog(() => setOpen(false))}

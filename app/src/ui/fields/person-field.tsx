@@ -41,9 +41,14 @@ export function PersonField({ among, none, value, onChange, ...frame }: Props): 
   );
 }
 
-export function PeopleField({ value, onChange, ...frame }: FieldProps<string[]>): ReactNode {
+export function PeopleField({
+  among = isActive,
+  value,
+  onChange,
+  ...frame
+}: FieldProps<string[]> & Pick<Props, 'among'>): ReactNode {
   const chosen = value ?? [];
-  const options = usePeopleOptions((colleague) => colleague.active || chosen.includes(colleague.id));
+  const options = usePeopleOptions((colleague) => among(colleague) || chosen.includes(colleague.id));
   return (
     <PickerField
       {...frame}

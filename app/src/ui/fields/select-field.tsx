@@ -1,24 +1,14 @@
-import Check from 'lucide-react-native/icons/check';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '../button';
 import { Dialog } from '../dialog';
-import { Icon } from '../icon';
 import { Stack } from '../layout';
-import { Tap } from '../tap';
 import { Text } from '../text';
 import type { Option } from './choice-field';
 import { PickerField, type FieldProps } from './field';
-import { TextBox } from './text-field';
+import { OptionRow } from './option-row';
+import { useSearch } from './use-search';
 
-const SEARCH_FROM = 9;
 const MOST_SHOWN = 60;
-
-const folded = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim();
 
 interface DialogProps<Value> {
   title: string;
@@ -39,10 +29,7 @@ export function SelectDialog<Value>({
   onClose,
   several,
 }: DialogProps<Value>): ReactNode {
-  const [search, setSearch] = useState('');
-  const found = options.filter(({ label, detail = '' }) =>
-    folded(`${label} ${detail}`).includes(folded(search)),
-  );
+  const { found, box } = useSearch(options, ({ label, detail = '' }) => `${label} ${detail}`);
   function pick(value: Value): void {
     onPick(value);
     if (!several) onClose();
@@ -53,41 +40,24 @@ export function SelectDialog<Value>({
       onClose={onClose}
       footer={several && <Button kind="primary" label="Done" onPress={onClose} />}
     >
-      {options.length >= SEARCH_FROM && (
-        <TextBox
-          label="Search"
-          placeholder="Search"
-          autoCorrect={false}
-          value={search}
-          onChange={setSearch}
-        />
-      )}
+      {box}
       <Stack gap="none">
-        {found.slice(0, MOST_SHOWN).map(({ value, label, detail }) => {
-          const selected = chosen.includes(value);
-          return (
-            <Tap
-              key={String(value)}
-              label={null}
-              aria-pressed={selected}
-              accessibilityState={{ selected }}
-              onPress={() => pick(value)}
-              style={{ flexDirection: 'row', alignItems: 'center', minHeight: 48 }}
-            >
-              <Stack grow gap="none">
-                <Text variant={selected ? 'strong' : 'body'}>{label}</Text>
-                {detail ? (
-                  <Text variant="small" tone="muted">
-                    {detail}
-                  </Text>
-                ) : null}
-              </Stack>
-              {selected && <Icon glyph={Check} tone="accent" />}
-            </Tap>
-          );
-        })}
+        {found.slice(0, MOST_SHOWN).map(({ value, label, detail }) => (
+          <OptionRow
+            key={String(value)}
+            label={label}
+            detail={detail}
+            several={several}
+            selected={chosen.includes(value)}
+            onPress={() => pick(value)}
+          />
+        ))}
       </Stack>
-      {found.length === 0 && <Text tone="muted">Nothing matches.</Text>}
+      {found.length === 0 && (
+        <Text tone="muted">
+          {options.length > 0 ? 'Nothing matches.' : 'There is nothing to choose from yet.'}
+        </Text>
+      )}
       {found.length > MOST_SHOWN && (
         <Text tone="muted">Search to find the other {found.length - MOST_SHOWN}.</Text>
       )}

@@ -13,12 +13,14 @@ export function TextBox({
   onChange,
   grow,
   multiline,
+  style,
   ...rest
 }: TextFieldProps): ReactNode {
   const { plain, muted } = useColors();
   return (
     <TextInput
       aria-label={label}
+      aria-invalid={Boolean(error)}
       value={value ?? ''}
       onChangeText={onChange}
       multiline={multiline}
@@ -29,6 +31,7 @@ export function TextBox({
         { color: plain, fontSize: 16, minWidth: 0 },
         grow && { flex: 1 },
         multiline && { minHeight: 88, textAlignVertical: 'top' },
+        style,
       ]}
       {...rest}
     />

@@ -72,8 +72,8 @@ export const shiftRoutes = routes({
     topics: CHANGES,
     body: assignmentDates.extend({
       id: input.id.nullish(),
-      memberId: z.guid('Pick a person.').toLowerCase(),
-      shiftId: z.guid('Pick a shift.').toLowerCase(),
+      memberId: input.id,
+      shiftId: input.id,
     }),
     output: shiftAssignment,
     status: 201,

@@ -3,7 +3,7 @@ import type { InputOf } from '@tam/core/contract/route';
 import type { taskRoutes } from '@tam/core/tasks/contract';
 import type { Task } from '@tam/core/tasks/entities';
 import { orderOf } from '@tam/core/tasks/lists';
-import { searchWords } from '@tam/core/tasks/search';
+import { searchWords } from '@tam/core/text/search';
 import { sql, type SqlBool } from 'kysely';
 import { visibleMemberId } from '../../access/review';
 import { tasksSeenBy } from '../../access/tasks';
