@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { CLOSED_SIGNED_OUT } from '@tam/core/contract/live';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { expectationsOf, referencesIn, takesClientId, type Expectation } from './expectations';
 import { idFieldsOf, ROUTES, valueAt, withValue } from './fields';
 import { contentOf, leakFinder } from './leaks';
