@@ -90,6 +90,11 @@ export async function furnishCompany(server: TestServer) {
       periods: periodsOn(YESTERDAY),
       reason: secret,
     }),
+    approvedCorrection: await add(manager, '/corrections', {
+      ...forOwner,
+      date: TODAY,
+      periods: periodsOn(TODAY),
+    }),
     leave: await add(owner, '/leave-requests', leaveFrom('2027-02-10', '2027-02-11', forOwner)),
     approvedLeave: (await takeLeave(owner, manager, '2027-02-05', forOwner)).id as string,
     adjustment: await add(admin, '/leave-adjustments', { ...forOwner, days: 2 }),

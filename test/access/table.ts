@@ -169,6 +169,7 @@ export function table(the: Company): Record<keyof Contract, Rule | Rule[]> {
     confirmAttendanceDay: reviewers({ date: YESTERDAY, memberId }),
     createCorrection: personal({ id: the.correction, date: TODAY, periods: periodsOn(TODAY), reason }),
     decideCorrection: reviewers({ id: the.correction, ...approved }),
+    cancelCorrection: reviewers({ id: the.approvedCorrection, reason }),
 
     listLeaveRequests: personal(),
     requestLeave: personal({ id: the.leave, ...leaveFrom('2027-02-15') }),

@@ -1,9 +1,8 @@
 import { calendarDateAt } from '../schedule/employment';
 import type { Schedule } from '../schedule/schedule';
-import type { ScheduledDay } from '../schedule/scheduled-day';
+import { scheduledDay, type ScheduledDay } from '../schedule/scheduled-day';
 import { addDays, type DateRange, type LocalDate } from '../time/dates';
 import { addMinutes, minutesBetween, type Instant } from '../time/instants';
-import { dayOf } from './day-of';
 
 export const WINDOW_BEFORE_START_MIN = 4 * 60;
 const REST_AFTER_END_MIN = 2 * 60;
@@ -30,7 +29,7 @@ export type Dated<CheckIn extends Clocking = Clocking> = CheckIn & {
 };
 
 function hoursOn(schedule: Schedule, date: LocalDate): ScheduledDay['hours'] {
-  const { employed, hours } = dayOf(schedule, date);
+  const { employed, hours } = scheduledDay(schedule, date);
   return employed ? hours : null;
 }
 

@@ -64,4 +64,13 @@ export const attendanceRoutes = routes({
     body: input.decision,
     output: correction,
   },
+  cancelCorrection: {
+    method: 'POST',
+    path: '/corrections/:id/cancel',
+    summary: 'Take back an approved correction, so that what lay under it counts again',
+    role: 'manager',
+    topics: SETTLED,
+    body: z.object({ reason: input.reason }),
+    output: correction,
+  },
 });

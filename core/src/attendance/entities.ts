@@ -43,7 +43,8 @@ export const correction = z.object({
   date: output.date,
   periods: z.array(period),
   reason: z.string(),
-  status: z.enum(['pending', 'approved', 'rejected']),
+  status: z.enum(['pending', 'approved', 'rejected', 'cancelled']),
+  /** Who gave it its status. */
   reviewerId: output.id.nullable(),
   decidedAt: output.instant.nullable(),
   decisionReason: z.string().nullable(),

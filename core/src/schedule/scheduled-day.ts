@@ -32,8 +32,7 @@ export interface ScheduledDay extends DayTimes {
   plansDaily: boolean;
 }
 
-/** What a date asks of a member. Leave, absence, streaks and reminders all ask this one function. */
-export function scheduledDay(schedule: Schedule, date: LocalDate): ScheduledDay {
+function workOutDay(schedule: Schedule, date: LocalDate): ScheduledDay {
   const termsDate = termsDateOf(schedule, date);
   const rules = rulesOn(schedule, termsDate);
   const { clocksIn = true, plansDaily = true } = versionOn(schedule.duties, termsDate) ?? {};
@@ -68,6 +67,17 @@ export function scheduledDay(schedule: Schedule, date: LocalDate): ScheduledDay 
     plansDaily,
     ...times,
   };
+}
+
+/** Kept for as long as their schedule lives, since each check-in asks about its neighbours too. */
+const knownDays = new WeakMap<Schedule, Map<LocalDate, ScheduledDay>>();
+
+/** What a date asks of a member. Leave, absence, streaks and reminders all ask this one function. */
+export function scheduledDay(schedule: Schedule, date: LocalDate): ScheduledDay {
+  const days = knownDays.get(schedule) ?? new Map<LocalDate, ScheduledDay>();
+  const day = days.get(date) ?? workOutDay(schedule, date);
+  knownDays.set(schedule, days.set(date, day));
+  return day;
 }
 
 /** The calendar date, unless the working day before it has not closed yet. */

@@ -1,7 +1,7 @@
 import { dateCheckIns } from '@tam/core/attendance/check-in-dates';
-import { dayOf } from '@tam/core/attendance/day-of';
 import { calendarDateAt, rulesOn } from '@tam/core/schedule/employment';
 import type { Schedule } from '@tam/core/schedule/schedule';
+import { scheduledDay } from '@tam/core/schedule/scheduled-day';
 import type { DayFacts } from '@tam/core/settlement/facts';
 import { settleDay, type SettledDay } from '@tam/core/settlement/settle-day';
 import {
@@ -41,7 +41,7 @@ function factsByDate(ledger: Ledger, from: LocalDate, now: Instant): Replay['fac
     const onDate = (fact: { date: LocalDate }): boolean => fact.date === date;
     return {
       schedule,
-      day: dayOf(schedule, date),
+      day: scheduledDay(schedule, date),
       now,
       checkIns: checkIns.filter(onDate),
       correction: ledger.corrections.findLast(onDate),

@@ -14,9 +14,9 @@ import { Section } from '../../ui/section';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { useSavedHere } from '../../ui/use-write';
-import { CorrectionDecision } from './correction-decision';
+import { CancelCorrection, CorrectionDecision } from './correction-decision';
 
-const TONES = { pending: 'warn', approved: 'good', rejected: 'bad' } as const;
+const TONES = { pending: 'warn', approved: 'good', rejected: 'bad', cancelled: 'bad' } as const;
 
 function CorrectionRow({ day, correction }: { day: DayDetail; correction: Correction }): ReactNode {
   const { status, reviewerId, selfApproved, decidedAt, createdAt, decisionReason } = correction;
@@ -28,6 +28,7 @@ function CorrectionRow({ day, correction }: { day: DayDetail; correction: Correc
     pending: `Waiting for ${day.canReview ? 'you' : reviewer}`,
     approved: selfApproved ? 'Self-approved' : `Approved by ${reviewer}`,
     rejected: `Rejected by ${reviewer}`,
+    cancelled: `Cancelled by ${reviewer}`,
   }[status];
   const detail = (
     <Stack gap="xs">
@@ -42,6 +43,7 @@ function CorrectionRow({ day, correction }: { day: DayDetail; correction: Correc
         </Text>
       </Inline>
       {status === 'pending' && day.canReview && <CorrectionDecision correction={correction} />}
+      {status === 'approved' && day.canReview && <CancelCorrection correction={correction} />}
     </Stack>
   );
   return <Row title={periodsInWords(correction.periods, timezone)} detail={detail} />;

@@ -79,6 +79,16 @@ describe('a correction', () => {
     expect(await dayOf(employee, date)).toMatchObject({ paidMin: 420 });
   });
 
+  test('that was entered for the wrong person can be cancelled, once', async () => {
+    const { admin, colleague } = await afterABadDay();
+    const { id } = await admin.post('/corrections', { ...proposal, memberId: colleague.id });
+    const cancel = () => admin.send('POST', `/corrections/${id}/cancel`, { reason: 'Meant for Anna' });
+
+    expect((await cancel()).body).toMatchObject({ status: 'cancelled', decisionReason: 'Meant for Anna' });
+    expect(await dayOf(colleague, date)).toMatchObject({ status: 'absent', paidMin: 0, corrected: false });
+    expect((await cancel()).status).toBe(409);
+  });
+
   test('of an admin with no other reviewer is marked self-approved', async () => {
     const { admin } = await createCompany(server);
     server.setClock('2027-02-03 08:00');

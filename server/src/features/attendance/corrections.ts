@@ -4,18 +4,18 @@ import type { attendanceRoutes as routes } from '@tam/core/attendance/contract';
 import { assertCorrectable } from '@tam/core/attendance/corrections';
 import type { Correction, Period } from '@tam/core/attendance/entities';
 import { periodsInWords } from '@tam/core/attendance/words';
-import { notFound, refused } from '@tam/core/contract/problem';
+import { refused } from '@tam/core/contract/problem';
 import type { InputOf } from '@tam/core/contract/route';
 import { isEmployedOn } from '@tam/core/schedule/employment';
 import { dateInWords } from '@tam/core/time/words';
-import { sql } from 'kysely';
 import { assertMonthOpen } from '../../access/month-lock';
 import { lockPerson, type Person } from '../../access/people';
-import { askedToReview, assertCanReview, assertCanSee, canReview, circleOf } from '../../access/review';
+import { askedToReview, assertCanSee, canReview, circleOf } from '../../access/review';
 import { audit } from '../../platform/audit';
 import type { Write } from '../../platform/context';
 import { loadSchedule } from '../../settlement/load-schedules';
 import { settle } from '../../settlement/settle';
+import { lockForReview, saveStatus } from './correction-store';
 
 type Decision = InputOf<typeof routes.decideCorrection>;
 
@@ -56,25 +56,11 @@ async function decide(
   { id, status, reason }: Decision,
   replaced: Period[],
 ): Promise<Correction> {
-  const { db, actor, now } = write;
-  const correction = await db
-    .updateTable('corrections')
-    .set({
-      status,
-      reviewerId: actor.id,
-      decidedAt: now,
-      decisionReason: reason || null,
-      selfApproved: status === 'approved' && actor.id === person.id,
-      seq: sql`default`,
-    })
-    .where((row) => row.and({ id, status: 'pending' }))
-    .returningAll()
-    .executeTakeFirstOrThrow(() => refused('already_decided', 'This correction has already been decided.'));
-
+  const { actor } = write;
+  const correction = await saveStatus(write, person, { id, status, reason });
   const { date, memberId } = correction;
   const [day, times] = [dateInWords(date), periodsInWords(correction.periods, actor.timezone)];
   const enteredByReviewer = correction.authorId === actor.id;
-  write.hint('attendance', memberId, circleOf(person));
   write.notify({
     memberId,
     kind: 'correction-decided',
@@ -138,13 +124,9 @@ export async function createCorrection(
 }
 
 export async function decideCorrection(write: Write, decision: Decision): Promise<Correction> {
-  const correction = await write.db
-    .selectFrom('corrections')
-    .select(['memberId', 'date', 'periods'])
-    .where((row) => row.and({ id: decision.id, companyId: write.companyId }))
-    .executeTakeFirstOrThrow(() => notFound('correction'));
-  const person = await lockPerson(write, correction.memberId);
-  assertCanReview(write.actor, person);
+  const [person, correction] = await lockForReview(write, decision.id);
+  if (correction.status !== 'pending')
+    throw refused('already_decided', `This correction is already ${correction.status}.`);
   const replaced = decision.status === 'approved' ? await checkCorrection(write, person, correction) : [];
   return decide(write, person, decision, replaced);
 }

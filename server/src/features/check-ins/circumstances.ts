@@ -25,6 +25,8 @@ const HABIT = sql`make_interval(days => ${sql.lit(PHONE_HABIT_DAYS)})`;
 const selectCircumstances = statement(({ companyId, memberId, at, deviceId, photoHash }: Sought, db) => {
   const inCompany = sql`from check_ins where "companyId" = companies.id`;
   const own = sql`from check_ins where "memberId" = ${memberId}`;
+  // A colleague's check-in that has not committed yet cannot be read, but it holds this lock.
+  const photoInFlight = sql`not pg_try_advisory_xact_lock(hashtextextended(companies.id::text || ${photoHash}, 2))`;
   return db
     .selectFrom('companies')
     .where('id', '=', companyId)
@@ -35,7 +37,9 @@ const selectCircumstances = statement(({ companyId, memberId, at, deviceId, phot
       listOf<Site>(sql`
         select id, name, lat, lng, "radiusM" from workplaces
         where "companyId" = companies.id and "archivedAt" is null order by seq`).as('workplaces'),
-      sql<boolean>`exists (select ${inCompany} and "photoHash" = ${photoHash})`.as('photoSeen'),
+      sql<boolean>`${photoInFlight} or exists (select ${inCompany} and "photoHash" = ${photoHash})`.as(
+        'photoSeen',
+      ),
       sql<boolean>`exists (
         select ${inCompany} and "deviceId" = ${deviceId} and "memberId" <> ${memberId}
         and at between ${at}::timestamptz - ${SHARING} and ${at}::timestamptz + ${SHARING})`.as(

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { waited } from '../../../../test/api/caller';
 import { clock, createOffice, metresAway, newPhoto } from '../../../../test/api/company';
 import { useServer } from '../../../../test/api/use-server';
@@ -11,6 +11,18 @@ async function warningsAt(moment: string, ...checkIn: Parameters<typeof clock>) 
 }
 
 describe('warnings', () => {
+  it('notices a photo whose first check-in is still being saved', async () => {
+    const { employee, colleague } = await createOffice(server);
+    const photo = await newPhoto();
+    let meanwhile;
+    vi.spyOn(server.runtime.photos, 'write').mockImplementationOnce(async () => {
+      meanwhile = await clock(colleague, 'in', { photo });
+    });
+
+    expect((await clock(employee, 'in', { photo })).warnings).toEqual([]);
+    expect(meanwhile).toMatchObject({ warnings: ['repeated_photo'] });
+  });
+
   it('notices a photo that was used before in the company, even with a comment added', async () => {
     const [{ employee, colleague }, elsewhere] = [await createOffice(server), await createOffice(server)];
     const photo = await newPhoto();

@@ -111,3 +111,12 @@ test('after an outage, only the reminders whose moment still lasts are sent, by 
   await Promise.all([server.goTo('2027-02-10 09:45'), server.tick()]);
   expect(await remindersOf(employee, '02-09')).toEqual(['02-10 09:45 shift-started']);
 });
+
+test('cancelled leave brings the reminders of its day back', async () => {
+  const { employee, manager } = await createOffice(server);
+  const { id } = await takeLeave(employee, manager, '2027-02-01');
+  await server.goTo('2027-02-01 17:05');
+  await manager.post(`/leave-requests/${id}/cancel`);
+  await server.goTo('2027-02-01 17:30');
+  expect(await remindersOf(employee)).toEqual(['02-01 17:30 report-reminder']);
+});

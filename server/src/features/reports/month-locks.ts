@@ -5,6 +5,7 @@ import type { ReportRoutes } from '@tam/core/reports/contract';
 import type { MonthClosing, MonthLock } from '@tam/core/reports/entities';
 import {
   addDays,
+  earliest,
   monthOf,
   monthRange,
   type DateRange,
@@ -49,7 +50,7 @@ async function loadClosing(read: Read, lock: MonthLock): Promise<{ closesAt: Ins
     : localDate(members[0]?.joinedAt ?? read.now, read.actor.timezone);
   return {
     closesAt: monthClosesAt([...schedules.values()], lock.month),
-    dates: { from: firstOpen < from ? firstOpen : from, to },
+    dates: { from: earliest(firstOpen, from), to },
   };
 }
 

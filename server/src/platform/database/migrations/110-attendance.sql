@@ -46,7 +46,7 @@ create table corrections (
   date date not null,
   periods jsonb not null,
   reason text not null,
-  status text not null check (status in ('pending', 'approved', 'rejected')),
+  status text not null check (status in ('pending', 'approved', 'rejected', 'cancelled')),
   "reviewerId" uuid,
   "decidedAt" timestamptz,
   "decisionReason" text,
