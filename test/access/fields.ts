@@ -1,9 +1,9 @@
 import { contract } from '@tam/core/contract';
 import type { Route } from '@tam/core/contract/route';
 import { schemaOf } from '@tam/server/platform/http/schemas';
-import { z } from 'zod';
 
-export type Schema = z.core.JSONSchema.JSONSchema;
+type Part = NonNullable<Route['body']>;
+export type Schema = Partial<ReturnType<Part['toJSONSchema']>>;
 export type Input = Record<string, unknown>;
 type Path = (string | number)[];
 
@@ -30,8 +30,8 @@ function fieldsIn(schema: Schema, path: Path): Field[] {
 /** All that a route takes in its path, query and body, at any depth, as the OpenAPI document states it. */
 export function fieldsOf(route: Route) {
   const { params, querystring, body } = schemaOf(route);
-  const parts = [params, querystring, body].filter(Boolean) as z.ZodType[];
-  return parts.flatMap((part) => fieldsIn(z.toJSONSchema(part, { io: 'input' }), []));
+  const parts = [params, querystring, body].filter(Boolean) as Part[];
+  return parts.flatMap((part) => fieldsIn(part.toJSONSchema({ io: 'input' }), []));
 }
 
 export const idFieldsOf = (route: Route) => fieldsOf(route).filter(({ schema }) => schema.format === 'uuid');

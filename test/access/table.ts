@@ -106,7 +106,7 @@ export function table(the: Company): Record<keyof Contract, Rule | Rule[]> {
       owner({ id: the.task, to: 'accepted' }),
     ],
     commentOnTask: [
-      circle({ ...comment, taskId: the.task }),
+      circle({ ...comment, taskId: the.assignedTask }),
       members({ ...comment, taskId: the.projectTask }),
     ],
 

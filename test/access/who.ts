@@ -1,6 +1,6 @@
 import type { Input } from './fields';
 
-export const REVIEWERS = ['manager', 'admin'] as const;
+const REVIEWERS = ['manager', 'admin'] as const;
 export const CIRCLE = ['owner', ...REVIEWERS] as const;
 export const MEMBERS = [...CIRCLE, 'colleague', 'otherManager'] as const;
 /** The owner is the employee whose data a request names. The outsider is another company's admin. */
