@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { clock, createCompany, createOffice, metresAway, MILL_STREET } from '../api/company';
 import { at } from '../api/server';
-import { button, countTaps, expect, field, seen, test } from './fixtures';
+import { button, countTaps, expect, field, seen, tab, test } from './fixtures';
 
 const standing = (metres: number) => {
   const { lat, lng } = metresAway(metres);
@@ -137,10 +137,10 @@ test('a reviewer dismisses a warning, approves several, and rejects from the con
 
   await expect(seen(page, 'Device also used by a colleague')).toBeVisible();
   await button(page, "Dismiss Carl Cook's clock-in").click();
-  await expect(seen(page, 'Worth a look')).toHaveCount(0);
+  await expect(seen(page, 'Dismissed')).toBeVisible();
   await button(page, 'Approve several').click();
   await button(page, 'Approve 2 check-ins').click();
-  await expect(seen(page, '900 m')).toHaveCount(0);
+  await expect(seen(page, 'Approved')).toHaveCount(2);
 
   await page.goto('/app/photos');
   await button(page, "Anna Baker's clock-in at 09:00").click();
@@ -168,6 +168,7 @@ test("an admin erases a leaver's photos, turns browsers off and exports their ow
   await button(page, 'Turn off').click();
   await field(page, 'Days to keep a photo').fill('90');
   await button(page, 'Save').click();
+  await tab(page, 'Today').click();
   await button(page, 'Clock in').click();
   await expect(seen(page, 'from the phone app only')).toBeVisible();
 

@@ -1,5 +1,6 @@
-import { clock, createOffice } from '../api/company';
+import { clock, createOffice, metresAway } from '../api/company';
 import { planOneTask, takeLeave } from '../api/settled';
+import type { TestServer } from '../api/server';
 import { button, countTaps, expect, seen, tab, test } from './fixtures';
 
 test('the board follows the team without a refresh, and leads to a person', async ({ server, open }) => {
@@ -23,16 +24,22 @@ test('the board follows the team without a refresh, and leads to a person', asyn
   await expect(page).toHaveURL(`/app/history?memberId=${employee.id}`);
 });
 
-test('from Today, the first approval takes three taps and the next takes one', async ({ server, open }) => {
+async function withTwoLeaveRequests(server: TestServer) {
   const { manager, employee } = await createOffice(server);
   for (const date of ['2027-02-08', '2027-02-15']) {
     await employee.post('/leave-requests', { type: 'annual', start: date, end: date, reason: 'Rest' });
   }
+  return { manager, employee };
+}
+
+test('from Today, the first approval takes three taps and the next takes one', async ({ server, open }) => {
+  const { manager, employee } = await withTwoLeaveRequests(server);
   const page = await open(manager, '/today');
+  await expect(tab(page, 'Team')).toContainText('2');
   const approve = button(page, /^Approve /);
   const taps = await countTaps(page, async () => {
     await tab(page, 'Team').click();
-    await button(page, /^Approvals 2 leave requests/).click();
+    await button(page, /^Approvals 2\sleave requests/).click();
     await approve.first().click();
     await expect(approve).toHaveCount(1);
     await approve.click();
@@ -40,4 +47,42 @@ test('from Today, the first approval takes three taps and the next takes one', a
   });
   expect(taps).toBe(4);
   expect(await employee.get('/leave-balance?year=2027')).toMatchObject({ taken: 2 });
+});
+
+test('a decided card keeps its place, so a double tap decides nothing else', async ({ server, open }) => {
+  const { manager, employee } = await withTwoLeaveRequests(server);
+  const page = await open(manager, '/approvals');
+  const approve = button(page, /^Approve /);
+  await expect(approve).toHaveCount(2);
+  const before = await approve.last().boundingBox();
+
+  await approve.first().click();
+  await expect(seen(page, 'Approved')).toBeVisible();
+  await clock(employee, 'in', metresAway(500));
+  await expect(approve).toHaveCount(2);
+  expect(await approve.first().boundingBox()).toEqual(before);
+
+  const { items } = await employee.get('/leave-requests?status=pending');
+  await employee.post(`/leave-requests/${items[0].id}/cancel`, {});
+  await expect(seen(page, 'No longer waiting')).toBeVisible();
+  await expect(seen(page, 'Approved')).toBeVisible();
+});
+
+test('a decision made offline reads "Not sent yet" until the server has it', async ({ server, open }) => {
+  const { manager } = await withTwoLeaveRequests(server);
+  const page = await open(manager, '/team');
+  await button(page, /^Approvals/).click();
+  await expect(button(page, /^Approve /)).toHaveCount(2);
+
+  await page.context().setOffline(true);
+  await button(page, /^Approve /)
+    .first()
+    .click();
+  await button(page, 'Back').click();
+  await button(page, /^Approvals/).click();
+  await expect(seen(page, /^Not sent yet$/)).toBeVisible();
+  await expect(button(page, /^Approve /)).toHaveCount(1);
+
+  await page.context().setOffline(false);
+  await expect(seen(page, 'Approved')).toBeVisible();
 });

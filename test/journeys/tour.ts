@@ -32,6 +32,7 @@ export async function demoTour(server: TestServer, moment = '2027-02-18 10:20') 
   }
   const ids = { members: people.employee.id, people: people.employee.id, days: '2027-02-17' };
   for (const list of LISTS) ids[list] = (await people.employee.get(`/${list}`)).items[0].id;
+  ids['runs'] = (await people.employee.get(`/processes/${ids['processes']}/runs`)).items[0].id;
   const addressOf = (path: string) =>
     `/${path.replace(/([\w-]+)\/:\w+/g, (_, word) => `${word}/${ids[word]}`)}`;
   return { people, addressOf };

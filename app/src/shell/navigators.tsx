@@ -1,13 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer, type LinkingOptions, type Theme } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { signedOutScreens } from '../features/accounts/screens';
 import { PhoneAlerts } from '../features/notifications/phone-alerts';
 import type { Screens } from '../navigation/screens';
-import { useServices } from '../sync/context';
+import { useMe, useServices } from '../sync/context';
 import { useColors, useWide } from '../ui/theme';
+import { keptAddress, signedInLinks, signedOutLinks, stateAt } from './links';
 import { ScreenGuard } from './screen-guard';
 import { stackedScreens, tabScreens } from './screens';
 import { Sidebar } from './sidebar';
@@ -17,23 +18,6 @@ const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
 const NO_HEADER = { headerShown: false };
-
-const pathsOf = (screens: Screens): Record<string, string> =>
-  Object.fromEntries(Object.entries(screens).map(([name, { path }]) => [name, path]));
-
-const linkingOf = (
-  initialRouteName: 'Tabs' | 'SignIn',
-  screens: object,
-): LinkingOptions<ReactNavigation.RootParamList> => ({
-  prefixes: ['tam://'],
-  config: { path: 'app', initialRouteName, screens },
-});
-
-const SIGNED_OUT_LINKS = linkingOf('SignIn', pathsOf(signedOutScreens));
-const SIGNED_IN_LINKS = linkingOf('Tabs', {
-  Tabs: { screens: pathsOf(tabScreens) },
-  ...pathsOf(stackedScreens),
-});
 
 const declare = (Screen: typeof Stack.Screen | typeof Tab.Screen, screens: Screens): ReactNode =>
   Object.entries(screens).map(([name, { component, role }]) => (
@@ -71,7 +55,7 @@ function Tabs(): ReactNode {
 
 export function SignedOutNavigator(): ReactNode {
   return (
-    <NavigationContainer linking={SIGNED_OUT_LINKS} theme={useNavigationTheme()}>
+    <NavigationContainer linking={signedOutLinks} theme={useNavigationTheme()}>
       <Stack.Navigator screenOptions={NO_HEADER}>{SIGNED_OUT}</Stack.Navigator>
     </NavigationContainer>
   );
@@ -79,10 +63,14 @@ export function SignedOutNavigator(): ReactNode {
 
 export function SignedInNavigator(): ReactNode {
   const { push } = useServices();
+  const { role } = useMe().member;
+  const [wanted] = useState(keptAddress.get);
+  useEffect(() => keptAddress.clear(), []);
   const [ready, setReady] = useState(false);
   return (
     <NavigationContainer
-      linking={SIGNED_IN_LINKS}
+      linking={useMemo(() => signedInLinks(role), [role])}
+      initialState={wanted ? stateAt(wanted, role) : undefined}
       theme={useNavigationTheme()}
       onReady={() => setReady(true)}
     >

@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { hasRole, type Role } from '@tam/core/company/roles';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { Component, Suspense, use, type ReactNode } from 'react';
-import { MeContext } from '../sync/context';
+import { Component, Suspense, use, useEffect, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { MeContext, useServices } from '../sync/context';
 import { Empty } from '../ui/empty';
 import { NotAllowed, Spinner } from '../ui/loaded';
 import { Screen } from '../ui/screen';
@@ -25,6 +27,18 @@ class CatchFailure extends Component<{ children: ReactNode }, { failed: boolean 
   }
 }
 
+function HoldFocus({ children }: { children: ReactNode }): ReactNode {
+  const { device } = useServices();
+  const screen = useRef<View>(null);
+  const inView = useIsFocused();
+  useEffect(() => (inView ? device.holdFocus?.(screen.current) : undefined), [device, inView]);
+  return (
+    <View ref={screen} style={{ flex: 1 }}>
+      {children}
+    </View>
+  );
+}
+
 /** Stands around every screen: keeps out lower roles, waits for its code, and contains its failures. */
 export function ScreenGuard({ role, children }: { role?: Role; children: ReactNode }): ReactNode {
   const me = use(MeContext);
@@ -36,15 +50,17 @@ export function ScreenGuard({ role, children }: { role?: Role; children: ReactNo
     );
   return (
     <CatchFailure>
-      <Suspense
-        fallback={
-          <Screen title="Opening…">
-            <Spinner />
-          </Screen>
-        }
-      >
-        {children}
-      </Suspense>
+      <HoldFocus>
+        <Suspense
+          fallback={
+            <Screen title="Opening…">
+              <Spinner />
+            </Screen>
+          }
+        >
+          {children}
+        </Suspense>
+      </HoldFocus>
     </CatchFailure>
   );
 }

@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { Role } from '@tam/core/company/roles';
 import { accountScreens, meTab, signedOutScreens } from '../features/accounts/screens';
 import { attendanceScreens } from '../features/attendance/screens';
 import { checkInScreens, timeTab } from '../features/check-ins/screens';
@@ -14,7 +15,8 @@ import { sourceScreens } from '../features/sources/screens';
 import { taskScreens, workTab } from '../features/tasks/screens';
 import { teamScreens, teamTab } from '../features/team/screens';
 import { todayTab } from '../features/today/screens';
-import type { ParamsByName } from '../navigation/screens';
+import type { ParamsByName, Screens } from '../navigation/screens';
+import { NotFoundScreen } from './not-found-screen';
 
 export const tabScreens = { ...todayTab, ...workTab, ...timeTab, ...teamTab, ...meTab };
 
@@ -34,9 +36,38 @@ export const stackedScreens = {
   ...sourceScreens,
   ...taskScreens,
   ...teamScreens,
+  NotFound: { path: '*', component: NotFoundScreen },
 };
 
 export type TabName = keyof typeof tabScreens;
+
+interface OpenScreen {
+  name: string;
+  params?: object;
+}
+
+const SCREENS: Screens = { ...tabScreens, ...stackedScreens };
+
+export const lowestRoleFor = (name: string): Role => SCREENS[name]?.role ?? 'employee';
+
+/** True of a screen that shows a chosen member's records in place of one's own. */
+export const isAboutSomeone = ({ name, params = {} }: OpenScreen): boolean =>
+  'memberId' in params && lowestRoleFor(name) === 'employee';
+
+const HOMES: [TabName, Screens][] = [
+  ['Today', { CheckIn: checkInScreens.CheckIn }],
+  ['Work', sourceScreens],
+  ['Time', { ...attendanceScreens, ...checkInScreens, ...leaveScreens, ...scheduleScreens }],
+  ['Me', { ...accountScreens, ...rewardScreens }],
+];
+
+/** The tab from which people usually reach a screen. */
+export function homeTabOf(screen: OpenScreen): TabName {
+  const role = lowestRoleFor(screen.name);
+  if (role === 'admin') return 'Me';
+  if (role === 'manager' || isAboutSomeone(screen)) return 'Team';
+  return HOMES.find(([, screens]) => screen.name in screens)?.[0] ?? 'Today';
+}
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its types from here.

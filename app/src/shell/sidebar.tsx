@@ -1,24 +1,110 @@
-import { getFocusedRouteNameFromRoute, NavigationContainerRefContext } from '@react-navigation/native';
-import { use, useEffect, useState, type ReactNode } from 'react';
-import { TabBar } from './tab-bar';
+import {
+  getFocusedRouteNameFromRoute,
+  NavigationContainerRefContext,
+  type NavigationState,
+} from '@react-navigation/native';
+import { Fragment, use, useEffect, useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useApprovalCount } from '../features/team/use-approval-count';
+import { useMe } from '../sync/context';
+import { Count } from '../ui/count';
+import { Icon, type Glyph } from '../ui/icon';
+import { Tap } from '../ui/tap';
+import { Text } from '../ui/text';
+import { space, useColors } from '../ui/theme';
+import { isAboutSomeone } from './screens';
+import { useTabs } from './use-tabs';
+
+const WIDTH = 220;
+const ICON_SIZE = 22;
+const LINE = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  justifyContent: 'flex-start',
+  gap: space.md,
+  paddingHorizontal: space.lg,
+  borderLeftWidth: 4,
+} as const;
+
+interface LineProps {
+  name: string;
+  /** A shortcut has none, and stands under its tab's name. */
+  glyph?: Glyph;
+  selected: boolean;
+  onPress: () => void;
+}
+
+const WaitingCount = (): ReactNode => <Count count={useApprovalCount()} />;
+
+function Line({ name, glyph, selected, onPress }: LineProps): ReactNode {
+  const { fill, bandPressed } = useColors();
+  const look = selected
+    ? { borderColor: fill, backgroundColor: bandPressed }
+    : { borderColor: 'transparent' };
+  return (
+    <Tap role="tab" label={name} aria-selected={selected} onPress={onPress} style={[LINE, look]}>
+      <View style={{ width: ICON_SIZE }}>
+        {glyph && <Icon glyph={glyph} tone={selected ? 'fill' : 'onBandMuted'} size={ICON_SIZE} />}
+      </View>
+      <Text
+        variant={glyph ? 'strong' : 'body'}
+        tone={glyph || selected ? 'onBand' : 'onBandMuted'}
+        maxFontSizeMultiplier={1.5}
+        style={{ flex: 1 }}
+      >
+        {name}
+      </Text>
+      {name === 'Approvals' && <WaitingCount />}
+    </Tap>
+  );
+}
+
+function useStack(): NavigationState['routes'] {
+  const root = use(NavigationContainerRefContext);
+  const [state, setState] = useState<NavigationState>();
+  useEffect(() => {
+    const follow = (): void => setState(root?.isReady() ? root.getRootState() : undefined);
+    follow();
+    return root?.addListener('state', follow);
+  }, [root]);
+  return state?.routes ?? [];
+}
 
 /** Stands outside of the stack, so that it stays in view beside every screen. */
 export function Sidebar(): ReactNode {
   const root = use(NavigationContainerRefContext);
-  const [current, setCurrent] = useState<string>();
-  useEffect(() => {
-    function follow(): void {
-      const tabs = root?.isReady() ? root.getRootState()?.routes[0] : undefined;
-      setCurrent((tabs && getFocusedRouteNameFromRoute(tabs)) ?? 'Today');
-    }
-    follow();
-    return root?.addListener('state', follow);
-  }, [root]);
+  const { band, bandPressed } = useColors();
+  const tabs = useTabs();
+  const [bottom, ...stacked] = useStack();
+  const offered: string[] = tabs.flatMap(({ shortcuts }) => shortcuts);
+  const current =
+    stacked.findLast((screen) => offered.includes(screen.name) && !isAboutSomeone(screen))?.name ??
+    (bottom && getFocusedRouteNameFromRoute(bottom)) ??
+    'Today';
+  const open = (name: string, params?: object): void => root?.navigate(name, params, { pop: true });
+  const frame = { width: WIDTH, borderRightWidth: 1, borderColor: bandPressed, backgroundColor: band };
+
   return (
-    <TabBar
-      sidebar
-      current={current}
-      onPick={(screen) => root?.navigate('Tabs', { screen }, { pop: true })}
-    />
+    <View role="navigation" style={[frame, { paddingTop: useSafeAreaInsets().top }]}>
+      <Text variant="label" tone="onBandMuted" numberOfLines={3} style={{ margin: 20, flexShrink: 0 }}>
+        {useMe().company.name}
+      </Text>
+      <ScrollView role="tablist">
+        {tabs.map(({ name, glyph, shortcuts }) => (
+          <Fragment key={name}>
+            <Line
+              name={name}
+              glyph={glyph}
+              selected={name === current}
+              onPress={() => open('Tabs', { screen: name })}
+            />
+            {shortcuts.map((screen) => (
+              <Line key={screen} name={screen} selected={screen === current} onPress={() => open(screen)} />
+            ))}
+          </Fragment>
+        ))}
+      </ScrollView>
+    </View>
   );
 }

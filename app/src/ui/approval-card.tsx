@@ -1,70 +1,60 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Avatar } from './avatar';
 import { Button } from './button';
 import { Inline, Stack } from './layout';
+import { OutcomeBar, useOutcome } from './outcome';
 import { ReasonButton } from './reason-dialog';
 import { Section } from './section';
-import { Tag } from './tag';
 import { Text } from './text';
+import { useWide } from './theme';
 import { useAction } from './use-write';
 
-/** Something of one member's to decide, with all that it takes to decide it unopened. */
-export function ApprovalCard({
-  name,
-  summary,
-  children,
-}: {
+interface CardProps {
   name: string;
   summary: string;
+  /** Under the facts on a phone, and beside them at a desk. */
+  buttons: ReactNode;
   children: ReactNode;
-}): ReactNode {
-  return (
-    <Section padded>
-      <Inline gap="md">
-        <Avatar name={name} />
-        <Stack grow gap="none">
-          <Text variant="strong">{name}</Text>
-          <Text variant="small" tone="muted">
-            {summary}
-          </Text>
-        </Stack>
-      </Inline>
-      {children}
-    </Section>
-  );
 }
 
-interface Decision {
-  status: 'approved' | 'rejected';
-  reason?: string;
+/** Something of one member's to decide, with all that it takes to decide it unopened. */
+export function ApprovalCard({ name, summary, buttons, children }: CardProps): ReactNode {
+  const wide = useWide();
+  return (
+    <Section padded>
+      <Stack style={wide && { flexDirection: 'row', alignItems: 'flex-start' }}>
+        <Stack grow={wide} gap="sm">
+          <Inline gap="md">
+            <Avatar name={name} />
+            <Stack grow gap="none">
+              <Text variant="strong">{name}</Text>
+              <Text variant="small" tone="muted">
+                {summary}
+              </Text>
+            </Stack>
+          </Inline>
+          <Stack gap="xs">{children}</Stack>
+        </Stack>
+        <View style={wide && { minWidth: 250, maxWidth: '50%' }}>{buttons}</View>
+      </Stack>
+    </Section>
+  );
 }
 
 interface DecisionProps {
   /** What is decided, to follow the verb: "Anna's leave". */
   subject: string;
   /** Gives what `useSend` gives. */
-  decide: (decision: Decision) => Promise<unknown>;
+  decide: (decision: { status: 'approved' | 'rejected'; reason?: string }) => Promise<unknown>;
   approveLabel?: string;
 }
 
-const OUTCOMES = {
-  approved: { label: 'Approved', tone: 'good' },
-  rejected: { label: 'Rejected', tone: 'bad' },
-  unsent: { label: 'Not sent yet', tone: 'warn' },
-} as const;
-
 /** Approve in one tap, or reject with a reason. */
 export function DecisionButtons({ subject, decide, approveLabel = 'Approve' }: DecisionProps): ReactNode {
-  const [outcome, setOutcome] = useState<keyof typeof OUTCOMES>();
-  const send = async (decision: Decision): Promise<void> =>
-    setOutcome((await decide(decision)) === null ? 'unsent' : decision.status);
-  const approve = useAction(() => send({ status: 'approved' }));
-  if (outcome)
-    return (
-      <Inline style={{ minHeight: 44 }}>
-        <Tag {...OUTCOMES[outcome]} />
-      </Inline>
-    );
+  const [outcome, follow] = useOutcome();
+  const approve = useAction(() => follow(decide({ status: 'approved' })));
+  if (outcome) return <OutcomeBar outcome={outcome} />;
   return (
     <Inline wrap>
       <ReasonButton
@@ -72,7 +62,8 @@ export function DecisionButtons({ subject, decide, approveLabel = 'Approve' }: D
         label="Reject"
         spokenLabel={`Reject ${subject}`}
         title={`Reject ${subject}`}
-        onSubmit={(reason) => send({ status: 'rejected', reason })}
+        hint="They will read this."
+        onSubmit={(reason) => follow(decide({ status: 'rejected', reason }))}
       />
       <Button
         grow

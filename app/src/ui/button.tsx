@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
+import { Count } from './count';
 import { Icon, type Glyph } from './icon';
 import { Tap } from './tap';
 import { Text } from './text';
@@ -90,26 +91,10 @@ export function IconButton({
   count = 0,
   disabled,
 }: IconButtonProps): ReactNode {
-  const backgroundColor = useColors().fill;
   return (
     <Tap label={label} onPress={() => void onPress()} disabled={disabled} style={{ alignItems: 'center' }}>
       <Icon glyph={icon} tone={tone} size={22} />
-      {count > 0 && (
-        <View
-          style={{
-            position: 'absolute',
-            top: 3,
-            right: 1,
-            paddingHorizontal: space.xs,
-            borderRadius: RADIUS,
-            backgroundColor,
-          }}
-        >
-          <Text variant="tag" tone="onFill" maxFontSizeMultiplier={1.3}>
-            {count > 99 ? '99+' : count}
-          </Text>
-        </View>
-      )}
+      <Count count={count} style={{ position: 'absolute', top: 3, right: 1 }} />
     </Tap>
   );
 }

@@ -12,4 +12,17 @@ export const approvals = z.object({
 });
 export type Approvals = z.infer<typeof approvals>;
 
+export type ApprovalKind = keyof Approvals;
+
+/** In the order that a reviewer meets them. What is only worth a look already counts, so it comes last. */
+export const APPROVAL_KINDS: ApprovalKind[] = [
+  'leaveRequests',
+  'checkIns',
+  'corrections',
+  'days',
+  'lateSyncs',
+  'disputes',
+  'worthALook',
+];
+
 export const countApprovals = (all: Approvals): number => Object.values(all).flat().length;

@@ -3,6 +3,7 @@ import { attendanceRoutes } from '@tam/core/attendance/contract';
 import { confirmable } from '@tam/core/attendance/corrections';
 import type { DayDetail } from '@tam/core/attendance/entities';
 import { reviewCausesInWords } from '@tam/core/attendance/words';
+import * as input from '@tam/core/contract/input';
 import { DISCIPLINE_NAMES } from '@tam/core/rewards/words';
 import { monthOf, spellDate } from '@tam/core/time/dates';
 import { counted, monthInWords } from '@tam/core/time/words';
@@ -13,7 +14,6 @@ import { useMe } from '../../sync/context';
 import { useRead } from '../../sync/use-read';
 import { useReviewerName } from '../../sync/use-reviewers';
 import { Button } from '../../ui/button';
-import { Inline } from '../../ui/layout';
 import { Loaded } from '../../ui/loaded';
 import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/row';
@@ -21,9 +21,9 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Tag } from '../../ui/tag';
 import { CheckInRow } from '../check-ins/check-in-row';
-import { ConfirmDayButton } from './confirm-day-button';
 import { DayArithmetic } from './day-arithmetic';
 import { DayCorrections, UnsentCorrection } from './day-corrections';
+import { DayDecision } from './day-decision';
 import { useShownMember } from './use-shown-member';
 
 function checkInsNote({ checkIns, corrected }: DayDetail): string | undefined {
@@ -63,14 +63,9 @@ function ReviewNotice({ day }: { day: DayDetail }): ReactNode {
 
 function DayActions({ day, onFix }: { day: DayDetail; onFix: () => void }): ReactNode {
   const waiting = awaitsCorrection(day);
-  return (
-    <Inline wrap>
-      {day.canReview && !waiting && confirmable(day.reviewCauses).length > 0 && (
-        <ConfirmDayButton day={day} />
-      )}
-      <Button grow kind={waiting ? 'secondary' : 'primary'} label="Fix this day" onPress={onFix} />
-    </Inline>
-  );
+  if (day.canReview && !waiting && confirmable(day.reviewCauses).length > 0) return <DayDecision day={day} />;
+  const looksWrong = !waiting && (day.needsReview || day.status === 'absent');
+  return <Button kind={looksWrong ? 'primary' : 'secondary'} label="Fix this day" onPress={onFix} />;
 }
 
 export default function DayScreen(): ReactNode {
@@ -84,7 +79,7 @@ export default function DayScreen(): ReactNode {
   const fix = (): void => navigation.navigate('FixDay', params);
   return (
     <Screen
-      title={spellDate(date, 'dddd D MMMM')}
+      title={input.date.safeParse(date).success ? spellDate(date, 'dddd D MMMM') : 'Day'}
       subtitle={name}
       footer={reading.data && !locked && <DayActions day={reading.data} onFix={fix} />}
     >

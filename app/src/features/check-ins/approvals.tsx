@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import type { CheckInApprovals as Lists } from '@tam/core/check-ins/approvals';
 import type { CheckInToReview } from '@tam/core/check-ins/entities';
 import type { ReactNode } from 'react';
 import { ApprovalCard } from '../../ui/approval-card';
 import { Inline, Stack } from '../../ui/layout';
-import { SectionTitle } from '../../ui/section';
 import { Tap } from '../../ui/tap';
-import { Text } from '../../ui/text';
-import { ApproveSeveral } from './approve-several';
 import { Facts, PhotoPair, Remarks, useHeadline } from './evidence';
 import { ReviewButtons } from './review-buttons';
 
-function Card({ checkIn }: { checkIn: CheckInToReview }): ReactNode {
+export function CheckInCard({ checkIn }: { checkIn: CheckInToReview }): ReactNode {
   const navigation = useNavigation();
   return (
-    <ApprovalCard name={checkIn.memberName} summary={useHeadline(checkIn)}>
+    <ApprovalCard
+      name={checkIn.memberName}
+      summary={useHeadline(checkIn)}
+      buttons={<ReviewButtons checkIn={checkIn} />}
+    >
       <Inline gap="md" align="flex-start">
         <Tap
           label={`Enlarge the photos of ${checkIn.memberName}`}
@@ -28,35 +28,6 @@ function Card({ checkIn }: { checkIn: CheckInToReview }): ReactNode {
         </Stack>
       </Inline>
       <Remarks checkIn={checkIn} forReviewer />
-      <ReviewButtons checkIn={checkIn} />
     </ApprovalCard>
-  );
-}
-
-const cardsOf = (checkIns: CheckInToReview[]): ReactNode =>
-  checkIns.map((checkIn) => <Card key={checkIn.id} checkIn={checkIn} />);
-
-export function CheckInApprovals({ checkIns, worthALook }: Lists): ReactNode {
-  return (
-    <>
-      {checkIns.length > 0 && (
-        <Stack gap="sm">
-          <SectionTitle
-            title="Check-ins"
-            action={checkIns.length > 1 && <ApproveSeveral checkIns={checkIns} />}
-          />
-          {cardsOf(checkIns)}
-        </Stack>
-      )}
-      {worthALook.length > 0 && (
-        <Stack gap="sm">
-          <SectionTitle title="Worth a look" />
-          <Text variant="small" tone="muted">
-            These count unless you reject them. Most have a simple explanation.
-          </Text>
-          {cardsOf(worthALook)}
-        </Stack>
-      )}
-    </>
   );
 }

@@ -83,7 +83,12 @@ export function ApproveSeveral({ checkIns }: Props): ReactNode {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Button kind="quiet" label="Approve several" onPress={() => setOpen(true)} />
+      <Button
+        kind="quiet"
+        label="Approve several"
+        disabled={checkIns.length === 0}
+        onPress={() => setOpen(true)}
+      />
       {open && <Chooser checkIns={checkIns} onClose={() => setOpen(false)} />}
     </>
   );

@@ -1,12 +1,10 @@
-import type { LeaveApprovals, LeaveToDecide } from '@tam/core/leave/approvals';
+import type { LeaveToDecide } from '@tam/core/leave/approvals';
 import { leaveRoutes } from '@tam/core/leave/contract';
 import { costInWords, remainingInWords, spanInWords } from '@tam/core/leave/words';
 import { yearOf } from '@tam/core/time/dates';
 import type { ReactNode } from 'react';
 import { useDate } from '../../sync/use-now';
 import { ApprovalCard, DecisionButtons } from '../../ui/approval-card';
-import { Stack } from '../../ui/layout';
-import { SectionTitle } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { useSend } from '../../ui/use-write';
 
@@ -15,41 +13,29 @@ function othersOffInWords({ names, count }: LeaveToDecide['othersOff']): string 
   return `Also off: ${names.join(', ')}${count > names.length ? ` and ${count - names.length} more` : ''}`;
 }
 
-function LeaveCard({ request }: { request: LeaveToDecide }): ReactNode {
+export function LeaveCard({ request }: { request: LeaveToDecide }): ReactNode {
   const { id, memberName, reason, balanceAfter, othersOff } = request;
   const today = useDate();
   const send = useSend();
   const subject = `${memberName}'s leave`;
-  return (
-    <ApprovalCard name={memberName} summary={costInWords(request)}>
-      <Stack gap="xs">
-        <Text variant="strong">{spanInWords(request, today)}</Text>
-        {reason ? <Text>{reason}</Text> : null}
-        {balanceAfter.length > 0 && (
-          <Text variant="small" tone={balanceAfter.some(({ days }) => days < 0) ? 'bad' : 'muted'}>
-            Days left after: {remainingInWords(balanceAfter, yearOf(today))}
-          </Text>
-        )}
-        <Text variant="small" tone={othersOff.count > 0 ? 'warn' : 'muted'}>
-          {othersOffInWords(othersOff)}
-        </Text>
-      </Stack>
-      <DecisionButtons
-        subject={subject}
-        decide={(decision) => send(leaveRoutes.decideLeave, { id, ...decision }, `Decide ${subject}`)}
-      />
-    </ApprovalCard>
+  const buttons = (
+    <DecisionButtons
+      subject={subject}
+      decide={(decision) => send(leaveRoutes.decideLeave, { id, ...decision }, `Decide ${subject}`)}
+    />
   );
-}
-
-export function LeaveApprovalCards({ leaveRequests }: LeaveApprovals): ReactNode {
-  if (leaveRequests.length === 0) return null;
   return (
-    <Stack gap="sm">
-      <SectionTitle title="Leave" />
-      {leaveRequests.map((request) => (
-        <LeaveCard key={request.id} request={request} />
-      ))}
-    </Stack>
+    <ApprovalCard name={memberName} summary={costInWords(request)} buttons={buttons}>
+      <Text variant="strong">{spanInWords(request, today)}</Text>
+      {reason ? <Text>“{reason}”</Text> : null}
+      {balanceAfter.length > 0 && (
+        <Text variant="small" tone={balanceAfter.some(({ days }) => days < 0) ? 'bad' : 'muted'}>
+          Days left after: {remainingInWords(balanceAfter, yearOf(today))}
+        </Text>
+      )}
+      <Text variant="small" tone={othersOff.count > 0 ? 'warn' : 'muted'}>
+        {othersOffInWords(othersOff)}
+      </Text>
+    </ApprovalCard>
   );
 }

@@ -1,29 +1,47 @@
-import { countApprovals } from '@tam/core/team/approvals';
+import type { Approvals } from '@tam/core/team/approvals';
 import { teamRoutes } from '@tam/core/team/contract';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import type { ReactNode } from 'react';
-import { useRead } from '../../sync/use-read';
+import { useState, type ReactNode } from 'react';
+import { useRead, type Reading } from '../../sync/use-read';
+import { Button } from '../../ui/button';
 import { Empty } from '../../ui/empty';
 import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
-import { AttendanceApprovalCards } from '../attendance/approvals';
-import { CheckInApprovals } from '../check-ins/approvals';
-import { DailyApprovalCards } from '../daily/approvals';
-import { LeaveApprovalCards } from '../leave/approvals';
+import { ApproveSeveral } from '../check-ins/approve-several';
+import { ApprovalsGroup } from './approvals-group';
+import { advanceQueue, runsOf, type Place } from './approvals-queue';
+
+const PAGE_SIZE = 30;
+
+/** Everything that has waited since the screen opened. */
+function useQueue({ data, unsent }: Reading<Approvals>): Place[] {
+  const [last, setLast] = useState<Partial<Reading<Approvals>> & { queue: Place[] }>({ queue: [] });
+  if (data && (data !== last.data || unsent !== last.unsent))
+    setLast({ data, unsent, queue: advanceQueue(last.queue, data, unsent) });
+  return last.queue;
+}
 
 export default function ApprovalsScreen(): ReactNode {
   const reading = useRead(teamRoutes.getApprovals, {});
-  const count = reading.data ? countApprovals(reading.data) : 0;
+  const queue = useQueue(reading);
+  const [shown, setShown] = useState(PAGE_SIZE);
+  const waiting = queue.filter(({ outcome }) => outcome === null).length;
   return (
-    <Screen title="Approvals" subtitle={count > 0 ? `${count} waiting for you` : undefined}>
+    <Screen title="Approvals" subtitle={reading.data && `${waiting || 'None'} waiting for you`}>
       <Loaded reading={reading}>
-        {(approvals) => (
+        {({ checkIns }) => (
           <>
-            <LeaveApprovalCards {...approvals} />
-            <CheckInApprovals {...approvals} />
-            <AttendanceApprovalCards {...approvals} />
-            <DailyApprovalCards {...approvals} />
-            {count === 0 && (
+            {runsOf(queue.slice(0, shown)).map((run, index) => (
+              <ApprovalsGroup
+                key={index}
+                {...run}
+                action={
+                  run.kind === 'checkIns' && run.places.length > 1 && <ApproveSeveral checkIns={checkIns} />
+                }
+              />
+            ))}
+            {queue.length > shown && <Button label="Show more" onPress={() => setShown(shown + PAGE_SIZE)} />}
+            {waiting === 0 && (
               <Empty
                 icon={CheckCheck}
                 title="Nothing waits for you"
