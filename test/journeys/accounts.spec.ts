@@ -19,9 +19,9 @@ test('a newcomer creates a company and adds a workplace, and a second person joi
 }) => {
   const owner = await open(null);
   await button(owner, 'Create a company').click();
-  await button(owner, 'Time zone: Pacific/Auckland').click();
+  await button(owner, 'Time zone: Auckland').click();
   await field(owner, 'Search').fill('germany');
-  await button(owner, /^Europe\/Berlin/).click();
+  await button(owner, /^Berlin/).click();
   const olga = { 'Your name': 'Olga Owner', 'E-mail address': 'Olga@Example.com' };
   await submit(
     owner,

@@ -86,3 +86,20 @@ test('deactivating signs a member out at once, and they can be reactivated', asy
   await button(page, 'Reactivate').click();
   await expect(button(page, 'Deactivate')).toBeVisible();
 });
+
+test("an admin picks a manager's whole team at once", async ({ server, open }) => {
+  const { admin, manager, employee, colleague, join } = await createTeam(server);
+  const joiner = await join('Jo Joiner');
+  const page = await open(admin, `/admin/members/${manager.id}`);
+  for (const name of [/^Their team/, /^People/, 'Anna Baker', 'Carl Cook', 'Jo Joiner', 'Done', 'Save team'])
+    await button(page, name).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await expect(button(page, /^Their team/)).toContainText('2');
+  const managerOf = async ({ id }) => (await admin.get(`/members/${id}`)).managerId;
+  expect(await Promise.all([employee, colleague, joiner].map(managerOf))).toEqual([
+    null,
+    manager.id,
+    manager.id,
+  ]);
+});

@@ -38,7 +38,7 @@ test('a manager changes the roster and copies the week, and the employee sees it
   await expect(cell('Tue 9 Feb: Day 09:00–17:00$')).toBeVisible();
 });
 
-test('an admin adds a night shift, sees its deadlines, and puts someone on it', async ({ server, open }) => {
+test('an admin adds a night shift, sees its deadlines, and puts a crew on it', async ({ server, open }) => {
   const { admin, employee } = await createOffice(server);
   const page = await open(admin, '/admin/shifts');
   await button(page, 'Add a shift').click();
@@ -51,16 +51,20 @@ test('an admin adds a night shift, sees its deadlines, and puts someone on it', 
 
   await button(page, /^Night/).click();
   await expect(seen(page, 'Changes apply from tomorrow')).toBeVisible();
-  await button(page, 'Assign someone').click();
+  await button(page, 'Assign people').click();
   await button(page, 'Assign').click();
-  await expect(seen(page, 'Pick one.')).toBeVisible();
-  await button(page, 'Person: Choose').click();
-  await button(page, 'Anna Baker').click();
-  await button(page, 'Assign').click();
-  await expect(seen(page, 'Tomorrow onwards')).toBeVisible();
+  await expect(seen(page, 'Pick at least one person.')).toBeVisible();
+  for (const name of ['People: Choose', 'Anna Baker', 'Carl Cook', 'Done', 'Assign'])
+    await button(page, name).click();
+  await expect(seen(page, 'Tomorrow onwards')).toHaveCount(2);
   expect((await employee.get('/shift-assignments')).items).toMatchObject([
     { shiftName: 'Night', from: '2027-02-02', to: null },
   ]);
+
+  await page.goto('/app/roster');
+  await button(page, 'Night').click();
+  await expect(page.getByRole('rowheader')).toHaveCount(2);
+  await expect(page.getByRole('columnheader', { name: 'Tue 2' })).toContainText('2 on');
 });
 
 test("an admin previews a region's holidays, edits them and adds them", async ({ server, open }) => {

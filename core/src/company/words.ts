@@ -5,7 +5,8 @@ import type { CompanySettings } from './settings';
 
 export const ROLE_NAMES: Record<Role, string> = { employee: 'Employee', manager: 'Manager', admin: 'Admin' };
 
-export const zoneInWords = (zone: string): string => zone.replaceAll('_', ' ');
+/** The city that a zone is named after. The Etc zones have none, and their signs would mislead on their own. */
+export const zoneInWords = (zone: string): string => zone.replace(/^(?!Etc\/).*\//, '').replaceAll('_', ' ');
 
 export const yesOrNo = (on: boolean): string => (on ? 'Yes' : 'No');
 

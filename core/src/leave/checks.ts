@@ -9,7 +9,11 @@ import { halvesOn, leaveSpan, type LeaveSpan } from './halves';
 import { spanInWords } from './words';
 
 /** What a new request is counted and checked against, by the form and by the server. */
-export const leaveFacts = z.object({ schedule, ledger: leaveLedger, booked: z.array(leaveSpan) });
+export const leaveFacts = z.object({
+  schedule,
+  ledger: leaveLedger,
+  booked: z.array(leaveSpan.extend({ status: z.enum(['pending', 'approved']) })),
+});
 export type LeaveFacts = z.infer<typeof leaveFacts>;
 
 /** Overlap is by half days, so a morning and an afternoon can share a date. */

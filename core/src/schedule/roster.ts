@@ -2,7 +2,8 @@ import type { Role } from '../company/roles';
 import { addDays, mondayOf, type DateRange, type LocalDate } from '../time/dates';
 import { minutesBetween } from '../time/instants';
 import { isEmployedOn } from './employment';
-import type { RosterDay } from './entities';
+import type { DayOutline, RosterDay } from './entities';
+import { partOff } from './part-off';
 import type { Schedule } from './schedule';
 import { scheduledDay } from './scheduled-day';
 import { shiftOn, type Planned } from './shift-on';
@@ -44,6 +45,10 @@ export function rosterDayOf(schedule: Schedule, date: LocalDate): RosterDay {
     plannedMin: expected && startsAt && endsAt ? minutesBetween(startsAt, endsAt) : 0,
   };
 }
+
+/** Whether the member works some of the day: on this shift, if one is given. */
+export const isWorked = (day: DayOutline, shiftId?: string): boolean =>
+  partOff(day) !== 'day' && (!shiftId || day.shift?.id === shiftId);
 
 /** What a choice would do to a date, or null where it is the choice already. */
 export function editDay(schedule: Schedule, date: LocalDate, choice: Choice): RosterEdit | null {

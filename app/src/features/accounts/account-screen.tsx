@@ -19,7 +19,7 @@ const { updateMe, changePassword } = accountRoutes;
 function NameDialog({ onClose }: { onClose: () => void }): ReactNode {
   const send = useSend();
   const form = useForm(updateMe.body, { name: useMe().member.name }, async (values) => {
-    await send(updateMe, values, 'Your new name');
+    await send(updateMe, values, 'Change your name');
     onClose();
   });
   return (

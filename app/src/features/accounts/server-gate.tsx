@@ -1,4 +1,4 @@
-import { CommonActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { accountRoutes } from '@tam/core/accounts/contract';
 import { readInvite, type Invite } from '@tam/core/accounts/invite';
 import * as input from '@tam/core/contract/input';
@@ -6,6 +6,7 @@ import { badInput } from '@tam/core/contract/problem';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useParams } from '../../navigation/screens';
+import { useSetParams } from '../../navigation/use-set-params';
 import { createApi } from '../../sync/api';
 import { useServices } from '../../sync/context';
 import { TextField } from '../../ui/fields/text-field';
@@ -53,6 +54,7 @@ function ServerForm({
 export function ServerGate({ children }: { children: ReactNode }): ReactNode {
   const { server } = useServices();
   const navigation = useNavigation();
+  const setParams = useSetParams();
   const { server: offered } = useParams();
   // The screen on top may set the address meanwhile.
   const isInView = useIsFocused();
@@ -60,7 +62,7 @@ export function ServerGate({ children }: { children: ReactNode }): ReactNode {
 
   function keep({ server: url, code }: Invite): void {
     server.set?.(url);
-    navigation.dispatch(CommonActions.setParams({ server: undefined }));
+    setParams({ server: undefined });
     if (code) navigation.navigate('Register', { code });
   }
   return isInView && <ServerForm key={offered} offered={offered} onFound={keep} />;

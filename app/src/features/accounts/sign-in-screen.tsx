@@ -4,31 +4,17 @@ import Server from 'lucide-react-native/icons/server';
 import Store from 'lucide-react-native/icons/store';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
-import { Image } from 'react-native';
-import icon from '../../../public/icon-192.png';
 import { useServices, useSession } from '../../sync/context';
 import { Button } from '../../ui/button';
-import { Inline, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
-import { RADIUS } from '../../ui/theme';
 import { useForm } from '../../ui/use-form';
 import { EmailField, PasswordField } from './credential-fields';
 import { DoorScreen } from './door-screen';
 import { ServerGate } from './server-gate';
 import { useServerInfo } from './use-server-info';
-
-const Welcome = (): ReactNode => (
-  <Inline gap="md">
-    <Image aria-hidden source={icon} style={{ width: 56, height: 56, borderRadius: RADIUS }} />
-    <Stack grow gap="none">
-      <Text variant="heading">Your working day</Text>
-      <Text tone="muted">Tasks, hours and leave in one place.</Text>
-    </Stack>
-  </Inline>
-);
+import { Welcome } from './welcome';
 
 function OtherWaysIn(): ReactNode {
   const { navigate } = useNavigation();
@@ -66,7 +52,13 @@ function SignInForm(): ReactNode {
   const { signIn, ended } = useSession();
   const form = useForm(accountRoutes.login.body, { email: '', password: '' }, signIn);
   return (
-    <DoorScreen title="Sign in" form={form} submitLabel="Sign in" above={<Welcome />} below={<OtherWaysIn />}>
+    <DoorScreen
+      title="Sign in"
+      form={form}
+      submitLabel="Sign in"
+      aboveOnPhone={<Welcome />}
+      below={<OtherWaysIn />}
+    >
       {ended && <Notice text="You were signed out. Anything not sent yet goes once you sign in again." />}
       <EmailField onSubmitEditing={form.submit} {...form.field('email')} />
       <PasswordField

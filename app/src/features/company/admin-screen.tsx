@@ -78,7 +78,12 @@ export default function AdminScreen(): ReactNode {
           detail={zoneInWords(company.timezone)}
           onPress={() => navigate('CompanySettings')}
         />
-        <Row icon={Lock} title="Close a month" detail={locked} onPress={() => navigate('CloseMonth')} />
+        <Row
+          icon={Lock}
+          title="Close a month for payroll"
+          detail={locked}
+          onPress={() => navigate('CloseMonth')}
+        />
         <Row icon={ScrollText} title="Audit log" onPress={() => navigate('AuditLog')} />
       </Section>
     </Screen>

@@ -6,7 +6,7 @@ import { TimeZoneField } from './time-zone-field';
 import { useSettingsForm } from './use-settings-form';
 
 export default function CompanyScreen(): ReactNode {
-  const form = useSettingsForm("The change to the company's name or time zone");
+  const form = useSettingsForm("Change the company's name or time zone");
   return (
     <FormScreen title="Name and time zone" form={form} submitLabel="Save">
       <Section padded note="A new time zone applies from tomorrow. Past days stay as they were.">

@@ -26,7 +26,7 @@ export default function InviteScreen(): ReactNode {
   const { name, inviteCode = '' } = useMe().company;
   const send = useSend();
   const link = inviteLink(useRead(accountRoutes.getServerInfo, {}).data?.publicUrl ?? url, inviteCode);
-  const rotate = useAction(() => send(companyRoutes.rotateInviteCode, {}, 'Replacing the invite code'));
+  const rotate = useAction(() => send(companyRoutes.rotateInviteCode, {}, 'Replace the invite code'));
   const copy = useAction(() => device.copyText(link).then(() => toast('Link copied.')));
   const share = useAction(() => Share.share({ message: `Join ${name}: ${link}` }));
   const handOver =

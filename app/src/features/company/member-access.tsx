@@ -14,6 +14,7 @@ import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { useAction, useSend } from '../../ui/use-write';
 import { BigCode } from './big-code';
+import { useTeamIds } from './use-team-ids';
 
 interface Props {
   member: ListedMember;
@@ -21,7 +22,7 @@ interface Props {
 
 /** What happens to this member's people when they can no longer manage them. Empty where they have none. */
 export function useHandOverWords(memberId: string): string {
-  const { length } = useMe().colleagues.filter(({ managerId, active }) => active && managerId === memberId);
+  const { length } = useTeamIds(memberId);
   return length > 0
     ? `The admins will review the ${counted(length, 'person', 'people')} whom they manage.`
     : '';
@@ -29,7 +30,7 @@ export function useHandOverWords(memberId: string): string {
 
 function useActivation({ id, name, active }: ListedMember): ReturnType<typeof useAction<[]>> {
   const send = useSend();
-  const label = `${active ? 'Deactivating' : 'Reactivating'} ${name}`;
+  const label = `${active ? 'Deactivate' : 'Reactivate'} ${name}`;
   return useAction(() => send(companyRoutes.updateMember, { id, active: !active }, label));
 }
 

@@ -4,10 +4,6 @@ import type { ListedMember } from '@tam/core/company/entities';
 import { possibleManagers } from '@tam/core/company/membership';
 import { ROLES, type Role } from '@tam/core/company/roles';
 import { ROLE_NAMES } from '@tam/core/company/words';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import Clock from 'lucide-react-native/icons/clock';
-import ScrollText from 'lucide-react-native/icons/scroll-text';
-import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useState, type ReactNode } from 'react';
 import { useParams } from '../../navigation/screens';
 import { useMe, useNames } from '../../sync/context';
@@ -19,16 +15,15 @@ import { SwitchField } from '../../ui/fields/switch-field';
 import { TextField } from '../../ui/fields/text-field';
 import { FormScreen } from '../../ui/form';
 import { Inline } from '../../ui/layout';
-import { Loaded } from '../../ui/loaded';
+import { LoadedScreen } from '../../ui/loaded-screen';
 import { Notice } from '../../ui/notice';
-import { Row } from '../../ui/row';
-import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { toast } from '../../ui/toast';
 import { useForm } from '../../ui/use-form';
 import { useSend } from '../../ui/use-write';
 import { edited } from './edited';
 import { MemberAccess, Reactivation, useHandOverWords } from './member-access';
+import { MemberLinks } from './member-links';
 
 const { getMember, updateMember } = companyRoutes;
 const ROLE_OPTIONS = ROLES.map((role) => ({ value: role, label: ROLE_NAMES[role] }));
@@ -38,18 +33,6 @@ const ROLE_HINTS: Record<Role, string> = {
   admin: 'Sees everyone, and can change every setting.',
 };
 
-function MemberLinks({ id }: { id: string }): ReactNode {
-  const { navigate } = useNavigation();
-  return (
-    <Section>
-      <Row icon={Clock} title="Shifts" onPress={() => navigate('Assignments', { id })} />
-      <Row icon={TreePalm} title="Leave allowance" onPress={() => navigate('Entitlement', { id })} />
-      <Row icon={ChartColumn} title="Work and attendance" onPress={() => navigate('Person', { id })} />
-      <Row icon={ScrollText} title="Audit log" onPress={() => navigate('AuditLog', { memberId: id })} />
-    </Section>
-  );
-}
-
 function MemberForm({ member }: { member: ListedMember }): ReactNode {
   const navigation = useNavigation();
   const send = useSend();
@@ -58,7 +41,8 @@ function MemberForm({ member }: { member: ListedMember }): ReactNode {
   const handOver = useHandOverWords(id);
   const [opened] = useState(member);
   const form = useForm(updateMember.body, opened, async (values) => {
-    if (await send(updateMember, { id, ...edited(opened, values) }, `The change to ${name}`)) toast('Saved.');
+    if (await send(updateMember, { id, ...edited(opened, values) }, `Change the details of ${name}`))
+      toast('Saved.');
     navigation.goBack();
   });
   const { role = member.role, startDate } = form.values;
@@ -102,7 +86,7 @@ function MemberForm({ member }: { member: ListedMember }): ReactNode {
           />
         </Inline>
       </Section>
-      <MemberLinks id={id} />
+      <MemberLinks member={member} />
       {member.active && <MemberAccess member={member} />}
     </FormScreen>
   );
@@ -113,11 +97,9 @@ export default function MemberScreen(): ReactNode {
   const reading = useRead(getMember, { id });
   const nameOf = useNames();
   // The cached answer may be from before the last save, so the form starts again when the saved terms change.
-  if (reading.data)
-    return <MemberForm key={JSON.stringify(updateMember.body.parse(reading.data))} member={reading.data} />;
   return (
-    <Screen title={nameOf(id)}>
-      <Loaded reading={reading}>{() => null}</Loaded>
-    </Screen>
+    <LoadedScreen title={nameOf(id)} reading={reading}>
+      {(member) => <MemberForm key={JSON.stringify(updateMember.body.parse(member))} member={member} />}
+    </LoadedScreen>
   );
 }

@@ -14,7 +14,7 @@ const PENALTY_ROWS = [
 ] as const;
 
 export default function PointsScreen(): ReactNode {
-  const form = useSettingsForm('The change to rewards and penalties');
+  const form = useSettingsForm('Change the rewards and penalties');
 
   /** Asked for as a plain amount, because a phone's number pad has no minus. */
   function penaltyField(name: (typeof PENALTY_ROWS)[number][number]): ReactNode {

@@ -37,7 +37,7 @@ function ShiftsWithOwnDeadlines({ company }: { company: CompanyDeadlines }): Rea
 }
 
 export default function RulesScreen(): ReactNode {
-  const form = useSettingsForm('The change to deadlines and hours');
+  const form = useSettingsForm('Change the deadlines and hours');
   const overtime = form.field('overtimeWeeklyMin');
   return (
     <FormScreen title="Deadlines and hours" form={form} submitLabel="Save">

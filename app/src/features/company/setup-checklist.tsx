@@ -28,7 +28,7 @@ function TrackingDialog({ onAnswered, onClose }: { onAnswered: () => void; onClo
   const send = useSend();
   const { updateMember } = companyRoutes;
   const form = useForm(updateMember.body, { clocksIn, plansDaily }, async (duties) => {
-    await send(updateMember, { id, ...duties }, 'The change to your own duties');
+    await send(updateMember, { id, ...duties }, 'Change your own duties');
     onAnswered();
     onClose();
   });

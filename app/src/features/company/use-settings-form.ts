@@ -8,8 +8,7 @@ import { useForm, type Form } from '../../ui/use-form';
 import { useSend } from '../../ui/use-write';
 import { edited } from './edited';
 
-export const FROM_TOMORROW =
-  'Changes apply from tomorrow, and at once for anyone whose first day is today. Past days stay as they were.';
+export const FROM_TOMORROW = 'Changes apply from tomorrow, or at once for anyone on their first day.';
 
 /** A form over the company's settings that saves what was changed, then goes back. */
 export function useSettingsForm(label: string): Form<CompanySettings> {

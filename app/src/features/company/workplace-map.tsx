@@ -50,7 +50,7 @@ export function WorkplaceMap(props: Props): ReactNode {
       <Text variant="small" tone="muted">
         {hasTiles === false
           ? 'The map is not loading. Your location and pasted coordinates work without it.'
-          : attribution}
+          : `Tap the map to move the point. ${attribution ?? ''}`}
       </Text>
     </Stack>
   );

@@ -26,7 +26,9 @@ function RemoveButton({ id, name }: Workplace): ReactNode {
   const navigation = useNavigation();
   const send = useSend();
   const isLast = useMe().workplaces.length === 1;
-  const remove = useAction(() => send(deleteWorkplace, { id }, `Removing ${name}`).then(navigation.goBack));
+  const remove = useAction(() =>
+    send(deleteWorkplace, { id }, `Remove the workplace ${name}`).then(navigation.goBack),
+  );
   return (
     <ConfirmButton
       label="Remove workplace"
@@ -45,7 +47,7 @@ function WorkplaceForm({ workplace }: { workplace?: Workplace }): ReactNode {
   const defaults = { name, radiusM, point: workplace ? spellCoordinates(workplace) : '' };
   const form = useForm(schema, defaults, async ({ point, ...rest }) => {
     const terms = { ...rest, ...point };
-    const label = `The workplace ${terms.name}`;
+    const label = `${workplace ? 'Change' : 'Add'} the workplace ${terms.name}`;
     await (workplace
       ? send(updateWorkplace, { id: workplace.id, ...terms }, label)
       : send(createWorkplace, terms, label));

@@ -22,10 +22,12 @@ import { Tag } from '../../ui/tag';
 const leaveOn = (leave: CalendarLeave[], date: LocalDate): CalendarLeave[] =>
   leave.filter(({ dates }) => dates.includes(date));
 
+const isWaiting = ({ request }: CalendarLeave): boolean => request?.status === 'pending';
+
 function lookOf(leave: CalendarLeave[]): DayLook {
   const people = new Set(leave.map(({ memberId }) => memberId)).size;
   if (people === 0) return {};
-  return leave.some(({ request }) => request?.status === 'pending')
+  return leave.some(isWaiting)
     ? { tone: 'warn', mark: `${people} off?`, meaning: `${people} off if all are approved` }
     : { tone: 'info', mark: `${people} off`, meaning: `${people} off` };
 }
@@ -39,7 +41,7 @@ function LeaveRow({ leave }: { leave: CalendarLeave }): ReactNode {
       leading={<Avatar name={name} />}
       title={name}
       detail={request ? `${dates} · ${LEAVE_TYPE_NAMES[request.type]}` : dates}
-      value={request?.status === 'pending' ? <Tag label="Waiting" tone="warn" /> : undefined}
+      value={isWaiting(leave) ? <Tag label="Waiting" tone="warn" /> : undefined}
       onPress={request ? () => navigation.navigate('Leave', { memberId }) : undefined}
     />
   );
@@ -58,7 +60,11 @@ export default function CalendarScreen(): ReactNode {
         keyOf={({ memberId, start, end, halfEnd }) => `${memberId} ${start} ${end} ${halfEnd}`}
         header={
           <>
-            <Section>
+            <Section
+              note={
+                leave?.some(isWaiting) ? 'A question mark counts leave that is still waiting.' : undefined
+              }
+            >
               <Stack gap="none" pad="xs">
                 <MonthStepper month={month} onChange={(next) => setView({ month: next })} />
                 <MonthGrid

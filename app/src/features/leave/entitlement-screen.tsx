@@ -30,9 +30,9 @@ function ProRata({ memberId, name, year, ownAllowance, proRata }: LeaveEntitleme
   if (proRata === null || ownAllowance !== null) return null;
   return (
     <Notice
-      text={`Their start and end dates cover only part of ${year}. Pro rata, that is ${counted(proRata, 'day')}.`}
+      text={`Their start and end dates cover only part of ${year}. Pro rata, that is ${counted(proRata, 'day')}. If they worked here before the app, correct their first day instead.`}
     >
-      <Button label={`Use ${counted(proRata, 'day')} for ${year}`} {...accept} />
+      <Button kind="primary" label={`Use ${counted(proRata, 'day')} for ${year}`} {...accept} />
     </Notice>
   );
 }

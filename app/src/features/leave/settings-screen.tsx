@@ -48,7 +48,7 @@ function TermsDialog({ onClose }: { onClose: () => void }): ReactNode {
 
 const detailOf = (person: LeaveEntitlement): string =>
   balanceInWords(person) +
-  (person.ownAllowance === null && person.proRata !== null ? ` · pro rata would be ${person.proRata}` : '');
+  (person.ownAllowance === null && person.proRata !== null ? ` · pro rata ${person.proRata}` : '');
 
 export default function SettingsScreen(): ReactNode {
   const navigation = useNavigation();
@@ -65,14 +65,11 @@ export default function SettingsScreen(): ReactNode {
         keyOf={({ memberId }) => memberId}
         header={
           <>
-            <Section
-              title="For everyone"
-              note="Open a person to give them their own allowance, or to adjust it."
-            >
-              <Row title="Allowance" value={`${counted(leaveDaysPerYear, 'day')} a year`} onPress={edit} />
+            <Section title="For everyone" note="Open a person to set or adjust theirs.">
+              <Row title="Allowance" detail={`${counted(leaveDaysPerYear, 'day')} a year`} onPress={edit} />
               <Row
                 title="Carry-over"
-                value={carryOverMaxDays > 0 ? `Up to ${counted(carryOverMaxDays, 'day')}` : 'None'}
+                detail={carryOverMaxDays > 0 ? `Up to ${counted(carryOverMaxDays, 'day')}` : 'None'}
                 onPress={edit}
               />
             </Section>

@@ -25,6 +25,11 @@ const PARTS = [
   { value: 'afternoon', label: 'Afternoon' },
 ] as const;
 
+const BOOKED_LOOKS = {
+  approved: { tone: 'info', mark: 'Off', meaning: 'has leave' },
+  pending: { tone: 'warn', mark: 'Off?', meaning: 'leave asked for' },
+} as const;
+
 function Halves({ span, onChange }: Pick<Props, 'onChange'> & { span: LeaveSpan }): ReactNode {
   const { halfStart, halfEnd } = span;
   if (span.start === span.end) {
@@ -67,9 +72,9 @@ export function SpanPicker({ memberId, span, onChange }: Props): ReactNode {
     const isEnd = date === span?.start || date === span?.end;
     if (kind === 'weekend') return { selected: isEnd, tone: 'muted', meaning: 'day off' };
     if (kind === 'holiday')
-      return { selected: isEnd, tone: 'info', mark: 'Hol', meaning: holidayName ?? 'holiday' };
-    const booked = facts.booked.some(({ start, end }) => start <= date && date <= end);
-    return { selected: picked, ...(booked && { tone: 'good', mark: 'Leave', meaning: 'has leave' }) };
+      return { selected: isEnd, tone: 'accent', mark: 'Hol', meaning: holidayName ?? 'holiday' };
+    const booked = facts.booked.find(({ start, end }) => start <= date && date <= end);
+    return { selected: picked, ...(booked && BOOKED_LOOKS[booked.status]) };
   }
 
   function pick(date: LocalDate): void {

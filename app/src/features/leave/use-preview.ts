@@ -35,6 +35,8 @@ export function usePreview(
   const count = countLeave(schedule, span);
   const ledger = type === 'annual' && facts ? facts.ledger : null;
   const problem = requestProblem(span, count, facts?.booked ?? [], ledger);
+  if (problem?.code === 'leave_balance')
+    return { tone: 'bad', text: `${countInWords(count)}. ${problem.message}` };
   if (problem) return { tone: 'bad', text: problem.message };
   if (!ledger) return { tone: 'info', text: countInWords(count) };
   const remaining = remainingInWords(

@@ -35,7 +35,7 @@ export function AttendanceReport({ query }: { query: ReportQuery }): ReactNode {
             <DayChart
               {...chart}
               title="Hours"
-              tone="muted"
+              tone="info"
               height={96}
               amountOf={(day) => toHours(day.workedMin)}
               inWords={(day) => durationInWords(day.workedMin)}
@@ -53,7 +53,7 @@ export function AttendanceReport({ query }: { query: ReportQuery }): ReactNode {
             label="Attendance by person"
             people={items}
             figures={[
-              { title: 'Hours', of: (row) => row.workedHours.toFixed(2) },
+              { title: 'Hours', unit: 'hours', of: (row) => row.workedHours },
               { title: 'Present', of: (row) => row.daysPresent },
               { title: 'Late', of: (row) => row.daysLate },
               { title: 'Absent', of: (row) => row.daysAbsent },

@@ -1,90 +1,56 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
 import * as input from '@tam/core/contract/input';
 import { reportRoutes } from '@tam/core/reports/contract';
-import type { MonthClosing } from '@tam/core/reports/entities';
-import { addMonths, monthOf } from '@tam/core/time/dates';
-import { counted, momentInWords, monthInWords } from '@tam/core/time/words';
-import Lock from 'lucide-react-native/icons/lock';
+import { firstDayOf } from '@tam/core/schedule/employment';
+import { addMonths, earliest, latest, monthOf } from '@tam/core/time/dates';
 import type { ReactNode } from 'react';
 import { useParams } from '../../navigation/screens';
+import { useSetParams } from '../../navigation/use-set-params';
 import { useMe } from '../../sync/context';
-import { useDate, useNow } from '../../sync/use-now';
-import { ConfirmButton } from '../../ui/confirm-button';
+import { useDate } from '../../sync/use-now';
 import { Loaded } from '../../ui/loaded';
-import { Notice } from '../../ui/notice';
-import { ReasonButton } from '../../ui/reason-dialog';
 import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
 import { MonthStepper } from '../../ui/stepper';
-import { useAction, useSend } from '../../ui/use-write';
-import { Payroll } from './payroll';
+import { LockButton, LockState } from './month-lock';
+import { PayrollExports, PayrollTable } from './payroll';
 import { Unresolved } from './unresolved';
 import { useOnlineRead } from './use-online-read';
 
-function LockButton({ month, closesAt, unresolvedCount }: MonthClosing): ReactNode {
-  const send = useSend();
-  const label = `Lock ${monthInWords(month)}`;
-  const lock = useAction(() => send(reportRoutes.lockMonth, { month }, label));
-  const warning =
-    unresolvedCount > 0 ? `${counted(unresolvedCount, 'item is', 'items are')} still unresolved. ` : '';
-  return (
-    <ConfirmButton
-      kind="primary"
-      icon={Lock}
-      label={label}
-      disabled={useNow() < closesAt}
-      question={`${label}?`}
-      consequence={`${warning}Nothing changes this month's figures, or an earlier month's, until an admin reopens it.`}
-      confirmLabel="Lock"
-      {...lock}
-    />
-  );
-}
-
-function LockState({ month, locked, closesAt }: MonthClosing): ReactNode {
-  const { timezone } = useMe().company;
-  const now = useNow();
-  const send = useSend();
-  const reopen = `Reopen ${monthInWords(month)}`;
-  if (locked) {
-    return (
-      <Notice tone="good" icon={Lock} title="Locked" text="Its figures no longer change.">
-        <ReasonButton
-          kind="quiet"
-          label="Reopen"
-          title={reopen}
-          hint="Later months reopen with it. The audit log records who did this, and why."
-          onSubmit={(reason) => send(reportRoutes.reopenMonth, { month, reason }, reopen)}
-        />
-      </Notice>
-    );
-  }
-  if (now >= closesAt) return null;
-  return (
-    <Notice
-      text={`It can be locked once everyone's last day has closed: ${momentInWords(closesAt, timezone)}.`}
-    />
-  );
-}
-
 export default function CloseMonthScreen(): ReactNode {
-  const navigation = useNavigation();
+  const setParams = useSetParams();
   const today = useDate();
-  const month = input.month.safeParse(useParams().month).data ?? monthOf(addMonths(today, -1));
+  // A new company has no last month yet.
+  const due = latest(addMonths(today, -1), earliest(firstDayOf(useMe().schedule), today));
+  const month = input.month.safeParse(useParams().month).data ?? monthOf(due);
   const closing = useOnlineRead(reportRoutes.getMonthClosing, { month });
 
   return (
-    <Screen title="Close a month" footer={closing.data?.locked === false && <LockButton {...closing.data} />}>
-      <MonthStepper
-        month={month}
-        last={monthOf(today)}
-        onChange={(next) => navigation.dispatch(CommonActions.setParams({ month: next }))}
-      />
+    <Screen
+      title="Close a month"
+      subtitle="Resolve, lock, then export"
+      footer={closing.data?.locked === false && <LockButton {...closing.data} />}
+    >
+      <MonthStepper month={month} last={monthOf(today)} onChange={(next) => setParams({ month: next })} />
       <Loaded reading={closing}>
         {(data) => (
           <>
             <LockState {...data} />
+            {data.locked && (
+              <Section
+                padded
+                title="Export for payroll"
+                note="The workbook holds both the summary and the days."
+              >
+                <PayrollExports {...data} />
+              </Section>
+            )}
             <Unresolved {...data} />
-            <Payroll {...data} />
+            {!data.locked && (
+              <Section padded title="Export a draft">
+                <PayrollExports {...data} />
+              </Section>
+            )}
+            <PayrollTable month={month} />
           </>
         )}
       </Loaded>

@@ -54,14 +54,19 @@ export function DayChart<Day extends { date: LocalDate }>({
   const caption = named ? `${tapped ? '' : 'Most on '}${dateInWords(named.date)}: ${inWords(named)}` : 'None';
   const axis = { fill: colors.muted, fontSize: 11, fontFamily: 'sans-serif' };
 
+  const heading = (
+    <Inline wrap justify="space-between">
+      <Text variant="strong">{title}</Text>
+      <Text variant="small" tone="muted">
+        {caption}
+      </Text>
+    </Inline>
+  );
+  if (most === 0) return heading;
+
   return (
     <Stack gap="xs">
-      <Inline wrap justify="space-between">
-        <Text variant="strong">{title}</Text>
-        <Text variant="small" tone="muted">
-          {caption}
-        </Text>
-      </Inline>
+      {heading}
       <View
         accessible
         role="img"

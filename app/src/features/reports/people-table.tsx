@@ -1,3 +1,4 @@
+import { counted } from '@tam/core/time/words';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/row';
@@ -11,7 +12,24 @@ const ROWS_AT_ONCE = 50;
 
 interface Figure<Person> {
   title: string;
+  unit?: 'hours' | 'days';
   of: (person: Person) => string | number;
+}
+
+/** Hours keep both decimals, so that they line up. A zero steps back. */
+function cellOf<Person>({ unit, of }: Figure<Person>, person: Person): ReactNode {
+  const amount = of(person);
+  return (
+    <Text tone={amount ? 'plain' : 'muted'} style={{ textAlign: 'right', fontVariant: ['tabular-nums'] }}>
+      {unit === 'hours' ? Number(amount).toFixed(2) : amount === '' ? '–' : amount}
+    </Text>
+  );
+}
+
+function inWords<Person>({ title, unit, of }: Figure<Person>, person: Person): string {
+  const amount = of(person);
+  if (unit === 'days') return `${title} ${counted(Number(amount), 'day')}`;
+  return `${title} ${amount}${unit === 'hours' ? ' h' : ''}`;
 }
 
 interface Props<Person> {
@@ -47,13 +65,17 @@ export function PeopleTable<Person extends { memberId: string; name: string }>({
         </Tap>
       ),
     },
-    ...figures.map(({ title, of }) => ({ title, cell: of, numeric: true })),
+    ...figures.map((figure) => ({
+      title: figure.title,
+      cell: (person: Person) => cellOf(figure, person),
+      numeric: true,
+    })),
   ];
   const detailOf = (person: Person): string =>
     figures
       .slice(1)
       .filter(({ of }) => of(person))
-      .map(({ title, of }) => `${title} ${of(person)}`.replaceAll(' ', '\u00A0'))
+      .map((figure) => inWords(figure, person).replaceAll(' ', '\u00A0'))
       .join(' · ');
 
   return (

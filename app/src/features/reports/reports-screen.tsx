@@ -1,10 +1,11 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { Colleague } from '@tam/core/company/entities';
 import * as input from '@tam/core/contract/input';
 import { reportRoutes } from '@tam/core/reports/contract';
 import { monthOf } from '@tam/core/time/dates';
 import type { ReactNode } from 'react';
 import { useParams } from '../../navigation/screens';
+import { useSetParams } from '../../navigation/use-set-params';
 import { useMe } from '../../sync/context';
 import { useDate } from '../../sync/use-now';
 import { Button } from '../../ui/button';
@@ -34,7 +35,7 @@ export default function ReportsScreen(): ReactNode {
   const thisMonth = monthOf(useDate());
   const query = { month: input.month.safeParse(params.month).data ?? thisMonth, memberId: params.memberId };
   const report = REPORTS.find(({ value }) => value === params.report) ?? REPORTS[0];
-  const show = (changes: typeof params): void => navigation.dispatch(CommonActions.setParams(changes));
+  const show = useSetParams();
   const isSeen = ({ id, managerId }: Colleague): boolean =>
     me.role === 'admin' || id === me.id || managerId === me.id;
 

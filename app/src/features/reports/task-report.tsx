@@ -35,7 +35,7 @@ export function TaskReport({ query }: { query: ReportQuery }): ReactNode {
             <DayChart
               {...chart}
               title="Completed"
-              tone="muted"
+              tone="info"
               height={96}
               amountOf={(day) => day.completed}
               inWords={(day) => counted(day.completed, 'task')}

@@ -41,7 +41,7 @@ export function Unresolved({ locked, unresolved, unresolvedCount }: MonthClosing
       note={
         locked
           ? 'These change nothing unless the month is reopened.'
-          : 'Whatever is undecided does not count.'
+          : 'These can still change the figures, so decide them first.'
       }
     >
       {shown.map((item, index) => (

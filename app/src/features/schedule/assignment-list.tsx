@@ -12,6 +12,7 @@ import { Loaded } from '../../ui/loaded';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { Tag } from '../../ui/tag';
+import { AssignDialog } from './assign-dialog';
 import { AssignmentDialog } from './assignment-dialog';
 
 function tagOf({ from, to }: ShiftAssignment, today: LocalDate): ReactNode {
@@ -32,7 +33,8 @@ export function AssignmentList({
   const isAdmin = useMe().member.role === 'admin';
   const nameOf = useNames();
   const today = useDate();
-  const [editing, setEditing] = useState<Partial<ShiftAssignment>>();
+  const [editing, setEditing] = useState<ShiftAssignment | 'new'>();
+  const close = (): void => setEditing(undefined);
 
   const row = (assignment: ShiftAssignment): ReactNode => (
     <Row
@@ -46,7 +48,7 @@ export function AssignmentList({
   return (
     <Section
       title={title}
-      note="While someone has an assignment, they work only the weekdays of their assigned shifts. Where two share a date, the newer one holds."
+      note="People work only the days of their assigned shifts. Where two share a day, the newer one holds."
     >
       <Loaded reading={reading}>
         {(assignments) =>
@@ -58,11 +60,15 @@ export function AssignmentList({
         <Button
           kind="quiet"
           icon={Plus}
-          label={of.memberId ? 'Assign a shift' : 'Assign someone'}
-          onPress={() => setEditing(of)}
+          label={of.memberId ? 'Assign a shift' : 'Assign people'}
+          onPress={() => setEditing('new')}
         />
       )}
-      {editing && <AssignmentDialog assignment={editing} onClose={() => setEditing(undefined)} />}
+      {editing === 'new' ? (
+        <AssignDialog {...of} onClose={close} />
+      ) : (
+        editing && <AssignmentDialog assignment={editing} onClose={close} />
+      )}
     </Section>
   );
 }

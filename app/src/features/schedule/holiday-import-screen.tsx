@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isLockedOn } from '@tam/core/reports/lock';
 import { scheduleRoutes } from '@tam/core/schedule/contract';
 import { yearOf, type LocalDate } from '@tam/core/time/dates';
 import { counted, dateInWords } from '@tam/core/time/words';
@@ -36,7 +37,7 @@ export default function HolidayImportScreen(): ReactNode {
   const navigation = useNavigation();
   const send = useSend();
   const today = useDate();
-  const { lockedThrough } = useMe().company;
+  const { company } = useMe();
   const year = Number(useParams().year) || yearOf(today);
   const [path, setPath] = useState<string[]>([]);
   const [edits, setEdits] = useState<Record<LocalDate, Partial<Candidate>>>({});
@@ -47,7 +48,7 @@ export default function HolidayImportScreen(): ReactNode {
 
   function obstacleOn(date: LocalDate): string | undefined {
     if (existing?.some((holiday) => holiday.date === date)) return 'Already a holiday';
-    return lockedThrough && date <= lockedThrough ? 'Its month is locked' : undefined;
+    return isLockedOn(company, date) ? 'Its month is locked' : undefined;
   }
   const candidates = (suggestions.data?.items ?? []).map(({ date, name, usual }): Candidate => {
     const candidate = { key: date, date, name, chosen: usual, ...edits[date] };
@@ -65,7 +66,7 @@ export default function HolidayImportScreen(): ReactNode {
   }
   const add = useAction(async () => {
     const added = await send(importHolidays, { holidays }, label);
-    if (added) toast(`Added ${counted(added.items.length, 'holiday')}`);
+    if (added) toast(`Added ${counted(added.items.length, 'holiday')}.`);
     navigation.goBack();
   });
 
@@ -102,11 +103,11 @@ export default function HolidayImportScreen(): ReactNode {
       title={`Holidays for ${year}`}
       footer={<Button kind="primary" label={label} disabled={holidays.length === 0} {...add} />}
     >
-      <Section padded note={CREDIT}>
+      <Section padded>
         <PlaceFields path={path} onChange={pick} />
       </Section>
       {place !== '' && (
-        <Section title="Tick the days you close on">
+        <Section title="Tick the days you close on" note={CREDIT}>
           <Loaded reading={suggestions}>
             {() =>
               candidates.length > 0 ? candidates.map(row) : <Row title="None are known for this year" />

@@ -55,13 +55,13 @@ export default function HolidaysScreen(): ReactNode {
         keyOf={({ id }) => id}
         header={<Stepper unit="year" text={String(year)} onStep={(step) => setYear(year + step)} />}
         row={(holiday) => (
-          <Row title={holiday.name} value={dateInWords(holiday.date)} onPress={() => setEditing(holiday)} />
+          <Row title={holiday.name} detail={dateInWords(holiday.date)} onPress={() => setEditing(holiday)} />
         )}
         empty={
           <Empty
             icon={CalendarHeart}
             title={`No holidays in ${year}`}
-            text="A holiday costs no leave, and only shifts that work on holidays are expected in."
+            text="A holiday costs no leave, and is a day off unless a shift works on holidays."
           />
         }
       />
@@ -72,6 +72,7 @@ export default function HolidaysScreen(): ReactNode {
               label="Remove holiday"
               question={`Remove ${saved.name}?`}
               consequence="Leave on that day is counted again. If the day has passed, those who stayed away become absent."
+              confirmLabel="Remove"
               busy={remove.busy}
               onPress={() => remove.onPress(saved)}
             />

@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { scheduleRoutes } from '@tam/core/schedule/contract';
 import type { RosterDay } from '@tam/core/schedule/entities';
 import type { Choice } from '@tam/core/schedule/roster';
-import { dayInWords, plannedInWords } from '@tam/core/schedule/words';
+import { dayInWords, hoursInWords } from '@tam/core/schedule/words';
 import type { LocalDate } from '@tam/core/time/dates';
 import { dateInWords } from '@tam/core/time/words';
 import { useState, type ReactNode } from 'react';
@@ -9,6 +10,7 @@ import { useNames } from '../../sync/context';
 import { useDate } from '../../sync/use-now';
 import { Button } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';
+import { OptionRow } from '../../ui/fields/option-row';
 import { Stack } from '../../ui/layout';
 import { Loaded } from '../../ui/loaded';
 import { Notice } from '../../ui/notice';
@@ -31,6 +33,7 @@ const cautionsAbout = ({ date, holidayName, leave }: RosterDay, today: LocalDate
     .join(' ');
 
 export function OverrideDialog({ memberId, day, onClose }: RosterCell & { onClose: () => void }): ReactNode {
+  const { navigate } = useNavigation();
   const send = useSend();
   const shifts = useShifts();
   const { date } = day;
@@ -46,27 +49,34 @@ export function OverrideDialog({ memberId, day, onClose }: RosterCell & { onClos
         : send(scheduleRoutes.setDayOverride, { memberId, date, shiftId }, label);
     return sent.then(onClose, (error: unknown) => setRefusal(messageOf(error)));
   });
-  const option = (label: string, choice: Choice): ReactNode => (
-    <Button
+  const current = day.kind === 'weekend' ? null : day.shift?.id;
+  const option = (choice: Choice, label: string, detail?: string): ReactNode => (
+    <OptionRow
       key={String(choice)}
-      kind={choice === undefined ? 'quiet' : 'secondary'}
       label={label}
+      detail={detail}
+      selected={choice !== undefined && choice === current}
       disabled={choose.busy}
       onPress={() => choose.onPress(choice)}
     />
   );
+  function openUsualShifts(): void {
+    onClose();
+    navigate('Assignments', { id: memberId });
+  }
 
   return (
     <Dialog title={title} onClose={onClose} footer={refusal && <Notice tone="bad" text={refusal} />}>
       <Text tone="muted">Now: {dayInWords(day)}</Text>
       {cautions ? <Notice tone="warn" text={cautions} /> : null}
-      <Stack gap="sm">
+      <Stack gap="none">
         <Loaded reading={shifts}>
-          {(all) => all.map((shift) => option(plannedInWords(shift), shift.id))}
+          {(all) => all.map((shift) => option(shift.id, shift.name, hoursInWords(shift)))}
         </Loaded>
-        {option('Day off', null)}
-        {day.overridden && option('Back to the usual schedule', undefined)}
+        {option(null, 'Day off')}
+        {day.overridden && option(undefined, 'Back to the usual schedule')}
       </Stack>
+      <Button label="Their usual shifts" onPress={openUsualShifts} />
     </Dialog>
   );
 }

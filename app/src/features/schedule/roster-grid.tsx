@@ -1,18 +1,16 @@
+import { isLockedOn } from '@tam/core/reports/lock';
 import type { RosterDay, RosterRow } from '@tam/core/schedule/entities';
-import { partOff } from '@tam/core/schedule/part-off';
-import { canRoster } from '@tam/core/schedule/roster';
-import { dayInWords } from '@tam/core/schedule/words';
+import { canRoster, isWorked } from '@tam/core/schedule/roster';
 import { spellDate, type LocalDate } from '@tam/core/time/dates';
-import { dateInWords, durationInWords } from '@tam/core/time/words';
+import { durationInWords } from '@tam/core/time/words';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../sync/context';
 import { useDate } from '../../sync/use-now';
 import { Inline } from '../../ui/layout';
-import { Tap } from '../../ui/tap';
 import { Text } from '../../ui/text';
-import { RADIUS, space, TARGET, useColors, useWide, type Ink } from '../../ui/theme';
-import { lookOf } from './day-look';
+import { space, useColors, useWide } from '../../ui/theme';
+import { DayCell, Lines } from './roster-cell';
 
 // On a phone the name takes a line of its own, which leaves each day a seventh of the width.
 const styles = StyleSheet.create({
@@ -27,43 +25,24 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   column: { flex: 1, minWidth: 0, padding: 1 },
-  day: {
-    flexGrow: 1,
-    minWidth: 0,
-    minHeight: TARGET,
-    justifyContent: 'center',
-    borderRadius: RADIUS,
-    borderWidth: 1,
-  },
 });
 
-/** Seven columns leave a phone no room for larger text. Tapping a day spells it out at any size. */
-function Lines({ lines, tone }: { lines: string[]; tone: Ink }): ReactNode {
-  const wide = useWide();
-  return lines.map((line, index) => (
-    <Text
-      key={index}
-      center
-      variant={wide ? 'small' : 'tag'}
-      tone={tone}
-      numberOfLines={wide ? 2 : 1}
-      adjustsFontSizeToFit={!wide}
-      style={{ fontWeight: index === 0 ? '600' : '400' }}
-    >
-      {line}
-    </Text>
-  ));
+interface HeadProps {
+  dates: LocalDate[];
+  /** Given every row, it also counts who works on each day. */
+  rows?: RosterRow[];
+  shiftId?: string;
 }
 
-/** Given every row, it also counts who works on each day. */
-export function RosterHead({ dates, rows }: { dates: LocalDate[]; rows?: RosterRow[] }): ReactNode {
+export function RosterHead({ dates, rows, shiftId }: HeadProps): ReactNode {
   const wide = useWide();
   const today = useDate();
   const { line } = useColors();
   function linesOf(date: LocalDate, index: number): string[] {
-    const working = rows?.filter(({ days }) => days[index] && partOff(days[index]) !== 'day').length;
-    const title = (wide ? ['ddd D MMM'] : ['ddd', 'D']).map((pattern) => spellDate(date, pattern));
-    return wide && working !== undefined ? [...title, `${working} working`] : title;
+    const title = spellDate(date, wide ? 'ddd D MMM' : 'ddd D');
+    if (!rows) return [title];
+    const { length } = rows.filter(({ days }) => days[index] && isWorked(days[index], shiftId));
+    return [title, `${length} ${wide ? 'working' : 'on'}`];
   }
   return (
     <Inline role="row" gap="none" style={[styles.line, { marginHorizontal: space.md, borderColor: line }]}>
@@ -83,37 +62,19 @@ export function RosterHead({ dates, rows }: { dates: LocalDate[]; rows?: RosterR
   );
 }
 
-function DayCell({ name, day, onPress }: { name: string; day: RosterDay; onPress?: () => void }): ReactNode {
-  const colors = useColors();
-  const { tone, brief, full } = lookOf(day);
-  const label = `${name}, ${dateInWords(day.date)}: ${dayInWords(day)}${day.overridden ? ', set for this day' : ''}`;
-  const paint = {
-    backgroundColor: tone && colors[`${tone}Wash`],
-    borderColor: day.overridden ? colors.plain : 'transparent',
-  };
-  const lines = <Lines lines={useWide() ? full : brief} tone={tone ?? 'muted'} />;
-  return (
-    <View role="cell" style={styles.column}>
-      {onPress ? (
-        <Tap label={label} onPress={onPress} style={[styles.day, paint]}>
-          {lines}
-        </Tap>
-      ) : (
-        <View accessible role="group" aria-label={label} style={[styles.day, paint]}>
-          {lines}
-        </View>
-      )}
-    </View>
-  );
-}
-
 export function RosterLine({ row, onPick }: { row: RosterRow; onPick: (day: RosterDay) => void }): ReactNode {
   const wide = useWide();
   const { surface, line } = useColors();
-  const { member: me, colleagues } = useMe();
-  const editable = colleagues.some((colleague) => colleague.id === row.memberId && canRoster(me, colleague));
+  const { member: me, colleagues, company } = useMe();
+  const member = colleagues.find(({ id }) => id === row.memberId);
+  const canChange = (day: RosterDay): boolean =>
+    member !== undefined && canRoster(me, member) && day.employed && !isLockedOn(company, day.date);
   const plannedMin = row.days.reduce((sum, day) => sum + day.plannedMin, 0);
-  const notes = [!editable && 'View only', plannedMin > 0 && durationInWords(plannedMin)];
+  const notes = [
+    member?.active === false && 'Left',
+    !row.days.some(canChange) && 'View only',
+    plannedMin > 0 && durationInWords(plannedMin),
+  ];
   return (
     <Inline
       role="row"
@@ -131,12 +92,9 @@ export function RosterLine({ row, onPick }: { row: RosterRow; onPick: (day: Rost
         </Text>
       </View>
       {row.days.map((day) => (
-        <DayCell
-          key={day.date}
-          name={row.name}
-          day={day}
-          onPress={editable && day.employed ? () => onPick(day) : undefined}
-        />
+        <View key={day.date} role="cell" style={styles.column}>
+          <DayCell name={row.name} day={day} onPress={canChange(day) ? () => onPick(day) : undefined} />
+        </View>
       ))}
     </Inline>
   );

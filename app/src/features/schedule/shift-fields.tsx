@@ -41,7 +41,7 @@ export function HoursFields({ form }: Props): ReactNode {
       <TimeField
         grow
         label="End"
-        hint={isOvernight(hours) ? `Next day, after ${length}` : `After ${length}`}
+        hint={isOvernight(hours) ? `${length} later, next day` : `${length} later`}
         {...form.field('end')}
         onChange={(time) => move('end', time)}
       />

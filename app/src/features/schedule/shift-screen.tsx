@@ -47,6 +47,7 @@ function RemoveButton({ shift }: { shift: Shift }): ReactNode {
       label="Remove shift"
       question={`Remove ${shift.name}?`}
       consequence="From tomorrow nobody works it, and its assignments end. Past days keep it."
+      confirmLabel="Remove"
       {...remove}
     />
   );
@@ -57,7 +58,7 @@ function forEveryoneHint(older: Shift[], weekdays: number[]): string {
   const shared = (other: Shift): number[] => other.weekdays.filter((day) => weekdays.includes(day));
   const rival = older.find((other) => other.forEveryone && shared(other).length > 0);
   const exception = rival ? ` On ${weekdaysInWords(shared(rival))}, ${rival.name} comes first.` : '';
-  return `Worked by all who have no shift assigned.${exception}`;
+  return `From tomorrow, all who have no shift assigned work it.${exception}`;
 }
 
 function ShiftForm({ shift, older }: { shift?: Shift; older: Shift[] }): ReactNode {
@@ -76,14 +77,10 @@ function ShiftForm({ shift, older }: { shift?: Shift; older: Shift[] }): ReactNo
   });
 
   return (
-    <FormScreen title={shift ? 'Edit shift' : 'New shift'} form={form} submitLabel="Save shift">
-      {shift ? (
-        <Notice text="Changes apply from tomorrow. Today and past days keep their times." />
-      ) : (
-        <Notice text="A shift for everyone applies from tomorrow. Any other applies on the dates you assign it for." />
-      )}
+    <FormScreen title={shift?.name ?? 'New shift'} form={form} submitLabel="Save shift">
+      {shift && <Notice text="Changes apply from tomorrow. Today and past days keep their times." />}
       <Section padded>
-        <TextField label="Name" placeholder="Early, Late, Night" {...form.field('name')} />
+        <TextField label="Name" placeholder="Such as Early, Late or Night" {...form.field('name')} />
         <HoursFields form={form} />
         <WeekdaysField
           label={isOvernight(form.values) ? 'Days it starts on' : 'Days'}
@@ -105,7 +102,7 @@ function ShiftForm({ shift, older }: { shift?: Shift; older: Shift[] }): ReactNo
       <Section
         padded
         title="Deadlines"
-        note="A shift that starts after the company's plan deadline plans by 30 min after its start. One that ends after the report deadline reports by 1 h after its end."
+        note="A late or night shift gets its own: the plan 30 min after it starts, the report 1 h after it ends."
       >
         <DeadlineFields form={form} />
       </Section>

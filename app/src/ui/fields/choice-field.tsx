@@ -22,7 +22,7 @@ export function Choices<Value>({ options, value, onChange }: ChoicesProps<Value>
     <Chips>
       {options.map((option) => (
         <Chip
-          key={option.label}
+          key={String(option.value)}
           label={option.label}
           selected={option.value === value}
           onPress={() => onChange(option.value)}

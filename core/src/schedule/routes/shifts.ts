@@ -74,6 +74,7 @@ export const shiftRoutes = routes({
       id: input.id.nullish(),
       memberId: input.id,
       shiftId: input.id,
+      endsOthers: z.boolean().nullish().describe("Ends the member's other assignments the day before"),
     }),
     output: shiftAssignment,
     status: 201,

@@ -4,14 +4,14 @@ import { sql, type SqlBool } from 'kysely';
 import type { Scope } from '../../platform/context';
 import { statement } from '../../platform/database/statement';
 
-type Booked = LeaveSpan & { id: string };
+type Booked = LeaveSpan & { id: string; status: 'pending' | 'approved' };
 
 /** Spelled out, so that the partial index of each status can serve it. */
 export const isBooked = sql<SqlBool>`(status = 'pending' or status = 'approved')`;
 
 const selectBooked = statement(
   ({ companyId, memberId, from, to }: DateRange & { companyId: string; memberId: string }) => sql<Booked>`
-    select id, start, "end", "halfStart", "halfEnd" from leave_requests
+    select id, status, start, "end", "halfStart", "halfEnd" from leave_requests
     where "companyId" = ${companyId} and "memberId" = ${memberId} and ${isBooked}
       and "end" >= ${from} and start <= ${to}
   `,

@@ -85,3 +85,20 @@ test('assignments are seen by the member and their reviewers only', async () => 
   ]);
   expect((await colleague.send('GET', `/shift-assignments?memberId=${employee.id}`)).status).toBe(403);
 });
+
+test('a move to another shift ends the old assignments, and drops those that had not begun', async () => {
+  const { admin, employee, colleague, shift } = await createOffice(server);
+  const early = await admin.post('/shifts', EARLY);
+  const weekend = await admin.post('/shifts', { ...NIGHT, weekdays: [6, 7] });
+  const put = ({ id }, terms: object) => admin.post('/shift-assignments', { memberId: id, ...terms });
+  await put(colleague, { shiftId: early.id, from: '2027-02-02' });
+  await put(employee, { shiftId: early.id, from: '2027-02-02' });
+  await put(employee, { shiftId: shift.id, from: '2027-02-10' });
+  await put(employee, { shiftId: weekend.id, from: '2027-02-10', endsOthers: true });
+  expect(await rosterOf(admin, employee, '2027-02-08')).toBe('06:00 06:00 off off off 22:00 22:00');
+  expect(await rosterOf(admin, colleague, '2027-02-08')).toBe('06:00 06:00 06:00 06:00 06:00 off off');
+  expect((await employee.get('/shift-assignments')).items).toMatchObject([
+    { shiftName: 'Night', to: null },
+    { shiftName: 'Early', to: '2027-02-09' },
+  ]);
+});

@@ -6,6 +6,7 @@ import type { scheduleRoutes } from '@tam/core/schedule/contract';
 import type { ShiftAssignment } from '@tam/core/schedule/entities';
 import { assertInOrder, datesChanged } from '@tam/core/schedule/periods';
 import { periodInWords } from '@tam/core/schedule/words';
+import { addDays } from '@tam/core/time/dates';
 import type { SelectQueryBuilder } from 'kysely';
 import { assertMonthOpen } from '../../access/month-lock';
 import { lockPerson, type Person } from '../../access/people';
@@ -19,6 +20,7 @@ import { loadShift } from './shift-store';
 import { tell } from './tell';
 
 type Routes = typeof scheduleRoutes;
+type Change = [before: ShiftAssignment, after: ShiftAssignment | null];
 
 const assignments = ({
   db,
@@ -79,9 +81,24 @@ async function assignmentChanged(
   await scheduleChanged(write, [person.id], dates);
 }
 
+/** Ends the member's other assignments the day before this one. One that would then have no day is removed. */
+async function endOthers(write: Write, { id, memberId, from }: ShiftAssignment): Promise<Change[]> {
+  const others = await assignments(write)
+    .where('memberId', '=', memberId)
+    .where('shift_assignments.id', '<>', id)
+    .where((eb) => eb('to', 'is', null).or('to', '>=', from))
+    .execute();
+  if (others.length === 0) return [];
+  const ids = others.map((other) => other.id);
+  const to = addDays(from, -1);
+  await write.db.deleteFrom('shift_assignments').where('id', 'in', ids).where('from', '>', to).execute();
+  await write.db.updateTable('shift_assignments').set({ to }).where('id', 'in', ids).execute();
+  return others.map((other) => [other, other.from > to ? null : { ...other, to }]);
+}
+
 export async function createShiftAssignment(
   write: Write,
-  input: InputOf<Routes['createShiftAssignment']>,
+  { endsOthers, ...input }: InputOf<Routes['createShiftAssignment']>,
 ): Promise<ShiftAssignment> {
   const person = await lockPerson(write, input.memberId);
   const shift = await loadShift(write, input.shiftId);
@@ -92,6 +109,8 @@ export async function createShiftAssignment(
   }
   await write.db.insertInto('shift_assignments').values(row).execute();
   const assignment = { ...row, shiftName: shift.name };
+  const ended = endsOthers ? await endOthers(write, assignment) : [];
+  for (const change of ended) await assignmentChanged(write, person, ...change);
   await assignmentChanged(write, person, null, assignment);
   return assignment;
 }

@@ -1,4 +1,6 @@
 import type { Colleague } from '@tam/core/company/entities';
+import type { DateRange } from '@tam/core/time/dates';
+import { instantAt } from '@tam/core/time/zones';
 import type { SelectQueryBuilder } from 'kysely';
 import { seenBy } from '../../access/review';
 import type { Read, Scope } from '../../platform/context';
@@ -6,15 +8,25 @@ import type { Tables } from '../../platform/database/tables';
 
 type Members = SelectQueryBuilder<Tables, 'members', Pick<Colleague, 'id' | 'name' | 'managerId'>>;
 
-const activeMembers = ({ db, companyId }: Scope): Members =>
-  db
-    .selectFrom('members')
-    .select(['id', 'name', 'managerId'])
-    .where('companyId', '=', companyId)
-    .where('active', '=', true);
+const allMembers = ({ db, companyId }: Scope): Members =>
+  db.selectFrom('members').select(['id', 'name', 'managerId']).where('companyId', '=', companyId);
+
+const activeMembers = (scope: Scope): Members => allMembers(scope).where('active', '=', true);
 
 /** The active members whose days the caller may see, the caller among them. */
 export const teamOf = (read: Read): Members => activeMembers(read).where(seenBy(read.actor, 'members.id'));
+
+/** That team, and those who were in it on these dates and have been deactivated since. */
+export const teamDuring = (read: Read, { from, to }: DateRange): Members =>
+  allMembers(read)
+    .where(seenBy(read.actor, 'members.id'))
+    .where((eb) => {
+      const leftSince = eb
+        .selectFrom('away_spells')
+        .whereRef('memberId', '=', 'members.id')
+        .where('leftAt', '>=', instantAt(from, '00:00', read.actor.timezone));
+      return eb('active', '=', true).or(eb('startDate', '<=', to).and(eb.exists(leftSince)));
+    });
 
 export const activeMemberIds = async (scope: Scope): Promise<string[]> =>
   (await activeMembers(scope).execute()).map(({ id }) => id);

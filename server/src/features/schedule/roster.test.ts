@@ -106,3 +106,15 @@ test('a colleague learns when someone is off, never why', async () => {
     expect((await colleague.send('GET', `/days-off?from=2027-02-10&to=${to}`)).status).toBe(400);
   }
 });
+
+test('a leaver stays on the roster of the weeks that they worked', async () => {
+  const { admin, employee } = await createOffice(server);
+  server.setClock('2027-02-10 18:00');
+  await admin.patch(`/members/${employee.id}`, { active: false });
+  const daysEmployed = async (week: string) =>
+    (await admin.get(`/roster?week=${week}`)).items
+      .find((row) => row.memberId === employee.id)
+      ?.days.filter((day) => day.employed).length;
+  const weeks = ['2027-01-25', '2027-02-01', '2027-02-08', '2027-02-15'];
+  expect(await Promise.all(weeks.map(daysEmployed))).toEqual([undefined, 7, 3, undefined]);
+});

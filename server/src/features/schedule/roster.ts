@@ -7,7 +7,7 @@ import { datesIn } from '@tam/core/time/dates';
 import type { Read } from '../../platform/context';
 import { paged } from '../../platform/database/paging';
 import { withSchedules } from '../../settlement/load-schedules';
-import { teamOf } from './members';
+import { teamDuring } from './members';
 
 export async function getRoster(
   read: Read,
@@ -15,7 +15,7 @@ export async function getRoster(
 ): Promise<Page<RosterRow>> {
   const week = weekOf(input.week);
   const dates = datesIn(week);
-  const { items, nextCursor } = await paged(teamOf(read), input, ['name', 'id']);
+  const { items, nextCursor } = await paged(teamDuring(read, week), input, ['name', 'id']);
   const rows = (await withSchedules(read, items, week)).map(({ id, name, schedule }) => ({
     memberId: id,
     name,
