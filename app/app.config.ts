@@ -5,6 +5,8 @@ const GRAPHITE = '#24282D';
 const PHOTO_USE = 'A live photo shows your manager that it was you who clocked in or out.';
 const POSITION_USE =
   'Your position is read when you clock in or out, to check that you are at the workplace.';
+// The App Store refuses an upload without this text, since expo-location links the motion framework.
+const MOTION_USE = 'This app never asks for, or reads, your motion and fitness activity.';
 
 const config: ExpoConfig = {
   name: 'Task Attendance',
@@ -36,7 +38,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: POSITION_USE,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_USE,
       },
     ],
     ['expo-notifications', { icon: './assets/mark.png', color: '#FF7A1A' }],

@@ -86,6 +86,7 @@ test(
     expect(plist.match(/NS\w+UsageDescription/g).sort()).toEqual([
       'NSCameraUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
     ]);
     expect(plist).not.toContain('<string>location</string>');
   },

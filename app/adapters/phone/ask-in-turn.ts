@@ -2,7 +2,7 @@ let lastPrompt: Promise<unknown> = Promise.resolve();
 
 /** Android answers a permission request with a refusal if another is still on screen. */
 export function askInTurn<Answer>(ask: () => Promise<Answer>): Promise<Answer> {
-  const prompt = lastPrompt.then(ask, ask);
-  lastPrompt = prompt;
+  const prompt = lastPrompt.then(() => ask());
+  lastPrompt = prompt.catch(() => undefined);
   return prompt;
 }

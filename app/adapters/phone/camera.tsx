@@ -46,6 +46,8 @@ function FrontCamera({ onChange }: ViewfinderProps): ReactNode {
       isActive
       device="front"
       outputs={[output]}
+      // By the sensor, a phone that is held flat would take its photo sideways.
+      orientationSource="interface"
       resizeMode="cover"
       style={StyleSheet.absoluteFill}
       onStarted={ready}

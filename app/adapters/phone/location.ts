@@ -17,7 +17,8 @@ const isStale = ({ timestamp }: LocationObject): boolean =>
 
 async function isAllowed(ask: boolean): Promise<boolean> {
   if ((await getForegroundPermissionsAsync()).granted) return true;
-  return ask && (await askInTurn(requestForegroundPermissionsAsync)).granted;
+  // A watch that may not ask still waits for the answer to a prompt that is on screen.
+  return (await askInTurn(ask ? requestForegroundPermissionsAsync : getForegroundPermissionsAsync)).granted;
 }
 
 export const phoneLocation = locationFrom(async (report, ask) => {

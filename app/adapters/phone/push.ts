@@ -2,6 +2,7 @@ import { alertData, PUSH_CHANNEL, type AlertData } from '@tam/core/notifications
 import type { Reminder } from '@tam/core/notifications/reminders';
 import * as Notifications from 'expo-notifications';
 import type { PushService } from '../../src/ports/push';
+import { askInTurn } from './ask-in-turn';
 
 const dataOf = ({ request }: Notifications.Notification): AlertData | undefined =>
   alertData.safeParse(request.content.data).data;
@@ -65,7 +66,7 @@ export function createPhonePush(): PushService {
       // Android reports a permission that was never asked for as denied, so the status tells nothing.
       if (known.granted || !known.canAskAgain || asked) return known.granted;
       asked = true;
-      return (await Notifications.requestPermissionsAsync()).granted;
+      return (await askInTurn(Notifications.requestPermissionsAsync)).granted;
     },
     // A build with no EAS project id, and a phone with no network, can get no token.
     getToken: () =>
