@@ -1,7 +1,8 @@
 import { createHmac } from 'node:crypto';
 import { actionTime, type WriteHeaders } from '@tam/core/contract/action-time';
 import { Problem } from '@tam/core/contract/problem';
-import { sql, type Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
+import pg from 'pg';
 import type { Read, Tx } from './context';
 import { statement } from './database/statement';
 import type { Tables } from './database/tables';
@@ -17,53 +18,71 @@ interface Attempt {
 }
 
 type Receipt = Selectable<Tables['receipts']>;
+type Claim = Omit<Receipt, 'answer'>;
 
-/** Waits for any earlier attempt with this key to end. */
-const lockKey = statement(
-  ({ name }: { name: string }) => sql`select pg_advisory_xact_lock(hashtextextended(${name}, 2))`,
+const LONG_TEXT = 10_000;
+
+/** Waits for any other attempt with this key to end, and fails if that one left a receipt. */
+const claimKey = statement(({ memberId, key, fingerprint, at }: Claim, db) =>
+  db.insertInto('receipts').values({ memberId, key, fingerprint, at }),
 );
 
-const findReceipt = statement(({ memberId, key }: Pick<Receipt, 'memberId' | 'key'>, db) =>
-  db
+const saveAnswer = statement(({ memberId, key, answer }: Receipt, db) =>
+  db.updateTable('receipts').set({ answer }).where('memberId', '=', memberId).where('key', '=', key),
+);
+
+const isKeyTaken = (error: unknown): boolean =>
+  error instanceof pg.DatabaseError && error.constraint === 'receipts_pkey';
+
+/** Keyed, because a plain hash of a body that holds a password could be guessed from a stolen database. */
+function fingerprintOf({ command, input }: Attempt, secret: string): string {
+  const hash = createHmac('sha256', secret);
+  // Escaping a photo as JSON would take longer than hashing it.
+  const outline = JSON.stringify([command.route.name, input], (_, value: unknown) => {
+    if (typeof value !== 'string' || value.length < LONG_TEXT) return value;
+    hash.update(value);
+    return { hashed: value.length };
+  });
+  return hash.update(outline).digest('base64url');
+}
+
+async function firstAnswerTo({ db }: Read, { memberId, key, fingerprint }: Claim): Promise<string | null> {
+  const receipt = await db
     .selectFrom('receipts')
     .select(['fingerprint', 'answer'])
     .where('memberId', '=', memberId)
-    .where('key', '=', key),
-);
-
-const saveReceipt = statement(({ memberId, key, fingerprint, answer, at }: Receipt, db) =>
-  db.insertInto('receipts').values({ memberId, key, fingerprint, answer, at }),
-);
+    .where('key', '=', key)
+    .executeTakeFirstOrThrow();
+  if (receipt.fingerprint === fingerprint) return receipt.answer;
+  throw new Problem(422, 'key_reused', 'This Idempotency-Key was used for another request.');
+}
 
 /** Runs a command in one transaction, at most once for each idempotency key, and gives the answer's body. */
-export function runCommand(
-  read: Read,
-  { command, input, headers, serialize }: Attempt,
-): Promise<string | null> {
+export function runCommand(read: Read, attempt: Attempt): Promise<string | null> {
   const { runtime, actor, companyId, now } = read;
+  const { command, input, headers, serialize } = attempt;
   const time = actionTime(now, headers);
-  const key = command.secretAnswer ? undefined : headers['idempotency-key'];
+  const options = { companyId, companyWide: command.companyWide, actorId: actor.id, now };
   const run = async (tx: Tx): Promise<string | null> =>
     serialize(await command.run({ ...read, ...tx, ...time }, input));
 
-  return transact(
-    runtime,
-    { companyId, companyWide: command.companyWide, actorId: actor.id, now },
-    async (tx) => {
-      if (!key) return run(tx);
+  const key = headers['idempotency-key'];
+  if (!key || command.secretAnswer) return transact(runtime, options, run);
 
-      // Keyed, because a plain hash of a body that holds a password could be guessed from a stolen database.
-      const fingerprint = createHmac('sha256', runtime.settings.SESSION_SECRET)
-        .update(command.route.name + JSON.stringify(input))
-        .digest('base64url');
-      tx.send(lockKey({ name: actor.id + key }));
-      const [receipt] = (await tx.db.executeQuery(findReceipt({ memberId: actor.id, key }))).rows;
-      if (receipt?.fingerprint === fingerprint) return receipt.answer;
-      if (receipt) throw new Problem(422, 'key_reused', 'This Idempotency-Key was used for another request.');
-
-      const answer = await run(tx);
-      tx.send(saveReceipt({ memberId: actor.id, key, fingerprint, answer, at: now }));
-      return answer;
-    },
-  );
+  const claim = {
+    memberId: actor.id,
+    key,
+    fingerprint: fingerprintOf(attempt, runtime.settings.SESSION_SECRET),
+    at: now,
+  };
+  return transact(runtime, options, async (tx) => {
+    // A failed claim fails the transaction, so a repeat gets no further than the command's first statement.
+    tx.send(claimKey(claim));
+    const answer = await run(tx);
+    if (answer !== null) tx.send(saveAnswer({ ...claim, answer }));
+    return answer;
+  }).catch((error: unknown) => {
+    if (isKeyTaken(error)) return firstAnswerTo(read, claim);
+    throw error;
+  });
 }

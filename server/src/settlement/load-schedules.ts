@@ -1,7 +1,7 @@
 import { notFound } from '@tam/core/contract/problem';
 import type { Schedule } from '@tam/core/schedule/schedule';
 import type { DateRange } from '@tam/core/time/dates';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Scope } from '../platform/context';
 import { instantText, listOf } from '../platform/database/sql';
 import { statement } from '../platform/database/statement';
@@ -11,9 +11,7 @@ type MemberPart = Omit<Schedule, keyof CompanyPart> & { id: string };
 
 type Wanted = DateRange & { companyId: string; ids: readonly string[] };
 
-const companyPart = statement(
-  ({ companyId, from, to }: Wanted) => sql<CompanyPart>`
-  select
+const companyPart = ({ from, to }: Wanted): RawBuilder<CompanyPart> => sql`
     ${listOf(sql`select "validFrom", rules from rule_versions where "companyId" = companies.id order by 1`)} as rules,
     ${listOf(sql`
       select id, ${listOf(sql`
@@ -22,13 +20,10 @@ const companyPart = statement(
       from shifts where "companyId" = companies.id order by seq`)} as shifts,
     ${listOf(sql`
       select date, name from holidays where "companyId" = companies.id and date between ${from} and ${to}`)} as holidays,
-    (select ${instantText(sql`min("createdAt")`)} from workplaces where "companyId" = companies.id) as "firstWorkplaceAt"
-  from companies where id = ${companyId}`,
-);
+    (select ${instantText(sql`min("createdAt")`)} from workplaces where "companyId" = companies.id) as "firstWorkplaceAt"`;
 
-const memberParts = statement(
-  ({ companyId, ids, from, to }: Wanted) => sql<MemberPart>`
-  select id, "joinedAt", "startDate", "endDate",
+const memberParts = ({ companyId, ids, from, to }: Wanted): RawBuilder<MemberPart> => sql`
+  select id, ${instantText(sql`"joinedAt"`)} as "joinedAt", "startDate", "endDate",
     ${listOf(sql`
       select ${instantText(sql`"leftAt"`)} as "leftAt", ${instantText(sql`"backAt"`)} as "backAt"
       from away_spells where "memberId" = members.id order by seq`)} as away,
@@ -43,23 +38,25 @@ const memberParts = statement(
     ${listOf(sql`
       select type, start, "end", "halfStart", "halfEnd" from leave_requests
       where "memberId" = members.id and status = 'approved' and start <= ${to} and "end" >= ${from}`)} as leave
-  from unnest(${ids}::uuid[]) as id join members using (id) where "companyId" = ${companyId}`,
+  from unnest(${ids}::uuid[]) as id join members using (id) where "companyId" = ${companyId}`;
+
+const selectSchedules = statement(
+  (wanted: Wanted) => sql<CompanyPart & { members: MemberPart[] }>`
+    select ${companyPart(wanted)}, ${listOf(memberParts(wanted))} as members from companies where id = ${wanted.companyId}
+  `,
 );
 
-/** Each member's schedule, good for the dates in `range`. Two queries, however many members there are. */
+/** Each member's schedule, good for the dates in `range`. One query, however many members there are. */
 export async function loadSchedules(
   { db, companyId }: Scope,
   memberIds: readonly string[],
   range: DateRange,
 ): Promise<Map<string, Schedule>> {
   const wanted = { companyId, ids: memberIds, from: range.from, to: range.to };
-  const [companies, members] = await Promise.all([
-    db.executeQuery(companyPart(wanted)),
-    db.executeQuery(memberParts(wanted)),
-  ]);
-  const [company] = companies.rows;
-  if (!company) throw notFound('company');
-  return new Map(members.rows.map(({ id, ...member }) => [id, { ...member, ...company }]));
+  const [found] = (await db.executeQuery(selectSchedules(wanted))).rows;
+  if (!found) throw notFound('company');
+  const { members, ...company } = found;
+  return new Map(members.map(({ id, ...member }) => [id, { ...member, ...company }]));
 }
 
 export async function loadSchedule(scope: Scope, memberId: string, range: DateRange): Promise<Schedule> {

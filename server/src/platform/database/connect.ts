@@ -59,17 +59,20 @@ export function connect(connectionString: string, max: number): Database & { clo
     const db = dbOfClient.get(client) ?? kyselyOverClient(client);
     dbOfClient.set(client, db);
     let sendFailure: unknown;
-    const send: Send = (query) =>
-      void db.executeQuery(query).catch((error: unknown) => (sendFailure ??= error));
+    let lastSent: Promise<unknown> | undefined;
+    const send: Send = (query) => {
+      lastSent = db.executeQuery(query).catch((error: unknown) => (sendFailure ??= error));
+    };
     let broken = false;
     try {
-      const [, result] = await Promise.all([db.executeQuery(BEGIN), work(db, send)]);
+      send(BEGIN);
+      const result = await work(db, send);
       await db.executeQuery(COMMIT);
       return result;
     } catch (error) {
       // Work that still runs beside the part that failed must not reach the connection's next user.
       dbOfClient.delete(client);
-      await db.destroy();
+      await Promise.all([db.destroy(), lastSent]);
       await client.query('rollback').catch(() => (broken = true));
       // Whatever follows a failed statement fails too, and says nothing of the cause.
       throw sendFailure ?? error;

@@ -14,22 +14,25 @@ import type { Tables } from './tables';
 
 const MOST_STATEMENTS = 1000;
 const MOST_PARAMETERS = 60;
-const statementNames = new Map<string, string>();
+const configs = new Map<string, pg.QueryConfig>();
 
 /** A named statement is planned once on each connection. Bulk inserts differ every time, so they get no name. */
-function nameOf({ sql, parameters }: CompiledQuery): string | undefined {
-  if (parameters.length === 0 || parameters.length > MOST_PARAMETERS) return undefined;
-  if (!statementNames.has(sql) && statementNames.size < MOST_STATEMENTS) {
-    statementNames.set(sql, `s${statementNames.size}`);
-  }
-  return statementNames.get(sql);
+function configOf({ sql: text, parameters }: CompiledQuery): pg.QueryConfig {
+  const known = configs.get(text);
+  if (known) return known;
+  if (parameters.length > MOST_PARAMETERS || configs.size >= MOST_STATEMENTS) return { text };
+  const name = parameters.length > 0 ? `s${configs.size}` : undefined;
+  // pg copies a config's own properties on every query, which is slow, and shares its prototype.
+  const config = Object.create({ name, text }) as pg.QueryConfig;
+  configs.set(text, config);
+  return config;
 }
 
-type Send = (query: pg.QueryConfig) => Promise<pg.QueryResult>;
+type Run = (config: pg.QueryConfig, values: unknown[]) => Promise<pg.QueryResult>;
 
 /** Kysely's own driver neither prepares statements nor lets a transaction send several in one round trip. */
 class PreparingDriver extends DummyDriver implements DatabaseConnection {
-  constructor(private readonly send: Send) {
+  constructor(private readonly run: Run) {
     super();
   }
 
@@ -47,7 +50,7 @@ class PreparingDriver extends DummyDriver implements DatabaseConnection {
 
   async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
     const values = query.parameters as unknown[];
-    const { rows, rowCount, command } = await this.send({ name: nameOf(query), text: query.sql, values });
+    const { rows, rowCount, command } = await this.run(configOf(query), values);
     // This is how PostgreSQL answers the commit of a transaction that has already failed.
     if (command === 'ROLLBACK') throw new Error('A statement failed unnoticed, so nothing was committed.');
     return { rows: rows as Row[], numAffectedRows: BigInt(rowCount ?? 0) };
@@ -68,18 +71,18 @@ const kyselyOn = (driver: Driver): Kysely<Tables> =>
 export const offline = kyselyOn(new DummyDriver());
 
 export const kyselyOverPool = (pool: pg.Pool): Kysely<Tables> =>
-  kyselyOn(new PreparingDriver((query) => pool.query(query)));
+  kyselyOn(new PreparingDriver((config, values) => pool.query(config, values)));
 
 /** Statements that start together leave in one packet, since a write to the socket costs more than most of them. */
 export function kyselyOverClient(client: pg.PoolClient): Kysely<Tables> {
   const { stream } = client.connection;
   return kyselyOn(
-    new PreparingDriver((query) => {
+    new PreparingDriver((config, values) => {
       if (!stream.writableCorked) {
         stream.cork();
         process.nextTick(() => stream.uncork());
       }
-      return client.query(query);
+      return client.query(config, values);
     }),
   );
 }
