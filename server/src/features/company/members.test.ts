@@ -126,3 +126,16 @@ test('the audit log says who changed what, from what to what, newest first', asy
     ],
   ]);
 });
+
+test('members are listed alphabetically, whatever the case and accents of their names', async () => {
+  const { admin, join } = await createCompany(server);
+  for (const name of ['Zoe', 'Đỗ Hà', 'anna']) await join(name);
+  const first = await admin.get('/members?limit=2');
+  const rest = await admin.get(`/members?cursor=${first.nextCursor}`);
+  expect([...first.items, ...rest.items].map(({ name }) => name)).toEqual([
+    'anna',
+    'Đỗ Hà',
+    'Olga Owner',
+    'Zoe',
+  ]);
+});
