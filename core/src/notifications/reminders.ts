@@ -26,10 +26,11 @@ export interface Reminder extends Moment, AlertData {
   body: string;
 }
 
-/** What a member has submitted lately. */
+/** What a member has submitted lately, or was excused from. */
 export interface Submitted {
   plans: readonly Pick<DailyPlan, 'date' | 'taskIds' | 'excusedTaskIds'>[];
   reports: readonly { date: LocalDate }[];
+  excusedDays: readonly { date: LocalDate }[];
 }
 
 const keyed = (date: LocalDate, reminder: Omit<Reminder, 'key'>): Reminder => ({
@@ -41,8 +42,9 @@ const keyed = (date: LocalDate, reminder: Omit<Reminder, 'key'>): Reminder => ({
 export function deadlineReminders(
   schedule: Schedule,
   date: LocalDate,
-  { plans, reports }: Submitted,
+  { plans, reports, excusedDays }: Submitted,
 ): Reminder[] {
+  if (excusedDays.some((each) => each.date === date)) return [];
   const day = scheduledDay(schedule, date);
   const plan = plans.find((each) => each.date === date) ?? null;
   const submitted = { plan, report: reports.find((each) => each.date === date) };

@@ -1,5 +1,5 @@
 import type { InputOf } from '@tam/core/contract/route';
-import type { notificationRoutes } from '@tam/core/notifications/contract';
+import type { Notification, notificationRoutes } from '@tam/core/notifications/contract';
 import { PUSH_CHANNEL } from '@tam/core/notifications/push';
 import type { ExpoPushMessage, ExpoPushReceipt } from 'expo-server-sdk';
 import type { Job, Runtime, Write } from '../../platform/context';
@@ -13,6 +13,29 @@ const RECEIPTS_AFTER_MIN = 15;
 const MOST_CHARACTERS = 200;
 
 const clipped = (text: string): string => [...text].slice(0, MOST_CHARACTERS).join('');
+
+type Message = ExpoPushMessage & { to: string };
+
+function nameOfRef({ kind }: Notification): string {
+  if (kind.startsWith('task-') || kind === 'encouragement') return 'taskId';
+  return kind.startsWith('leave-') ? 'leaveId' : 'refId';
+}
+
+function messageOf(row: Notification & { token: string; key: string | null }): Message {
+  const { kind, link } = row;
+  const [title, key] = [clipped(row.title), row.key ?? row.id];
+  return {
+    to: row.token,
+    title,
+    body: clipped(row.body),
+    data: { kind, title, [nameOfRef(row)]: row.refId, link, key },
+    // Android replaces a local reminder that has the same tag.
+    tag: key,
+    sound: 'default',
+    priority: 'high',
+    channelId: PUSH_CHANNEL,
+  };
+}
 
 /** A token belongs to one phone, so it follows whoever signed in there last. */
 export async function registerPushToken(
@@ -54,7 +77,7 @@ const checkReceipts: Job<{ tokenByTicket: Record<string, string> }> = {
 };
 
 /** A job for each chunk, so that a retry repeats none of the chunks that went through. */
-const sendChunk: Job<{ messages: (ExpoPushMessage & { to: string })[] }> = {
+const sendChunk: Job<{ messages: Message[] }> = {
   name: 'send-push-chunk',
   maxAttempts: PUSH_JOB.maxAttempts,
   async run(runtime, { messages }) {
@@ -85,27 +108,7 @@ const sendPush: Job<{ ids: string[] }> = {
         .where('id', '=', anyOf(ids))
         .orderBy('seq')
         .execute();
-      const messages = rows.map(({ token, id, kind, refId, link, key, ...words }) => {
-        const [title, body] = [clipped(words.title), clipped(words.body)];
-        const ref =
-          kind.startsWith('task-') || kind === 'encouragement'
-            ? 'taskId'
-            : kind.startsWith('leave-')
-              ? 'leaveId'
-              : 'refId';
-        const data = { kind, title, [ref]: refId, link, key: key ?? id };
-        return {
-          to: token,
-          title,
-          body,
-          data,
-          // Android replaces a local reminder that has the same tag.
-          tag: data.key,
-          sound: 'default',
-          priority: 'high' as const,
-          channelId: PUSH_CHANNEL,
-        };
-      });
+      const messages = rows.map(messageOf);
       while (messages.length > 0) await addJob(db, sendChunk, { messages: messages.splice(0, PUSH_CHUNK) });
     }),
 };

@@ -1,7 +1,8 @@
 import { addMinutes } from '@tam/core/time/instants';
 import { localDate, localTime } from '@tam/core/time/zones';
 import { expect, test } from 'vitest';
-import { clock, createOffice } from '../../../../test/api/company';
+import { callerOf } from '../../../../test/api/caller';
+import { clock, createOffice, PASSWORD } from '../../../../test/api/company';
 import { at } from '../../../../test/api/server';
 import { planOneTask, takeLeave } from '../../../../test/api/settled';
 import { useServer } from '../../../../test/api/use-server';
@@ -119,4 +120,24 @@ test('cancelled leave brings the reminders of its day back', async () => {
   await manager.post(`/leave-requests/${id}/cancel`);
   await server.goTo('2027-02-01 17:30');
   expect(await remindersOf(employee)).toEqual(['02-01 17:30 report-reminder']);
+});
+
+test('a day that is excused asks for no plan or report', async () => {
+  const { manager, employee } = await createOffice(server);
+  await manager.put('/excused-days/2027-02-01', { memberId: employee.id, reason: 'At a funeral' });
+  await server.goTo('2027-02-01 17:30');
+  expect(await remindersOf(employee)).toEqual([]);
+});
+
+test('the tick leaves a leaver alone until they come back', async () => {
+  const { admin, employee } = await createOffice(server);
+  await admin.patch(`/members/${employee.id}`, { active: false });
+  await server.goTo('2027-02-04 08:00');
+  const row = await server.db.selectFrom('members').selectAll().where('id', '=', employee.id).execute();
+  expect(row).toMatchObject([{ remindAt: null }]);
+
+  await admin.patch(`/members/${employee.id}`, { active: true });
+  await server.goTo('2027-02-04 09:00');
+  const { token } = await server.nobody.post('/auth/login', { email: employee.email, password: PASSWORD });
+  expect(await remindersOf(callerOf(server.url, token))).toContain('02-04 09:00 plan-reminder');
 });

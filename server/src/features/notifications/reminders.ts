@@ -6,11 +6,12 @@ import {
   type Moment,
   type Submitted,
 } from '@tam/core/notifications/reminders';
-import { calendarDateAt } from '@tam/core/schedule/employment';
+import { calendarDateAt, isAwayOn } from '@tam/core/schedule/employment';
 import type { Schedule } from '@tam/core/schedule/schedule';
 import { scheduledDay, type ScheduledDay } from '@tam/core/schedule/scheduled-day';
 import type { Task } from '@tam/core/tasks/entities';
 import { addDays, earliest, type DateRange } from '@tam/core/time/dates';
+import type { Instant } from '@tam/core/time/instants';
 import { counted } from '@tam/core/time/words';
 import { sql } from 'kysely';
 import type { Audience, Runtime, Tx } from '../../platform/context';
@@ -18,6 +19,7 @@ import { instantText, listOf } from '../../platform/database/sql';
 import type { Notice } from '../../platform/notices';
 import { forDueMembers } from '../../settlement/due-members';
 import { loadSchedules } from '../../settlement/load-schedules';
+import { hasOpenStatus } from '../tasks/columns';
 
 interface Facts extends Submitted {
   id: string;
@@ -31,12 +33,13 @@ async function loadFacts({ db }: Tx, memberIds: string[], { from, to }: DateRang
     select id,
       ${listOf(sql`select date, "taskIds", "excusedTaskIds" from daily_plans where ${recent}`)} as plans,
       ${listOf(sql`select date from daily_reports where ${recent}`)} as reports,
+      ${listOf(sql`select date from excused_days where ${recent}`)} as "excusedDays",
       ${listOf(sql`
         select type, status, ${instantText(sql`at`)} as at from check_ins
         where "memberId" = member.id and check_ins.at >= ${from} order by seq`)} as "checkIns",
       ${listOf(sql`
         select id, title, "dueDate", ${instantText(sql`"createdAt"`)} as "createdAt" from tasks
-        where "assigneeId" = member.id and status in ('pending', 'accepted', 'in_progress')
+        where "assigneeId" = member.id and ${hasOpenStatus}
           and "dueDate" between ${from} and ${to} order by seq`)} as tasks
     from unnest(${memberIds}::uuid[]) as member (id)
   `.execute(db);
@@ -61,13 +64,14 @@ function taskNotices({ id: memberId, tasks }: Facts, day: ScheduledDay): Notice[
   }));
 }
 
-/** Sends what is due, and gives the next moment at which anything can be. */
-function remind(tx: Tx, schedule: Schedule, facts: Facts): string {
+/** Sends what is due, and gives the next moment at which anything can be. A leaver has none until they come back. */
+function remind(tx: Tx, schedule: Schedule, facts: Facts): Instant | null {
   const { now } = tx;
   const isNow = ({ at, until }: Moment): boolean => at <= now && now < until;
   const days = [-1, 0, 1].map((offset) =>
     scheduledDay(schedule, addDays(calendarDateAt(schedule, now), offset)),
   );
+  if (days.every(({ date }) => isAwayOn(schedule, date))) return null;
   const moments = days.flatMap((day) => {
     const reminders = [
       ...deadlineReminders(schedule, day.date, facts),

@@ -27,5 +27,5 @@ create index on push_tokens ("memberId");
 create index on push_tokens ("sessionId");
 
 -- No reminder can fall due for a member before this. It starts in the past, so a new member is looked at at once.
-alter table members add "remindAt" timestamptz not null default 'epoch';
+alter table members add "remindAt" timestamptz default 'epoch';
 create index on members ("remindAt");
