@@ -2,7 +2,7 @@ import { notAllowed } from '@tam/core/contract/problem';
 import type { Task } from '@tam/core/tasks/entities';
 import { hasCreatorRights } from '@tam/core/tasks/rights';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import type { Actor, Audience } from '../platform/context';
+import type { Actor, Audience, Scope } from '../platform/context';
 import type { People } from './people';
 import { circleOf } from './review';
 
@@ -21,6 +21,18 @@ export function assertInAudience(actor: Actor, audience: Audience): void {
 
 export function assertCreatorRights(actor: Actor, task: Task, people: People): void {
   if (!hasCreatorRights(actor, people(task.creatorId))) throw notAllowed();
+}
+
+/** Whom to tell when a creator's work needs a decision. */
+export async function holdersOfCreatorRights({ db, companyId }: Scope, creatorId: string): Promise<string[]> {
+  const members = await db
+    .selectFrom('members')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where(sql<SqlBool>`active and (id = ${creatorId} or role = 'admin')`)
+    .execute();
+  const ids = members.map(({ id }) => id);
+  return ids.includes(creatorId) ? [creatorId] : ids;
 }
 
 export function assertAssignee(actor: Actor, task: Task): void {

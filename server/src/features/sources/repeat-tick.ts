@@ -4,6 +4,7 @@ import { instanceDates, nextDateAfter } from '@tam/core/sources/repeats';
 import { latest, type LocalDate } from '@tam/core/time/dates';
 import { localDate } from '@tam/core/time/zones';
 import { sql } from 'kysely';
+import { holdersOfCreatorRights } from '../../access/tasks';
 import type { Runtime, Tx } from '../../platform/context';
 import { anyOf } from '../../platform/database/sql';
 import { transact } from '../../platform/transaction';
@@ -57,9 +58,10 @@ async function makeInstances(tx: Tx, repeat: RepeatRow, dates: LocalDate[]): Pro
     return dates.length > 0 ? null : repeat.heldUpBy;
   } catch (error) {
     if (!(error instanceof Problem)) throw error;
-    if (error.message !== repeat.heldUpBy) {
+    if (error.message === repeat.heldUpBy) return error.message;
+    for (const memberId of await holdersOfCreatorRights(tx, repeat.creatorId)) {
       tx.notify({
-        memberId: repeat.creatorId,
+        memberId,
         kind: 'task-changed',
         refId: null,
         title: `Could not repeat: ${repeat.title}`,

@@ -156,4 +156,7 @@ test('a repeat outlives its creator, and gives nothing to an assignee who has le
   for (const { id } of [colleague, manager]) await admin.patch(`/members/${id}`, { active: false });
   await server.goTo('2027-02-02 07:00');
   expect((await tasksOf(admin)).slice(2)).toMatchObject([{ assigneeId: employee.id, dueDate: '2027-02-02' }]);
+  expect(await noticesOf(admin, 'task-changed')).toMatchObject([
+    { title: 'Could not repeat: Clean the ovens' },
+  ]);
 });

@@ -4,8 +4,8 @@ import type { Task, TaskChange, TaskStatus } from '@tam/core/tasks/entities';
 import { applyMove, stepsTo } from '@tam/core/tasks/moves';
 import { addDays } from '@tam/core/time/dates';
 import { localDate } from '@tam/core/time/zones';
-import { loadPerson, lockPeople, type People } from '../../access/people';
-import { assertAssignee, audienceOf } from '../../access/tasks';
+import { lockPeople, type People } from '../../access/people';
+import { assertAssignee, audienceOf, holdersOfCreatorRights } from '../../access/tasks';
 import type { Write } from '../../platform/context';
 import { encourageIfOneLeft, recentPlansWith } from '../daily/task-hooks';
 import { cancelTask } from './cancel';
@@ -30,32 +30,24 @@ function storeMoves(write: Write, changes: TaskChange<TaskRow>[], people: People
 
 /** Whoever holds the creator's rights has to find someone else. */
 async function tellOfDecline(write: Write, task: Task): Promise<void> {
-  const creator = await loadPerson(write, task.creatorId);
-  const heirs = write.db
-    .selectFrom('members')
-    .select('id')
-    .where('companyId', '=', write.companyId)
-    .where('role', '=', 'admin')
-    .where('active', '=', true);
   const body = `${write.actor.name}: ${task.declineReason}`;
-  for (const { id } of creator.active ? [creator] : await heirs.execute()) {
-    write.notify(noticeAbout(task, { memberId: id, kind: 'task-declined', heading: 'Declined', body }));
+  for (const memberId of await holdersOfCreatorRights(write, task.creatorId)) {
+    write.notify(noticeAbout(task, { memberId, kind: 'task-declined', heading: 'Declined', body }));
   }
 }
 
-/** Moves those of these tasks that are the actor's and can still make the move, and gives them. */
+/** Moves those of these tasks that are the actor's and can still make the move. */
 export async function moveOwnTasks(
   write: Write,
   taskIds: readonly string[],
   to: Extract<TaskStatus, 'accepted' | 'done'>,
-): Promise<Task[]> {
-  if (taskIds.length === 0) return [];
+): Promise<void> {
+  if (taskIds.length === 0) return;
   const [people, tasks] = await Promise.all([lockPeople(write, [write.actor.id]), findTasks(write, taskIds)]);
   const changes = tasks
     .filter((task) => task.assigneeId === write.actor.id && stepsTo(task, to).length > 0)
     .map((task) => moved(write, task, { to }));
   storeMoves(write, changes, people);
-  return changes.map(({ task }) => task);
 }
 
 export async function moveTask(write: Write, move: Move): Promise<Task> {
