@@ -30,7 +30,7 @@ export const dailyReport = z.object({
   items: z.array(reportItem),
   submittedAt: output.instant,
   late: z.boolean(),
-  /** The latest amendment that came after close. It is kept for the manager and counts for nothing. */
+  /** The latest amendment that arrived after close, and when it was made. It is kept for the manager and counts for nothing. */
   afterClose: z.object({ items: z.array(reportItem), at: output.instant }).nullable(),
 });
 export type DailyReport = z.infer<typeof dailyReport>;
@@ -46,21 +46,25 @@ export const routineDay = z.object({
 });
 export type RoutineDay = z.infer<typeof routineDay>;
 
-const submission = z.enum(['plan', 'report']);
-export type Submission = z.infer<typeof submission>;
+export type Submission = 'plan' | 'report';
 
-/** A plan or report that was judged by its arrival, at a cost that its own time would have spared. */
+const planChange = z.object({ taskIds: z.array(output.id), droppedTitles: z.array(z.string()) });
+export type PlanChange = z.infer<typeof planChange>;
+
+const claimedTimes = z.object({ dueAt: output.instant, actedAt: output.instant, arrivedAt: output.instant });
+/** What a device says of a plan or report that waited long. `held` is a change that counts only once accepted. */
+export type Claim<Change> = z.infer<typeof claimedTimes> & { held: Change | null };
+
+/** A day whose plan, report or both were judged by arrival, at a cost that their own times would have spared. */
 export const lateSync = z.object({
   id: output.id,
   memberId: output.id,
   date: output.date,
-  kind: submission,
-  dueAt: output.instant,
-  actedAt: output.instant,
-  arrivedAt: output.instant,
-  /** The points that accepting its own time gives back. */
+  plan: claimedTimes.extend({ held: planChange.nullable() }).nullable(),
+  report: claimedTimes.extend({ held: z.array(reportItem).nullable() }).nullable(),
+  /** The points that accepting it gives back. */
   points: z.number(),
-  /** Whether the day is lost to the streak unless its own time is accepted. */
+  /** Whether the day is lost to the streak unless it is accepted. */
   costsStreak: z.boolean(),
   status: z.enum(['pending', 'approved', 'rejected']),
   reviewerId: output.id.nullable(),

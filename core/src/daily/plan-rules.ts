@@ -5,20 +5,17 @@ import { nextWorkingDay, scheduledDay, workDateAt } from '../schedule/scheduled-
 import type { EditTimes } from '../tasks/edits';
 import type { Task } from '../tasks/entities';
 import { isOpen } from '../tasks/moves';
+import { UPCOMING_DAYS } from '../tasks/today';
 import type { LocalDate } from '../time/dates';
 import { addMinutes, DAY_MIN, type Instant } from '../time/instants';
 import { dateInWords } from '../time/words';
-import { localTime } from '../time/zones';
-import type { DailyPlan, PlannedTask } from './entities';
-import { wasDone } from './planned-tasks';
-import { judgedAt, wasQueued, type Sending } from './sending';
-import { timeliness } from './timeliness';
+import type { PlannedTask } from './entities';
+import { wasDone, type Planned } from './planned-tasks';
+import { wasQueued, type Sending } from './sending';
 
 /** A task with enough of its past to tell what became of it while a plan was on its way. */
 export type Candidate = PlannedTask &
   Pick<Task, 'creatorId' | 'dueDate' | 'updatedAt'> & { formerAssigneeIds: string[]; editedAt: EditTimes };
-
-type Content = Pick<DailyPlan, 'taskIds' | 'excusedTaskIds'>;
 
 /** The current work date, then the next working day if there is one. */
 export function plannableDates(schedule: Schedule, at: Instant): LocalDate[] {
@@ -40,18 +37,6 @@ export function assertPlannableDate({ schedule, day, actedAt, arrivedAt }: Sendi
   throw refused('wrong_plan_date', `You can plan only for ${choices}.`);
 }
 
-/** Changes that queued up behind a plan, and arrive as late as it did, are as good as that plan. */
-export function assertNotFrozen(sending: Sending, submittedAt: Instant): void {
-  const { day, actedAt } = sending;
-  const came = (at: Instant): string => timeliness(day, 'plan', at);
-  if (came(actedAt) === 'on_time' && ['on_time', came(submittedAt)].includes(came(judgedAt(sending)))) return;
-  const deadline = localTime(day.planDueAt, day.rules.timezone);
-  throw refused(
-    'plan_frozen',
-    `The plan for ${dateInWords(day.date)} could be changed only until ${deadline}.`,
-  );
-}
-
 /** One of the member's own tasks that is open, or was done that day. */
 export function isPlannable(
   task: PlannedTask,
@@ -68,17 +53,22 @@ export function isPlannable(
 export const isSuggested = (task: Pick<Task, 'status' | 'dueDate'>, date: LocalDate): boolean =>
   task.dueDate === date && task.status !== 'pending';
 
-const wasOwn = (task: Candidate, { memberId }: Sending): boolean =>
+export const wasOwn = (task: Candidate, { memberId }: Sending): boolean =>
   task.assigneeId === memberId || task.formerAssigneeIds.includes(memberId);
 
-/** A phone that was offline may have shown a list up to a day old. */
+/** An offline phone shows its list for some days, blind to what others do. What the member did, they know. */
 function changedMeanwhile(task: Candidate, sending: Sending): boolean {
-  const lastSeenAt = wasQueued(sending) ? addMinutes(sending.actedAt, -DAY_MIN) : sending.actedAt;
+  const { memberId, actedAt } = sending;
+  const byOthers =
+    task.creatorId !== memberId && (task.assigneeId !== memberId || task.status === 'cancelled');
+  const lastSeenAt = byOthers && wasQueued(sending) ? addMinutes(actedAt, -UPCOMING_DAYS * DAY_MIN) : actedAt;
   return wasOwn(task, sending) && task.updatedAt > lastSeenAt;
 }
 
+type Planning = Pick<Sending, 'memberId' | 'day' | 'actedAt'>;
+
 /** What would have excused the task, had the plan arrived first. Only its creator can have done it. */
-function excusedMeanwhile(task: Candidate, { memberId, day, actedAt }: Sending): boolean {
+function excusedMeanwhile(task: Candidate, { memberId, day, actedAt }: Planning): boolean {
   if (task.creatorId === memberId) return false;
   if (task.assigneeId !== memberId) return (task.editedAt.assigneeId ?? task.updatedAt) < day.closesAt;
   if (wasDone(task)) return false;
@@ -86,6 +76,19 @@ function excusedMeanwhile(task: Candidate, { memberId, day, actedAt }: Sending):
   const movedAt = task.editedAt.dueDate ?? actedAt;
   return task.dueDate > day.date && movedAt > actedAt && movedAt < day.closesAt;
 }
+
+export const excusedAmong = (
+  tasks: Candidate[],
+  planning: Planning,
+  earlier: Planned | undefined,
+): string[] =>
+  tasks
+    .filter((task) =>
+      earlier?.taskIds.includes(task.id)
+        ? earlier.excusedTaskIds.includes(task.id)
+        : excusedMeanwhile(task, planning),
+    )
+    .map((task) => task.id);
 
 function whyNot(task: Candidate, memberId: string): Problem {
   const state = task.status === 'done' ? 'was done on another day' : `was ${task.status}`;
@@ -97,7 +100,7 @@ function whyNot(task: Candidate, memberId: string): Problem {
 }
 
 /** What a plan holds, given the tasks asked for. A queued plan is not refused for a task that changed. */
-export function planContent(sending: Sending, asked: Candidate[], earlier: Content | undefined): Content {
+export function planContent(sending: Sending, asked: Candidate[], earlier: Planned | undefined): Planned {
   const isGood = (task: Candidate): boolean => isPlannable(task, sending) || changedMeanwhile(task, sending);
   const wasPlanned = (task: Candidate): boolean => earlier?.taskIds.includes(task.id) ?? false;
   const isForgiven = (task: Candidate): boolean =>
@@ -108,8 +111,5 @@ export function planContent(sending: Sending, asked: Candidate[], earlier: Conte
   if (culprit) throw whyNot(culprit, sending.memberId);
 
   const kept = asked.filter((task) => !bad.includes(task) || wasPlanned(task));
-  const excused = kept.filter((task) =>
-    wasPlanned(task) ? earlier?.excusedTaskIds.includes(task.id) : excusedMeanwhile(task, sending),
-  );
-  return { taskIds: kept.map((task) => task.id), excusedTaskIds: excused.map((task) => task.id) };
+  return { taskIds: kept.map((task) => task.id), excusedTaskIds: excusedAmong(kept, sending, earlier) };
 }

@@ -1,7 +1,7 @@
 import { isOpen } from '../tasks/moves';
 import type { DailyPlan, PlannedTask, ReportItem } from './entities';
 
-type Planned = Pick<DailyPlan, 'taskIds' | 'excusedTaskIds'>;
+export type Planned = Pick<DailyPlan, 'taskIds' | 'excusedTaskIds'>;
 
 /** The planned tasks that the member answers for. With none, the day is skipped and no report is due. */
 export const owedTaskIds = (plan: Planned): string[] =>

@@ -2,19 +2,18 @@ import { refused } from '../contract/problem';
 import { calendarDateAt } from '../schedule/employment';
 import { dateInWords } from '../time/words';
 import type { Answer } from './contract';
-import type { DailyPlan, DailyReport, PlannedTask, ReportItem } from './entities';
-import { isAllDone, isLeftFor, owedTasks, wasDone } from './planned-tasks';
+import type { Claim, DailyPlan, DailyReport, PlannedTask, ReportItem } from './entities';
+import { wasOwn, type Candidate } from './plan-rules';
+import { isLeftFor, owedTasks, wasDone } from './planned-tasks';
 import {
-  costOfWait,
+  claimAfter,
   isOutdated,
   judgedAt,
   timesAfter,
   wasQueued,
   type Sending,
   type Submitted,
-  type WaitCost,
 } from './sending';
-import { isDue, isLate } from './timeliness';
 
 export function assertDayBegun({ schedule, day, actedAt }: Sending): void {
   if (calendarDateAt(schedule, actedAt) >= day.date) return;
@@ -37,44 +36,59 @@ export const canBeDone = (task: PlannedTask, memberId: string): boolean =>
   wasDone(task) || isLeftFor(memberId, task);
 
 /**
- * The items that a report stores, in the plan's order. A queued report may answer an older plan: what it
- * leaves out is read from the task, and it is believed about a task that was dropped meanwhile.
+ * The items that a report stores, in the plan's order. A queued report may answer another version of the plan:
+ * what it leaves out is read from the task, what it adds is kept, and it is believed about a task that was
+ * dropped by someone else or after it was made.
  */
-export function reportItems(sending: Sending, plan: DailyPlan, answers: Answer[]): ReportItem[] {
+export function reportItems(
+  sending: Sending,
+  plan: DailyPlan,
+  answers: Answer[],
+  answered: Candidate[],
+): ReportItem[] {
   const queued = wasQueued(sending);
   if (!queued) assertCovers(plan, answers);
-  return plan.tasks.flatMap((task) => {
+  const added = answered.filter((task) => !plan.taskIds.includes(task.id) && wasOwn(task, sending));
+  const believed = answered.filter(
+    (task) => queued && (plan.excusedTaskIds.includes(task.id) || task.updatedAt > sending.actedAt),
+  );
+  return [...plan.tasks, ...added].flatMap((task) => {
     const answer = answers.find(({ taskId }) => taskId === task.id);
     if (!answer && plan.excusedTaskIds.includes(task.id)) return [];
-    const done = answer ? answer.done && (queued || canBeDone(task, plan.memberId)) : wasDone(task);
+    const counts = canBeDone(task, plan.memberId) || believed.some(({ id }) => id === task.id);
+    const done = answer ? answer.done && counts : wasDone(task);
     return { taskId: task.id, title: task.title, done, note: answer?.note ?? '' };
   });
 }
 
-type Stored = Pick<DailyReport, 'items' | 'afterClose' | 'late'> & Submitted;
+interface Outcome {
+  report: Pick<DailyReport, 'items' | 'afterClose'> & Submitted;
+  claim: Claim<ReportItem[]> | null;
+}
 
-/** A report once these items have come in, and what their wait cost. After close they change nothing that counts. */
+/** A report once these items have come in, and what is left for a reviewer to accept. After close they change nothing that counts. */
 export function reportAfter(
   sending: Sending,
-  plan: DailyPlan,
   items: ReportItem[],
-  earlier: Stored | undefined,
-): { report: Stored; wait: WaitCost } {
-  const { schedule, day, actedAt } = sending;
-  const times = timesAfter(sending, earlier);
-  const late = isLate(schedule, day, 'report', times.submittedAt);
-  const kept = { ...times, late, items: earlier?.items ?? items, afterClose: earlier?.afterClose ?? null };
-  const costWith = (counted: ReportItem[]): WaitCost =>
-    costOfWait(sending, 'report', { submittedAt: times.submittedAt, couldCount: isAllDone(plan, counted) });
+  earlier: Outcome['report'] | undefined,
+  claim: Outcome['claim'],
+): Outcome {
+  const { day, actedAt } = sending;
+  const times = timesAfter(sending, 'report', earlier);
+  const outcome = (change: Partial<Outcome['report']>, held: ReportItem[] | null = null): Outcome => ({
+    report: { ...times, items: earlier?.items ?? items, afterClose: earlier?.afterClose ?? null, ...change },
+    claim: claimAfter(sending, 'report', { ...times, held }, claim),
+  });
+  if (!earlier) return outcome({});
 
-  if (!earlier) return { report: kept, wait: costWith(items) };
-  const supersededInTime = isOutdated(sending, earlier) && earlier.updatedAt < day.closesAt;
-  if (supersededInTime) return { report: kept, wait: costWith(kept.items) };
-  if (judgedAt(sending) < day.closesAt) return { report: { ...kept, items }, wait: costWith(items) };
-
-  const report = { ...kept, afterClose: { items, at: judgedAt(sending) } };
-  if (actedAt >= day.closesAt) return { report, wait: costWith(items) };
-  const alreadyCounts = earlier.submittedAt < day.closesAt && isAllDone(plan, earlier.items);
-  const costsStreak = isDue(schedule, day, 'report') && isAllDone(plan, items) && !alreadyCounts;
-  return { report, wait: { ...costWith(items), costsStreak, heldItems: items } };
+  const outdated = isOutdated(sending, earlier);
+  if (outdated && earlier.updatedAt < day.closesAt) return outcome({}, claim?.held);
+  // One made after close may have overtaken this. It makes room, and stays for the manager.
+  const overtaker = earlier.afterClose ?? { items: earlier.items, at: earlier.updatedAt };
+  if (judgedAt(sending) < day.closesAt)
+    return outcome(outdated ? { items, afterClose: overtaker } : { items });
+  return outcome(
+    { afterClose: outdated ? overtaker : { items, at: actedAt } },
+    actedAt < day.closesAt ? items : claim?.held,
+  );
 }

@@ -1,8 +1,9 @@
 import type { Schedule } from '../schedule/schedule';
 import type { ScheduledDay } from '../schedule/scheduled-day';
+import { earliest } from '../time/dates';
 import { MINUTE_MS, type Instant } from '../time/instants';
-import type { LateSync, ReportItem, Submission } from './entities';
-import { isDue, penaltyFor, timeliness } from './timeliness';
+import type { Claim, Submission } from './entities';
+import { dueAt, isLate, timeliness } from './timeliness';
 
 export const TRUSTED_WAIT_MIN = 15;
 const SENT_AT_ONCE_MS = 1000;
@@ -25,41 +26,35 @@ export const wasQueued = (sending: Sending): boolean => waitedMs(sending) >= SEN
 export const judgedAt = (sending: Sending): Instant =>
   Math.floor(waitedMs(sending) / MINUTE_MS) <= TRUSTED_WAIT_MIN ? sending.actedAt : sending.arrivedAt;
 
-export interface WaitCost extends Pick<LateSync, 'points' | 'costsStreak'> {
-  /** A report's amendment that was made before close and arrived after it. */
-  heldItems?: ReportItem[];
-}
-
-/**
- * What is lost because a submission counts from `submittedAt` and not from its own time. `couldCount`
- * says whether the day could add to the streak, had it come before close.
- */
-export function costOfWait(
-  { schedule, day, actedAt }: Sending,
-  kind: Submission,
-  { submittedAt, couldCount }: { submittedAt: Instant; couldCount: boolean },
-): WaitCost {
-  const own = timeliness(day, kind, actedAt < submittedAt ? actedAt : submittedAt);
-  const judged = timeliness(day, kind, submittedAt);
-  return {
-    points: isDue(schedule, day, kind) ? penaltyFor(day, kind, own) - penaltyFor(day, kind, judged) : 0,
-    costsStreak: couldCount && isDue(schedule, day, 'report') && judged === 'missing' && own !== 'missing',
-  };
-}
-
 export interface Submitted {
   submittedAt: Instant;
   updatedAt: Instant;
-}
-
-/** The first submission decides `late`, and the latest one the content, in whatever order they arrive. */
-export function timesAfter(sending: Sending, earlier: Submitted | undefined): Submitted {
-  const at = judgedAt(sending);
-  return {
-    submittedAt: earlier && earlier.submittedAt < at ? earlier.submittedAt : at,
-    updatedAt: earlier && isOutdated(sending, earlier) ? earlier.updatedAt : sending.actedAt,
-  };
+  late: boolean;
 }
 
 export const isOutdated = (sending: Sending, earlier: Submitted): boolean =>
   wasQueued(sending) && sending.actedAt < earlier.updatedAt;
+
+/** The first submission decides `late`, and the latest one the content, in whatever order they arrive. */
+export function timesAfter(sending: Sending, kind: Submission, earlier: Submitted | undefined): Submitted {
+  const submittedAt = earlier ? earliest(earlier.submittedAt, judgedAt(sending)) : judgedAt(sending);
+  return {
+    submittedAt,
+    updatedAt: earlier && isOutdated(sending, earlier) ? earlier.updatedAt : sending.actedAt,
+    late: isLate(sending.schedule, sending.day, kind, submittedAt),
+  };
+}
+
+/** There is something to claim while a change is held, or the first version's own time would be judged better. */
+export function claimAfter<Change>(
+  sending: Sending,
+  kind: Submission,
+  { submittedAt, held }: { submittedAt: Instant; held: Change | null },
+  earlier: Claim<Change> | null,
+): Claim<Change> | null {
+  const { day } = sending;
+  const { actedAt, arrivedAt } = earlier && earlier.actedAt <= sending.actedAt ? earlier : sending;
+  const isBetter =
+    timeliness(day, kind, earliest(actedAt, submittedAt)) !== timeliness(day, kind, submittedAt);
+  return held || isBetter ? { dueAt: dueAt(day, kind), actedAt, arrivedAt, held } : null;
+}

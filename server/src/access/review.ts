@@ -5,6 +5,9 @@ import { loadPerson, type Person } from './people';
 
 // Attendance, leave, plans, reports, points and records are seen by a member and their reviewers only.
 
+/** Each list in Approvals holds its oldest items, up to this many. */
+export const MOST_TO_REVIEW = 200;
+
 /** Who may see a member's records, and so who hears that they changed. */
 export const circleOf = (person: Person): string[] => [person.id, ...person.reviewerIds];
 

@@ -1,22 +1,20 @@
 import { dailyRoutes } from '@tam/core/daily/contract';
 import type { LateSync } from '@tam/core/daily/entities';
-import { counted, dateInWords, momentInWords } from '@tam/core/time/words';
+import { waitedInWords } from '@tam/core/daily/words';
+import { counted, dateInWords } from '@tam/core/time/words';
 import type { ReactNode } from 'react';
-import { useMe, useNames } from '../../sync/context';
-import { useDate } from '../../sync/use-now';
+import { useNames } from '../../sync/context';
 import { ApprovalCard, DecisionButtons } from '../../ui/approval-card';
-import { Inline } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useSend } from '../../ui/use-write';
+import { ClaimedTimes } from './claimed-times';
 
 export function LateSyncCard({ sync }: { sync: LateSync }): ReactNode {
-  const { id, kind, date, points, costsStreak } = sync;
-  const { timezone } = useMe().company;
-  const today = useDate();
+  const { id, date, points, costsStreak } = sync;
+  const kind = waitedInWords(sync);
   const name = useNames()(sync.memberId);
   const send = useSend();
   const subject = `${name}'s ${kind} time`;
-  const times = { 'The phone’s time': sync.actedAt, 'Due by': sync.dueAt, Arrived: sync.arrivedAt };
   const repairs = [
     points > 0 && `saves ${counted(points, 'point')}`,
     costsStreak && 'lets the day count for the streak',
@@ -34,12 +32,7 @@ export function LateSyncCard({ sync }: { sync: LateSync }): ReactNode {
       summary={`The ${kind} for ${dateInWords(date)} waited on the phone`}
       buttons={buttons}
     >
-      {Object.entries(times).map(([label, at]) => (
-        <Inline key={label} wrap justify="space-between" style={{ maxWidth: 320, rowGap: 0 }}>
-          <Text tone="muted">{label}</Text>
-          <Text variant="strong">{momentInWords(at, timezone, today)}</Text>
-        </Inline>
-      ))}
+      <ClaimedTimes sync={sync} />
       <Text variant="small" tone="muted">
         Accepting the phone’s time {repairs.filter(Boolean).join(' and ')}.
       </Text>

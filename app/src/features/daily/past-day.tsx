@@ -56,7 +56,7 @@ export function PastDay({ day, memberId }: { day: RoutineDay; memberId: string }
       {plan && report?.afterClose && (
         <Section
           title="Amended after close"
-          note={`Sent ${momentInWords(report.afterClose.at, timezone)}. It does not count.`}
+          note={`Made ${momentInWords(report.afterClose.at, timezone)}. It does not count.`}
         >
           <PlannedList plan={plan} items={report.afterClose.items} />
         </Section>

@@ -13,7 +13,7 @@ function markOf(plan: DailyPlan, task: PlannedTask, item?: ReportItem): { label:
 
 /** A plan's tasks as rows: as a report has them, or with no report as they stand now. */
 export function PlannedList({ plan, items }: { plan: DailyPlan; items?: ReportItem[] }): ReactNode {
-  return plan.tasks.map((task) => {
+  const planned = plan.tasks.map((task) => {
     const item = items?.find(({ taskId }) => taskId === task.id);
     return (
       <Row
@@ -24,4 +24,11 @@ export function PlannedList({ plan, items }: { plan: DailyPlan; items?: ReportIt
       />
     );
   });
+  // A report that waited on a phone may answer another version of the plan.
+  const unplanned = (items ?? [])
+    .filter(({ taskId }) => !plan.taskIds.includes(taskId))
+    .map(({ taskId, title, note }) => (
+      <Row key={taskId} title={title} detail={note} value={<Tag label="Not in the plan" />} />
+    ));
+  return [...planned, ...unplanned];
 }

@@ -1,10 +1,8 @@
 import type { AttendanceApprovals } from '@tam/core/attendance/approvals';
 import { CONFIRMABLE_CAUSES } from '@tam/core/attendance/corrections';
 import { sql, type SqlBool } from 'kysely';
-import { reviewedBy } from '../../access/review';
+import { MOST_TO_REVIEW, reviewedBy } from '../../access/review';
 import type { Read } from '../../platform/context';
-
-const MOST_LISTED = 200;
 
 /** A day is left out while a correction of it waits, and once its month is locked: there is nothing to do on it. */
 export async function attendanceApprovals({ db, actor, companyId }: Read): Promise<AttendanceApprovals> {
@@ -20,7 +18,7 @@ export async function attendanceApprovals({ db, actor, companyId }: Read): Promi
       .where('corrections.status', '=', sql.lit('pending'))
       .where(reviewedBy(actor, 'corrections.memberId'))
       .orderBy('seq')
-      .limit(MOST_LISTED)
+      .limit(MOST_TO_REVIEW)
       .execute(),
     db
       .selectFrom('attendance_days as day')
@@ -36,7 +34,7 @@ export async function attendanceApprovals({ db, actor, companyId }: Read): Promi
       .where(reviewedBy(actor, 'memberId'))
       .orderBy('date')
       .orderBy('memberId')
-      .limit(MOST_LISTED)
+      .limit(MOST_TO_REVIEW)
       .execute(),
   ]);
   return { corrections: corrections.map((each) => ({ ...each, recorded: each.recorded ?? [] })), days };

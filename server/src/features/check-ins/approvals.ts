@@ -1,11 +1,9 @@
 import type { CheckInApprovals } from '@tam/core/check-ins/approvals';
 import { WAITING_STATUSES } from '@tam/core/check-ins/verdict';
 import { sql, type SqlBool } from 'kysely';
-import { reviewedBy } from '../../access/review';
+import { MOST_TO_REVIEW, reviewedBy } from '../../access/review';
 import type { Read } from '../../platform/context';
 import { checkInsToReview } from './queries';
-
-const MOST_LISTED = 200;
 
 /** Spelled out rather than bound, so that a prepared statement can use the partial index. */
 export const isWaiting = sql<SqlBool>`check_ins.status in (${sql.join(WAITING_STATUSES.map((status) => sql.lit(status)))})`;
@@ -16,7 +14,7 @@ export async function checkInApprovals(read: Read): Promise<CheckInApprovals> {
     .where(reviewedBy(read.actor, 'members.id'))
     .orderBy('check_ins.at')
     .orderBy('check_ins.seq')
-    .limit(MOST_LISTED);
+    .limit(MOST_TO_REVIEW);
   const [checkIns, worthALook] = await Promise.all([
     oldestFirst.where(isWaiting).execute(),
     oldestFirst.where(sql.ref<SqlBool>('check_ins.worthALook')).execute(),

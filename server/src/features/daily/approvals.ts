@@ -1,25 +1,23 @@
 import type { DailyApprovals } from '@tam/core/daily/approvals';
 import { sql, type SqlBool } from 'kysely';
-import { reviewedBy } from '../../access/review';
+import { MOST_TO_REVIEW, reviewedBy } from '../../access/review';
 import type { Read } from '../../platform/context';
 
-const MOST_LISTED = 200;
+/** On a row of `late_syncs`. An excused day has nothing left to repair. */
+export const awaitsRepair = sql<SqlBool>`status = 'pending' and (points > 0 or "costsStreak") and not exists (
+  select from excused_days where "memberId" = late_syncs."memberId" and date = late_syncs.date)`;
 
-/** An excused day has nothing left to repair, and a void record nothing left to dispute. */
+/** A void record has nothing left to dispute. */
 export async function dailyApprovals({ db, companyId, actor }: Read): Promise<DailyApprovals> {
   const [lateSyncs, disputes] = await Promise.all([
     db
       .selectFrom('late_syncs')
       .selectAll()
       .where('companyId', '=', companyId)
-      .where('status', '=', sql.lit('pending'))
+      .where(awaitsRepair)
       .where(reviewedBy(actor, 'late_syncs.memberId'))
-      .where(
-        sql<SqlBool>`not exists (
-          select from excused_days where "memberId" = late_syncs."memberId" and date = late_syncs.date)`,
-      )
       .orderBy('seq')
-      .limit(MOST_LISTED)
+      .limit(MOST_TO_REVIEW)
       .execute(),
     db
       .selectFrom('disputes')
@@ -31,7 +29,7 @@ export async function dailyApprovals({ db, companyId, actor }: Read): Promise<Da
       .where('record.voidedAt', 'is', null)
       .where(reviewedBy(actor, 'disputes.memberId'))
       .orderBy('disputes.seq')
-      .limit(MOST_LISTED)
+      .limit(MOST_TO_REVIEW)
       .execute(),
   ]);
   return { lateSyncs, disputes };

@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { notFound, refused } from '@tam/core/contract/problem';
 import type { InputOf } from '@tam/core/contract/route';
 import type { dailyRoutes } from '@tam/core/daily/contract';
-import type { LateSync, ReportItem, Submission } from '@tam/core/daily/entities';
-import type { Sending, WaitCost } from '@tam/core/daily/sending';
-import { dueAt } from '@tam/core/daily/timeliness';
+import type { LateSync } from '@tam/core/daily/entities';
+import { atOwnTimes, costOfWait, type ClaimedDay, type Claims } from '@tam/core/daily/late-sync';
+import { waitedInWords } from '@tam/core/daily/words';
+import { scheduledDay } from '@tam/core/schedule/scheduled-day';
+import type { LocalDate } from '@tam/core/time/dates';
 import { dateInWords, momentInWords } from '@tam/core/time/words';
 import { sql } from 'kysely';
 import { assertMonthOpen } from '../../access/month-lock';
@@ -12,72 +14,100 @@ import { lockPerson, type Person } from '../../access/people';
 import { askedToReview, assertCanReview } from '../../access/review';
 import { audit } from '../../platform/audit';
 import type { Write } from '../../platform/context';
-import { routineChanged } from './store';
+import { loadSchedule } from '../../settlement/load-schedules';
+import { plansOf, reportRow, reportsOf, routineChanged } from './store';
+import { loadTasks } from './submission';
 
-/** Asks a reviewer to accept a submission's own time, if its wait cost the member anything. */
-export async function raiseLateSync(
+type OpenClaims = Claims & Pick<LateSync, 'id' | 'memberId' | 'date'>;
+
+/** What the actor's devices claim about a date that no reviewer has decided yet. Mostly nothing. */
+export async function openClaims({ db, actor }: Write, date: LocalDate): Promise<OpenClaims> {
+  const pending = await db
+    .selectFrom('late_syncs')
+    .select(['id', 'plan', 'report'])
+    .where('memberId', '=', actor.id)
+    .where('date', '=', date)
+    .where('status', '=', sql.lit('pending'))
+    .executeTakeFirst();
+  return { id: randomUUID(), memberId: actor.id, date, plan: null, report: null, ...pending };
+}
+
+async function loadClaimedDay(write: Write, claims: OpenClaims): Promise<ClaimedDay> {
+  const { memberId, date } = claims;
+  const [schedule, plan, report, heldTasks] = await Promise.all([
+    loadSchedule(write, memberId, { from: date, to: date }),
+    plansOf(write, memberId).where('date', '=', date).executeTakeFirstOrThrow(),
+    reportsOf(write, memberId).where('date', '=', date).executeTakeFirst(),
+    loadTasks(write, claims.plan?.held?.taskIds ?? []),
+  ]);
+  return { memberId, schedule, day: scheduledDay(schedule, date), plan, report, claims, heldTasks };
+}
+
+/** Follows a submission, once it is stored. A reviewer is asked as soon as the wait costs the member anything. */
+export async function updateClaims(
   write: Write,
   person: Person,
-  { day, actedAt, arrivedAt }: Sending,
-  { kind, points, costsStreak, heldItems }: WaitCost & { kind: Submission },
+  before: OpenClaims,
+  change: Partial<Claims>,
 ): Promise<void> {
-  if (points <= 0 && !costsStreak) return;
-  const latest = { costsStreak, heldItems: heldItems ? JSON.stringify(heldItems) : null };
-  const whose = { companyId: write.companyId, memberId: person.id, date: day.date, kind };
-  const times = { dueAt: dueAt(day, kind), actedAt, arrivedAt };
-  const { id } = await write.db
+  const { db, companyId } = write;
+  const claims = { ...before, ...change };
+  const { id, date, plan, report } = claims;
+  if (!plan && !report) {
+    if (before.plan ?? before.report) await db.deleteFrom('late_syncs').where('id', '=', id).execute();
+    return;
+  }
+  const cost = costOfWait(await loadClaimedDay(write, claims));
+  const row = { ...cost, plan: plan && JSON.stringify(plan), report: report && JSON.stringify(report) };
+  await db
     .insertInto('late_syncs')
-    .values({ id: randomUUID(), ...whose, ...times, ...latest, points, status: 'pending' })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['memberId', 'date', 'kind'])
-        .where('status', '=', sql.lit('pending'))
-        .doUpdateSet(latest),
-    )
-    .returning('id')
-    .executeTakeFirstOrThrow();
+    .values({ ...claims, ...row, companyId, status: 'pending' })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
+    .execute();
+  if (cost.points <= 0 && !cost.costsStreak) return;
   for (const memberId of askedToReview(person)) {
     write.notify({
       memberId,
       kind: 'approval-needed',
       refId: id,
-      title: `${person.name}’s ${kind} arrived late`,
-      body: `By their phone it was made on ${momentInWords(actedAt, day.rules.timezone)}. You can accept that time.`,
+      title: `${person.name}’s ${waitedInWords(claims)} arrived late`,
+      body: `For ${dateInWords(date)}. You can accept the time that their phone gives.`,
       link: '/approvals',
       key: `late-sync:${id}`,
     });
   }
 }
 
-async function acceptOwnTime(
-  write: Write,
-  sync: LateSync & { heldItems: ReportItem[] | null },
-): Promise<void> {
-  const { memberId, date, kind, actedAt, arrivedAt, heldItems } = sync;
-  const items = heldItems && JSON.stringify(heldItems);
+async function acceptOwnTimes(write: Write, sync: LateSync): Promise<void> {
+  const { db, actor } = write;
+  const { memberId, date } = sync;
   await assertMonthOpen(write, date);
-  await write.db
-    .updateTable(kind === 'plan' ? 'daily_plans' : 'daily_reports')
-    .set({
-      submittedAt: sql`least("submittedAt", ${actedAt})`,
-      ...(items && {
-        items,
-        // An amendment that was really made after close stays where it is.
-        afterClose: sql`case when "afterClose" -> 'items' <> ${items} then "afterClose" end`,
-      }),
-    })
+  const { plan, report } = atOwnTimes(await loadClaimedDay(write, sync));
+  await db
+    .updateTable('daily_plans')
+    .set(plan)
     .where('memberId', '=', memberId)
     .where('date', '=', date)
     .execute();
-  const { timezone } = write.actor;
-  await audit(write, {
-    kind: 'discipline',
-    summary: `Accepted the phone’s time for the ${kind} of ${dateInWords(date)}`,
-    memberId,
-    changes: [
-      { label: 'Submitted', from: momentInWords(arrivedAt, timezone), to: momentInWords(actedAt, timezone) },
-    ],
-  });
+  if (report) {
+    await db
+      .updateTable('daily_reports')
+      .set(reportRow(report))
+      .where('memberId', '=', memberId)
+      .where('date', '=', date)
+      .execute();
+  }
+  const changes = Object.entries({ Plan: sync.plan, Report: sync.report }).flatMap(([label, claim]) =>
+    claim
+      ? {
+          label,
+          from: momentInWords(claim.arrivedAt, actor.timezone),
+          to: momentInWords(claim.actedAt, actor.timezone),
+        }
+      : [],
+  );
+  const summary = `Accepted the phone’s time for the ${waitedInWords(sync)} of ${dateInWords(date)}`;
+  await audit(write, { kind: 'discipline', summary, memberId, changes });
 }
 
 export async function decideLateSync(
@@ -101,12 +131,12 @@ export async function decideLateSync(
     .where('status', '=', 'pending')
     .returningAll()
     .executeTakeFirstOrThrow(() => refused('already_decided', 'This was already decided.'));
-  if (status === 'approved') await acceptOwnTime(write, sync);
+  if (status === 'approved') await acceptOwnTimes(write, sync);
   write.notify({
     memberId,
     kind: 'late-sync-decided',
     refId: id,
-    title: `Your ${sync.kind} for ${dateInWords(sync.date)} counts from when ${status === 'approved' ? 'you made it' : 'it arrived'}`,
+    title: `${status === 'approved' ? 'Accepted' : 'Not accepted'}: the time of your ${waitedInWords(sync)} for ${dateInWords(sync.date)}`,
     body: reason ? `${actor.name}: ${reason}` : `${actor.name} accepted your phone’s time.`,
     link: '/rewards',
   });

@@ -67,13 +67,19 @@ describe('a report', () => {
     expect((await standingOf(employee)).currentStreak).toBe(0);
   });
 
-  it('does not count a task that the member cancelled before it was done', async () => {
-    const { employee, plan, report } = await startTuesday(server);
-    const { id } = await employee.post('/tasks', { title: 'Tidy up' });
-    await plan([id]);
-    await employee.delete(`/tasks/${id}`);
-    expect((await report({ [id]: true })).body.items).toMatchObject([{ title: 'Tidy up', done: false }]);
-  });
+  it.each([0, 5])(
+    'after %i min in a queue does not count a task that the member had cancelled',
+    async (wait) => {
+      const { employee, plan, report } = await startTuesday(server);
+      const { id } = await employee.post('/tasks', { title: 'Tidy up' });
+      await plan([id]);
+      await employee.delete(`/tasks/${id}`);
+      server.setClock(`${TUESDAY} 17:00`);
+      expect((await report({ [id]: true }, waited(wait))).body.items).toMatchObject([
+        { title: 'Tidy up', done: false },
+      ]);
+    },
+  );
 
   it('is never refused from a queue because the plan or a task changed', async () => {
     const { employee, manager, assign, plan, report, rye, flour } = await startTuesday(server);
@@ -85,8 +91,20 @@ describe('a report', () => {
     expect(body.items).toMatchObject([
       { title: 'Bake rye', done: true },
       { title: 'Clean oven', done: false },
+      { title: 'Order flour', done: true },
     ]);
-    expect((await employee.get(`/tasks/${flour}`)).status).toBe('pending');
+    expect((await employee.get(`/tasks/${flour}`)).status).toBe('done');
+  });
+
+  it('from after close is kept when an earlier one arrives behind it', async () => {
+    const { plan, report, rye } = await startTuesday(server);
+    await plan([rye]);
+    await server.goTo(`${TUESDAY} 19:05`);
+    await report({ [rye]: true });
+    expect((await report({ [rye]: false }, waited(10))).body).toMatchObject({
+      items: [{ done: false }],
+      afterClose: { items: [{ done: true }] },
+    });
   });
 
   it('for a locked month is refused, or kept if it waited, and changes no figure', async () => {

@@ -8,8 +8,8 @@ import { dateInWords } from '@tam/core/time/words';
 import { lockPerson } from '../../access/people';
 import type { Write } from '../../platform/context';
 import { moveOwnTasks } from '../tasks/move';
-import { raiseLateSync } from './late-syncs';
-import { plansOf, reportsOf, routineChanged } from './store';
+import { openClaims, updateClaims } from './late-syncs';
+import { plansOf, reportRow, reportsOf, routineChanged } from './store';
 import { loadSending, loadTasks } from './submission';
 
 export async function submitReport(
@@ -19,22 +19,19 @@ export async function submitReport(
   const { db, companyId, actor } = write;
   const person = await lockPerson(write, actor.id);
   const answeredIds = answers.map((answer) => answer.taskId);
-  const [sending, plan, earlier] = await Promise.all([
+  const [sending, plan, earlier, answered, claims] = await Promise.all([
     loadSending(write, date),
     plansOf(write, actor.id).where('date', '=', date).executeTakeFirst(),
     reportsOf(write, actor.id).where('date', '=', date).executeTakeFirst(),
     loadTasks(write, answeredIds),
+    openClaims(write, date),
   ]);
   assertDayBegun(sending);
   if (!plan) throw refused('no_plan', `A report needs a plan, and there is none for ${dateInWords(date)}.`);
 
-  const items = reportItems(sending, plan, answers);
-  const { report, wait } = reportAfter(sending, plan, items, earlier);
-  const row = {
-    ...report,
-    items: JSON.stringify(report.items),
-    afterClose: report.afterClose && JSON.stringify(report.afterClose),
-  };
+  const items = reportItems(sending, plan, answers, answered);
+  const { report, claim } = reportAfter(sending, items, earlier, claims.report);
+  const row = reportRow(report);
   const saved = await db
     .insertInto('daily_reports')
     .values({ id: randomUUID(), companyId, memberId: actor.id, date, ...row })
@@ -44,7 +41,7 @@ export async function submitReport(
   const doneIds = items.filter((item) => item.done).map((item) => item.taskId);
   await moveOwnTasks(write, doneIds, 'done');
 
-  await raiseLateSync(write, person, sending, { kind: 'report', ...wait });
+  await updateClaims(write, person, claims, { report: claim });
   await routineChanged(write, person, date);
   return saved;
 }

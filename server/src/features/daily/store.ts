@@ -35,6 +35,16 @@ export const reportsOf = (
     .where('companyId', '=', companyId)
     .where('memberId', '=', memberId);
 
+type Written = Pick<DailyReport, 'items' | 'afterClose'>;
+
+export const reportRow = <Report extends Written>(
+  report: Report,
+): Omit<Report, keyof Written> & { items: string; afterClose: string | null } => ({
+  ...report,
+  items: JSON.stringify(report.items),
+  afterClose: report.afterClose && JSON.stringify(report.afterClose),
+});
+
 /** Follows any change to a member's plan or report. */
 export async function routineChanged(tx: Tx, person: Person, date: LocalDate): Promise<void> {
   tx.hint('daily', person.id, circleOf(person));

@@ -1,11 +1,10 @@
 import type { LeaveApprovals, LeaveToDecide } from '@tam/core/leave/approvals';
 import { remainingAfter } from '@tam/core/leave/balance';
 import { sql } from 'kysely';
-import { reviewedBy } from '../../access/review';
+import { MOST_TO_REVIEW, reviewedBy } from '../../access/review';
 import type { Read } from '../../platform/context';
 import { loadLedgers } from './ledger';
 
-const MOST_REQUESTS = 200;
 const MOST_NAMES = 4;
 
 const othersOff = sql<LeaveToDecide['othersOff']>`(
@@ -34,7 +33,7 @@ export async function leaveApprovals(read: Read): Promise<LeaveApprovals> {
     .where('status', '=', sql.lit('pending'))
     .where(reviewedBy(read.actor, 'request.memberId'))
     .orderBy('request.seq')
-    .limit(MOST_REQUESTS)
+    .limit(MOST_TO_REVIEW)
     .execute();
   const ledgerOf = await loadLedgers(
     read,

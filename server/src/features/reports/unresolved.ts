@@ -6,6 +6,7 @@ import { instantAt, localDate } from '@tam/core/time/zones';
 import { sql } from 'kysely';
 import type { Read } from '../../platform/context';
 import { isWaiting } from '../check-ins/approvals';
+import { awaitsRepair } from '../daily/approvals';
 
 const MOST_ITEMS = 200;
 
@@ -29,9 +30,7 @@ export async function loadUnresolved(
       select 'leave', "companyId", "memberId", greatest(start, ${from}) from leave_requests
       where status = 'pending' and "end" >= ${from}
       union all
-      select 'late-sync', "companyId", "memberId", date from late_syncs
-      where status = 'pending' and not exists (
-        select from excused_days where "memberId" = late_syncs."memberId" and date = late_syncs.date)
+      select 'late-sync', "companyId", "memberId", date from late_syncs where ${awaitsRepair}
       union all
       select 'dispute', disputes."companyId", disputes."memberId", record.date
       from disputes join discipline_records as record on record.id = "recordId"

@@ -27,20 +27,17 @@ create table daily_reports (
   foreign key ("companyId", "memberId") references members ("companyId", id)
 );
 
--- "heldItems" is a report's amendment that was made before close and arrived after it.
+-- "plan" and "report" are what the device claims. A row that costs nothing so far is kept, since it may yet.
 create table late_syncs (
   id uuid primary key,
   seq bigint generated always as identity,
   "companyId" uuid not null,
   "memberId" uuid not null,
   date date not null,
-  kind text not null check (kind in ('plan', 'report')),
-  "dueAt" timestamptz not null,
-  "actedAt" timestamptz not null,
-  "arrivedAt" timestamptz not null,
+  plan jsonb,
+  report jsonb,
   points integer not null,
   "costsStreak" boolean not null,
-  "heldItems" jsonb,
   status text not null check (status in ('pending', 'approved', 'rejected')),
   "reviewerId" uuid,
   "decidedAt" timestamptz,
@@ -48,5 +45,5 @@ create table late_syncs (
   foreign key ("companyId", "memberId") references members ("companyId", id),
   foreign key ("companyId", "reviewerId") references members ("companyId", id)
 );
-create unique index on late_syncs ("memberId", date, kind) where status = 'pending';
+create unique index on late_syncs ("memberId", date) where status = 'pending';
 create index on late_syncs ("companyId", seq) where status = 'pending';

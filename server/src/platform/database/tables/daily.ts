@@ -15,5 +15,10 @@ export interface DailyTables {
     afterClose: Json<NonNullable<DailyReport['afterClose']>> | null;
     updatedAt: Instant;
   };
-  late_syncs: LateSync & { seq: Generated<number>; companyId: string; heldItems: Json<ReportItem[]> | null };
+  late_syncs: Omit<LateSync, 'plan' | 'report'> & {
+    seq: Generated<number>;
+    companyId: string;
+    plan: Json<NonNullable<LateSync['plan']>> | null;
+    report: Json<NonNullable<LateSync['report']>> | null;
+  };
 }
