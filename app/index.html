@@ -26,6 +26,10 @@
       #root {
         display: flex;
       }
+      /* A tab that lies behind the current one takes no focus and costs no painting. */
+      [aria-hidden='true'] main {
+        content-visibility: hidden;
+      }
       html :focus-visible {
         outline: 2px solid #d95f00;
         outline-offset: -2px;

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { signedOutScreens } from '../features/accounts/screens';
 import { PhoneAlerts } from '../features/notifications/phone-alerts';
@@ -40,9 +40,12 @@ function useNavigationTheme(): Theme {
 
 function Tabs(): ReactNode {
   const wide = useWide();
+  // Once the first tab shows, the others are drawn behind it, so that a first visit is as quick as any other.
+  const lazy = useDeferredValue(false, true);
+  const options = useMemo(() => ({ ...NO_HEADER, lazy }), [lazy]);
   return (
     <Tab.Navigator
-      screenOptions={NO_HEADER}
+      screenOptions={options}
       backBehavior="history"
       tabBar={({ state, navigation }) =>
         !wide && <TabBar current={state.routeNames[state.index]} onPick={(tab) => navigation.navigate(tab)} />

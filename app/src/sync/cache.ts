@@ -30,6 +30,8 @@ export interface Cache {
   ): { queryKey: QueryKey; queryFn: () => Promise<Fetched<AnswerOf<R>>> };
   /** Marks answers as outdated, and fetches those that are on screen again. */
   refresh(topics: readonly Topic[] | 'all'): void;
+  /** Fetches an answer that has come back into view, if it is outdated. */
+  catchUp(queryKey: QueryKey): void;
   /** Takes in the stored answers: at the start, and when another tab has fetched newer ones. */
   restore(): void;
 }
@@ -115,6 +117,11 @@ export function createCache(api: Api, entries: Entries, kept: Shelf<Fetched>): C
       for (const topic of topics === 'all' ? [topics] : topics) outdated.add(topic);
       if (!refreshing) void refreshInRounds();
     },
+    catchUp: (queryKey) =>
+      void queries.refetchQueries(
+        { queryKey, exact: true, predicate: (query) => query.isStaleByTime(FRESH_MS) },
+        { cancelRefetch: false },
+      ),
     restore() {
       for (const { name, output } of KEPT) {
         const stored = kept.get(name);

@@ -1,16 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { Page } from '@tam/core/contract/output';
 import type { Problem } from '@tam/core/contract/problem';
 import type { RequestOf, Route } from '@tam/core/contract/route';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
-import { useStore } from 'zustand';
+import { keepPreviousData, useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { AnswerOf } from './api';
 import type { Fetched } from './cache';
 import { useAccount } from './context';
 import { unsentSince, type Unsent } from './outbox-entries';
 import { routeOf } from './outbox-lane';
+import { useStoreInView } from './use-store-in-view';
 
 export interface Reading<Data> {
   /** The last answer, which stays while a newer one is fetched or cannot be. */
@@ -32,15 +32,22 @@ interface ReadOptions {
   keepPrevious?: boolean;
 }
 
-/** A screen that is out of view neither fetches nor redraws. It catches up when it comes back. */
-function useSharedOptions({ enabled = true, keepPrevious }: ReadOptions = {}): {
-  enabled: boolean;
-  subscribed: boolean;
-  placeholderData?: typeof keepPreviousData;
-} {
+/**
+ * A screen that is out of view does not fetch, and catches up when it comes back.
+ * Focus is asked for rather than kept as state, so that changing tabs redraws neither of them.
+ */
+function useSharedOptions(
+  queryKey: QueryKey,
+  { enabled = true, keepPrevious }: ReadOptions = {},
+): { enabled: () => boolean; placeholderData?: typeof keepPreviousData } {
+  const { cache } = useAccount();
+  const navigation = useNavigation();
+  useEffect(
+    () => navigation.addListener('focus', () => cache.catchUp(queryKey)),
+    [navigation, cache, queryKey],
+  );
   return {
-    enabled,
-    subscribed: useIsFocused(),
+    enabled: () => enabled && navigation.isFocused(),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   };
 }
@@ -48,7 +55,7 @@ function useSharedOptions({ enabled = true, keepPrevious }: ReadOptions = {}): {
 export function useUnsentFor(route: Route, asOf = 0): Unsent[] {
   const bearsOnRoute = (write: Unsent): boolean =>
     routeOf(write).topics.some((topic) => route.topics.includes(topic));
-  return useStore(
+  return useStoreInView(
     useAccount().entries.list,
     useShallow((entries) => unsentSince(entries, asOf).filter(bearsOnRoute)),
   );
@@ -61,10 +68,8 @@ export function useRead<R extends Route>(
   options?: ReadOptions,
 ): Reading<AnswerOf<R>> {
   const { cache } = useAccount();
-  const { data, error, refetch } = useQuery({
-    ...cache.optionsFor(route, input),
-    ...useSharedOptions(options),
-  });
+  const query = cache.optionsFor(route, input);
+  const { data, error, refetch } = useQuery({ ...query, ...useSharedOptions(query.queryKey, options) });
   return {
     data: data?.answer,
     error,
@@ -82,13 +87,14 @@ export function usePages<R extends Route>(
   options?: ReadOptions,
 ): PagedReading<ItemOf<R>> {
   const { cache } = useAccount();
+  const queryKey = [route.name, input, 'pages'];
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey: [route.name, input, 'pages'],
+    queryKey,
     queryFn: ({ pageParam }) =>
       cache.fetch(route, { ...input, cursor: pageParam }) as Promise<Fetched<Page<ItemOf<R>>>>,
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.answer.nextCursor,
-    ...useSharedOptions(options),
+    ...useSharedOptions(queryKey, options),
   });
   return {
     data: useMemo(() => data?.pages.flatMap((page) => page.answer.items), [data]),

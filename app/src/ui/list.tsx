@@ -17,11 +17,15 @@ interface Props<Item> {
   empty: ReactNode;
 }
 
+/** How far beyond the screen rows are drawn. FlashList takes this on a phone, and twice as much in a browser. */
+const DRAWN_AHEAD = 250;
+
 /** A list of any length, which fetches its next page as it nears the end. Put it in a `<Screen scroll={false}>`. */
 export function List<Item>({ reading, keyOf, row, kindOf, header, footer, empty }: Props<Item>): ReactNode {
   return (
     <FlashList
       data={reading.error?.status === 403 ? [] : (reading.data ?? [])}
+      drawDistance={DRAWN_AHEAD}
       keyExtractor={keyOf}
       getItemType={kindOf}
       renderItem={({ item }) => row(item)}

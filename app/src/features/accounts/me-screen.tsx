@@ -10,9 +10,9 @@ import Settings from 'lucide-react-native/icons/settings';
 import Shield from 'lucide-react-native/icons/shield';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { useAccount, useMe, useNames, useSession } from '../../sync/context';
 import { useRead } from '../../sync/use-read';
+import { useStoreInView } from '../../sync/use-store-in-view';
 import { Button } from '../../ui/button';
 import { ConfirmButton } from '../../ui/confirm-button';
 import { Row } from '../../ui/row';
@@ -46,7 +46,7 @@ export default function MeScreen(): ReactNode {
     ...member,
     ...useRead(companyRoutes.getMember, { id: member.id }).data,
   };
-  const unsent = useStore(
+  const unsent = useStoreInView(
     useAccount().entries.list,
     (all) => all.filter(({ state }) => state !== 'confirmed').length,
   );
