@@ -1,3 +1,4 @@
+import { workDateAt } from '@tam/core/schedule/scheduled-day';
 import type { LocalDate } from '@tam/core/time/dates';
 import type { Instant } from '@tam/core/time/instants';
 import { localDate } from '@tam/core/time/zones';
@@ -30,4 +31,10 @@ export const useNow = (): Instant => useClock((now) => `${now.slice(0, 16)}:00.0
 export function useDate(): LocalDate {
   const { timezone } = useMe().company;
   return useClock((now) => localDate(now, timezone));
+}
+
+/** The same, except that a night shift keeps its date until it closes. */
+export function useWorkDate(): LocalDate {
+  const { schedule } = useMe();
+  return useClock((now) => workDateAt(schedule, now));
 }

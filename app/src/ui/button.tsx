@@ -35,7 +35,9 @@ export function Button({
   grow,
 }: ButtonProps): ReactNode {
   const colors = useColors();
-  const ink = INKS[kind];
+  // Orange marks where the hand should go, which is not to a button that is off.
+  const look = disabled && kind === 'primary' ? 'secondary' : kind;
+  const ink = INKS[look];
   const grounds = {
     primary: colors.fill,
     secondary: colors.pressed,
@@ -58,7 +60,7 @@ export function Button({
         paddingHorizontal: kind === 'quiet' ? space.sm : space.lg,
         paddingVertical: space.xs,
         borderRadius: RADIUS,
-        backgroundColor: grounds[kind],
+        backgroundColor: grounds[look],
       }}
     >
       {busy ? (

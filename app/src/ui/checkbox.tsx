@@ -1,20 +1,39 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Tap } from './tap';
-import { RADIUS, useColors } from './theme';
+import { RADIUS, useColors, type Tone } from './theme';
 
-interface Props {
+export interface CheckboxProps {
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
+  /** Ticked, it is green where that means done, and ink where it only picks. */
+  means?: 'done' | 'picked';
+  /** Colours the empty box. */
+  tone?: Tone;
 }
 
-export function Checkbox({ label, value, onChange, disabled }: Props): ReactNode {
-  const { good, outline } = useColors();
-  const paint = value ? { backgroundColor: good, borderColor: good } : { borderColor: outline };
+const styles = StyleSheet.create({
+  target: { alignItems: 'center' },
+  box: { width: 22, height: 22, borderWidth: 2, borderRadius: RADIUS },
+});
+
+export function Checkbox({
+  label,
+  value,
+  onChange,
+  disabled,
+  means = 'picked',
+  tone,
+}: CheckboxProps): ReactNode {
+  const colors = useColors();
+  const ink = means === 'done' ? colors.good : colors.plain;
+  const paint = value
+    ? { backgroundColor: ink, borderColor: ink }
+    : { backgroundColor: tone && colors[`${tone}Wash`], borderColor: colors[tone ?? 'outline'] };
   return (
     <Tap
       role="checkbox"
@@ -22,11 +41,9 @@ export function Checkbox({ label, value, onChange, disabled }: Props): ReactNode
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={{ alignItems: 'center' }}
+      style={styles.target}
     >
-      <View style={[{ width: 22, height: 22, borderWidth: 2, borderRadius: RADIUS }, paint]}>
-        {value && <Icon glyph={Check} tone="surface" size={18} />}
-      </View>
+      <View style={[styles.box, paint]}>{value && <Icon glyph={Check} tone="surface" size={18} />}</View>
     </Tap>
   );
 }

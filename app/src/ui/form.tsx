@@ -4,6 +4,7 @@ import { Button } from './button';
 import { Dialog, DiscardDialog } from './dialog';
 import { Notice } from './notice';
 import { Screen, type ScreenProps } from './screen';
+import { Text } from './text';
 import type { FormState } from './use-form';
 
 interface Props {
@@ -15,6 +16,11 @@ export function Submit({ form, submitLabel }: Props): ReactNode {
   return (
     <>
       {form.error ? <Notice tone="bad" text={form.error} /> : null}
+      {form.flawed && !form.error && (
+        <Text variant="small" tone="bad" maxFontSizeMultiplier={1.5}>
+          Check what is marked above.
+        </Text>
+      )}
       <Button kind="primary" label={submitLabel} busy={form.busy} onPress={form.submit} />
     </>
   );

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
@@ -14,7 +14,7 @@ export function OutboxButton(): ReactNode {
   const stalled = useStore(outbox.stalled);
   const waiting = useStore(entries.list, (all) => (stalled ? all.filter(isPending).length : 0));
   const refused = useStore(entries.list, (all) => all.filter(({ state }) => state === 'refused').length);
-  if (waiting + refused === 0) return null;
+  if (useRoute().name === 'Outbox' || waiting + refused === 0) return null;
   return (
     <IconButton
       label={`Outbox, ${waiting + refused} not sent`}

@@ -2,7 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColors } from './theme';
 
-export function Progress({ label, done, total }: { label: string; done: number; total: number }): ReactNode {
+interface Props {
+  label: string;
+  done: number;
+  total: number;
+  thin?: boolean;
+}
+
+export function Progress({ label, done, total, thin }: Props): ReactNode {
   const { pressed, fill, good } = useColors();
   const share = total > 0 ? Math.min(1, done / total) : 0;
   return (
@@ -12,9 +19,9 @@ export function Progress({ label, done, total }: { label: string; done: number; 
       aria-valuemin={0}
       aria-valuemax={total}
       aria-valuenow={done}
-      style={{ height: 6, backgroundColor: pressed }}
+      style={{ height: thin ? 3 : 6, backgroundColor: pressed }}
     >
-      <View style={{ height: 6, width: `${share * 100}%`, backgroundColor: share === 1 ? good : fill }} />
+      <View style={{ flex: 1, width: `${share * 100}%`, backgroundColor: share === 1 ? good : fill }} />
     </View>
   );
 }

@@ -1,8 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
-import { Inline, Stack } from './layout';
 import { Tap } from './tap';
 import { Text } from './text';
 import { space, useColors } from './theme';
@@ -21,15 +20,30 @@ interface Props {
   onPress?: () => unknown;
 }
 
-const LINE: ViewStyle = {
-  flex: 1,
-  flexDirection: 'row',
-  alignItems: 'center',
-  gap: space.md,
-  minHeight: 52,
-  paddingHorizontal: space.md,
-  paddingVertical: space.sm,
-};
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1 },
+  withAction: { paddingRight: space.sm },
+  line: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 52,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  // A value that would squeeze the title, as it does in large text, goes under it.
+  beside: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: 2,
+  },
+  words: { flexGrow: 1, flexBasis: '45%', gap: 2 },
+  value: { maxWidth: '100%' },
+});
 
 /** One line of a Section or a List. */
 export function Row({ title, detail, icon, leading, value, action, onPress }: Props): ReactNode {
@@ -37,48 +51,42 @@ export function Row({ title, detail, icon, leading, value, action, onPress }: Pr
   const content = (
     <>
       {icon ? <Icon glyph={icon} /> : leading}
-      <Stack grow style={{ gap: 2 }}>
-        <Text>{title}</Text>
-        {typeof detail === 'string'
-          ? detail !== '' && (
-              <Text variant="small" tone="muted">
-                {detail}
-              </Text>
-            )
-          : detail}
-      </Stack>
-      {value !== undefined && (
-        <View style={{ maxWidth: '55%' }}>
-          {typeof value === 'object' ? (
-            value
-          ) : (
-            <Text tone="muted" style={{ textAlign: 'right' }}>
-              {value}
-            </Text>
-          )}
+      <View style={styles.beside}>
+        <View style={styles.words}>
+          <Text>{title}</Text>
+          {typeof detail === 'string'
+            ? detail !== '' && (
+                <Text variant="small" tone="muted">
+                  {detail}
+                </Text>
+              )
+            : detail}
         </View>
-      )}
+        {value !== undefined && (
+          <View style={styles.value}>
+            {typeof value === 'object' ? value : <Text tone="muted">{value}</Text>}
+          </View>
+        )}
+      </View>
       {onPress && !action && <Icon glyph={ChevronRight} size={18} />}
     </>
   );
   return (
-    <Inline
-      gap="none"
-      style={{
-        backgroundColor: surface,
-        borderBottomWidth: 1,
-        borderColor: line,
-        paddingRight: action ? space.sm : 0,
-      }}
+    <View
+      style={[
+        styles.row,
+        Boolean(action) && styles.withAction,
+        { backgroundColor: surface, borderColor: line },
+      ]}
     >
       {onPress ? (
-        <Tap label={null} onPress={() => void onPress()} style={LINE}>
+        <Tap label={null} onPress={() => void onPress()} style={styles.line}>
           {content}
         </Tap>
       ) : (
-        <View style={LINE}>{content}</View>
+        <View style={styles.line}>{content}</View>
       )}
       {action}
-    </Inline>
+    </View>
   );
 }

@@ -51,7 +51,7 @@ export function Screen({
       <View style={[sides, { backgroundColor: band, paddingTop: insets.top }]}>
         <Inline gap="none" pad="xs" style={[column, { minHeight: 56 }]}>
           {hasBack && <IconButton label="Back" icon={ArrowLeft} tone="onBand" onPress={navigation.goBack} />}
-          <Stack grow gap="none" style={{ paddingHorizontal: space.sm }}>
+          <Stack grow gap="none" style={{ paddingHorizontal: space.sm, paddingVertical: space.xs }}>
             <Text role="heading" variant="title" tone="onBand" numberOfLines={2} maxFontSizeMultiplier={1.5}>
               {title}
             </Text>

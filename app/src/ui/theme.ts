@@ -76,6 +76,7 @@ export const COLUMN = 760;
 const WIDE = 900;
 
 export const type = {
+  stamp: { fontSize: 56, fontWeight: '700', fontVariant: ['tabular-nums'] },
   figure: { fontSize: 26, fontWeight: '700', fontVariant: ['tabular-nums'] },
   title: { fontSize: 19, fontWeight: '700' },
   heading: { fontSize: 17, fontWeight: '700' },

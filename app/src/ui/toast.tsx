@@ -5,7 +5,7 @@ import { create } from 'zustand';
 import { Inline } from './layout';
 import { Tap } from './tap';
 import { Text } from './text';
-import { RADIUS, space, TARGET, useColors } from './theme';
+import { RADIUS, space, useColors, useWide } from './theme';
 
 interface Toast {
   text: string;
@@ -20,8 +20,10 @@ const dismiss = (): void => useToast.setState(null, true);
 export const toast = (text: string, options?: Omit<Toast, 'text'>): void =>
   useToast.setState({ text, ...options }, true);
 
-/** Clear of the tab bar, and of a button that stands above it. */
-const LIFT = 132;
+/** Just above the tab bar, or a screen's main button. */
+const LIFT = 68;
+/** On a phone it stands beside the button that adds a task. */
+const BESIDE_ADD_BUTTON = { alignItems: 'stretch', right: 72 } as const;
 
 const styles = StyleSheet.create({
   place: {
@@ -31,13 +33,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  toast: { maxWidth: '100%', minHeight: TARGET, paddingHorizontal: space.lg, borderRadius: RADIUS },
+  toast: { maxWidth: '100%', minHeight: 52, paddingHorizontal: space.lg, borderRadius: RADIUS },
   untouchable: { pointerEvents: 'none' },
 });
 
 export function Toasts(): ReactNode {
   const shown = useToast();
   const backgroundColor = useColors().bandPressed;
+  const wide = useWide();
   const { bottom } = useSafeAreaInsets();
   useEffect(() => {
     if (!shown) return;
@@ -54,11 +57,21 @@ export function Toasts(): ReactNode {
   return (
     <View
       role="status"
-      style={[styles.place, !shown?.action && styles.untouchable, { bottom: bottom + LIFT }]}
+      style={[
+        styles.place,
+        !shown?.action && styles.untouchable,
+        !wide && BESIDE_ADD_BUTTON,
+        { bottom: bottom + LIFT },
+      ]}
     >
       {shown && (
-        <Inline gap="lg" style={[styles.toast, { backgroundColor }]}>
-          <Text tone="onBand" numberOfLines={4} style={{ paddingVertical: space.sm }}>
+        <Inline gap="lg" justify="space-between" style={[styles.toast, { backgroundColor }]}>
+          <Text
+            tone="onBand"
+            numberOfLines={5}
+            maxFontSizeMultiplier={1.5}
+            style={{ paddingVertical: space.sm }}
+          >
             {shown.text}
           </Text>
           {shown.action && (

@@ -22,6 +22,8 @@ export interface FormState {
   isSubmitted(): boolean;
   /** What went wrong, where no field shows it. */
   error: string | undefined;
+  /** Some field shows an error, perhaps out of view. */
+  flawed: boolean;
 }
 
 export interface Form<Values extends FieldValues> extends FormState {
@@ -92,5 +94,6 @@ export function useForm<Values extends FieldValues, Checked extends FieldValues>
     dirty: isDirty,
     isSubmitted: () => submitted.current,
     error: errors.root?.message,
+    flawed: Object.keys(errors).length > 0,
   };
 }

@@ -24,6 +24,17 @@ describe('the clock button', () => {
     expect(clockStateAt(scheduleOf(), checkIns, at(now))).toMatchObject({ next, lateMin });
   });
 
+  it.each<[string, Clocking[], string, boolean]>([
+    ['long before the shift', [], '02-08 04:00', false],
+    ['as the shift nears', [], '02-08 08:30', true],
+    ['at work', [made('in', '02-08 09:00')], '02-08 12:00', false],
+    ['at the end of the shift', [made('in', '02-08 09:00')], '02-08 17:00', true],
+    ['after a missed shift', [], '02-08 18:00', false],
+    ['on a day off', [], '02-06 09:00', false],
+  ])('asks for a tap only when one is due: %s', (_, checkIns, now, isDue) => {
+    expect(clockStateAt(scheduleOf(), checkIns, at(now))).toMatchObject({ isDue });
+  });
+
   it("stays on a night's shift past midnight, and lists it until it closes", () => {
     const schedule = scheduleOf({
       shifts: [
@@ -35,7 +46,11 @@ describe('the clock button', () => {
       next: 'out',
       day: { date: '2027-02-08' },
     });
-    expect(clockStateAt(schedule, night, at('02-09 06:30')).checkIns).toHaveLength(2);
+    expect(clockStateAt(schedule, night, at('02-09 06:30'))).toMatchObject({
+      checkIns: night,
+      last: night[1],
+      isDue: false,
+    });
     expect(clockStateAt(schedule, night, at('02-09 12:00')).checkIns).toEqual([]);
   });
 });

@@ -2,13 +2,14 @@ import {
   dateCheckIns,
   dateOfClockIn,
   openClockIn,
+  WINDOW_BEFORE_START_MIN,
   type Clocking,
   type Dated,
 } from '../attendance/check-in-dates';
 import type { Schedule } from '../schedule/schedule';
 import { scheduledDay, workDateAt, type ScheduledDay } from '../schedule/scheduled-day';
 import { lateMinOf } from '../settlement/attendance';
-import type { Instant } from '../time/instants';
+import { minutesBetween, type Instant } from '../time/instants';
 import type { CheckInType } from './entities';
 
 /** What the clock button shows and does. */
@@ -16,7 +17,9 @@ export interface ClockState<CheckIn extends Clocking = Clocking> {
   next: CheckInType;
   /** The day that the next check-in belongs to. */
   day: ScheduledDay;
-  /** That day's latest check-in, unless it was rejected. */
+  /** Whether the shift calls for that check-in now. */
+  isDue: boolean;
+  /** The latest of `checkIns` that was not rejected. */
   last: CheckIn | undefined;
   /** Those of that day, and of a night shift that has not closed yet. */
   checkIns: Dated<CheckIn>[];
@@ -33,11 +36,15 @@ export function clockStateAt<CheckIn extends Clocking>(
   const day = scheduledDay(schedule, open?.date ?? dateOfClockIn(schedule, now));
   const workDate = workDateAt(schedule, now);
   const checkIns = dateCheckIns(schedule, recent).filter(({ date }) => date === day.date || date >= workDate);
-  const standing = checkIns.filter(({ date, status }) => date === day.date && status !== 'rejected');
-  const lateMin = standing.some(({ type }) => type === 'in') ? 0 : lateMinOf({ schedule, day }, now);
+  const standing = checkIns.filter(({ status }) => status !== 'rejected');
+  const hasCome = standing.some(({ type, date }) => type === 'in' && date === day.date);
+  const lateMin = hasCome ? 0 : lateMinOf({ schedule, day }, now);
+  const isOver = day.endsAt !== null && now >= day.endsAt;
+  const isNear = day.startsAt === null || minutesBetween(now, day.startsAt) <= WINDOW_BEFORE_START_MIN;
   return {
     next: open ? 'out' : 'in',
     day,
+    isDue: open ? isOver : day.expected && day.clocksIn && !hasCome && isNear && !isOver,
     last: standing.at(-1),
     checkIns,
     lateMin: lateMin > day.rules.lateGraceMin ? lateMin : null,

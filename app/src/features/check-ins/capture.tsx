@@ -10,6 +10,7 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { RADIUS, space, useColors } from '../../ui/theme';
+import { FaceGuide } from './face-guide';
 import { LateNotice, ReviewNotice } from './forewarnings';
 import { Obstacle } from './obstacle';
 import { PlaceLine } from './place-line';
@@ -44,21 +45,21 @@ export function Capture({ clock, shutter, onRestart }: Props): ReactNode {
   const position = usePosition({ ask: true });
   const [camera, setCamera] = useState<CameraState>('starting');
   const ready = typeof camera === 'object' && typeof position === 'object';
+  const blocked = hasFailed(camera) || hasFailed(position);
 
-  const button =
-    hasFailed(camera) || hasFailed(position) ? (
-      <Button large label="Try again" onPress={onRestart} />
-    ) : (
-      <Button
-        large
-        kind="primary"
-        icon={CameraIcon}
-        label={`Take photo and clock ${clock.next}`}
-        disabled={!ready}
-        busy={shutter.busy}
-        onPress={() => ready && shutter.press(camera.takePhoto, position)}
-      />
-    );
+  const button = blocked ? (
+    <Button large label="Try again" onPress={onRestart} />
+  ) : (
+    <Button
+      large
+      kind="primary"
+      icon={CameraIcon}
+      label={`Take photo and clock ${clock.next}`}
+      disabled={!ready}
+      busy={shutter.busy}
+      onPress={() => ready && shutter.press(camera.takePhoto, position)}
+    />
+  );
 
   return (
     <Screen title={`Clock ${clock.next}`} subtitle={dayInWords(clock.day)} scroll={false} footer={button}>
@@ -75,13 +76,14 @@ export function Capture({ clock, shutter, onRestart }: Props): ReactNode {
         )}
         {hasFailed(camera) && <Obstacle need="camera" why={camera} />}
         <LateNotice clock={clock} />
-        {typeof position === 'object' && <ReviewNotice position={position} shutter={shutter} />}
+        {!blocked && typeof position === 'object' && <ReviewNotice position={position} shutter={shutter} />}
         {/* It stays mounted after a refusal, to notice a permission that is given in Settings. */}
         <View style={[FRAME, { backgroundColor: band }, hasFailed(camera) && { display: 'none' }]}>
           {camera === 'starting' && (
             <ActivityIndicator aria-label="Starting the camera" color={onBandMuted} />
           )}
           {focused && <Viewfinder onChange={setCamera} />}
+          {typeof camera === 'object' && <FaceGuide />}
         </View>
         {shutter.isFirstOnDevice && (
           <Text variant="small" tone="muted">

@@ -1,4 +1,6 @@
+import { dateCheckIns } from '@tam/core/attendance/check-in-dates';
 import { clockStateAt } from '@tam/core/check-ins/clock';
+import { scheduledDay } from '@tam/core/schedule/scheduled-day';
 import { useState, type ReactNode } from 'react';
 import { useMe } from '../../sync/context';
 import { useNow } from '../../sync/use-now';
@@ -13,14 +15,18 @@ import { useShutter } from './use-shutter';
 /** The camera, and then the receipt from the moment that the check-in is safe in the outbox. */
 export function CheckInScreen(): ReactNode {
   const recent = useRecentCheckIns();
-  const clock = clockStateAt(useMe().schedule, recent.data ?? [], useNow());
+  const { schedule } = useMe();
+  const clock = clockStateAt(schedule, recent.data ?? [], useNow());
   const taken = useCheckInsTaken();
   const shutter = useShutter(clock.next);
   const [restarts, setRestarts] = useState(0);
 
   const { made } = shutter;
-  const checkIn = recent.data?.find(({ id }) => id === made?.id);
-  if (made && checkIn) return <Receipt checkIn={checkIn} position={made.position} sending={shutter.busy} />;
+  const checkIn = dateCheckIns(schedule, recent.data ?? []).find(({ id }) => id === made?.id);
+  if (made && checkIn) {
+    const day = scheduledDay(schedule, checkIn.date);
+    return <Receipt checkIn={checkIn} day={day} position={made.position} sending={shutter.busy} />;
+  }
   if (recent.data && taken)
     return (
       <Capture key={restarts} clock={clock} shutter={shutter} onRestart={() => setRestarts(restarts + 1)} />

@@ -15,8 +15,9 @@ import type { Shutter } from './use-shutter';
 export function LateNotice({ clock: { lateMin, day } }: { clock: ClockState }): ReactNode {
   if (lateMin === null) return null;
   const { lateGraceMin, lateCheckinPoints } = day.rules;
-  const cost = lateCheckinPoints === 0 ? '' : `: ${counted(lateCheckinPoints, 'point')}`;
-  return <Notice tone="warn" text={`${durationInWords(lateMin)} late, grace ${lateGraceMin}${cost}.`} />;
+  const late = `${durationInWords(lateMin)} late, grace ${lateGraceMin} min.`;
+  const cost = lateCheckinPoints === 0 ? '' : ` This costs ${counted(-lateCheckinPoints, 'point')}.`;
+  return <Notice tone="warn" text={late + cost} />;
 }
 
 /** Says beforehand, by the server's own rule, that a check-in will wait for a reviewer, and takes a note for them. */

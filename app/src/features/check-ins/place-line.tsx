@@ -18,7 +18,7 @@ export function PlaceLine({ position }: { position: PositionResult | 'searching'
   const { workplaces } = useMe();
   const nearest = typeof position === 'object' && nearestWorkplace(position, workplaces);
   return (
-    <Inline gap="xs">
+    <Inline>
       <Icon glyph={MapPin} size={16} />
       {typeof position === 'string' && <Text tone="muted">{WITHOUT_POSITION[position]}</Text>}
       {nearest && <Text>{placeInWords(nearest)}</Text>}

@@ -1,31 +1,34 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { awaitsDecision, LONGEST_DELAY_MIN } from '@tam/core/check-ins/verdict';
 import { reasonsInWords } from '@tam/core/check-ins/words';
-import { owedTaskIds } from '@tam/core/daily/planned-tasks';
-import { localTime } from '@tam/core/time/zones';
+import type { ScheduledDay } from '@tam/core/schedule/scheduled-day';
+import { dateInWords } from '@tam/core/time/words';
+import { localDate, localTime } from '@tam/core/time/zones';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import type { Position } from '../../ports/location';
 import { useMe } from '../../sync/context';
 import { useReviewerName } from '../../sync/use-reviewers';
-import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
-import { Stack } from '../../ui/layout';
+import { Inline, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { space } from '../../ui/theme';
-import { useRoutine } from '../daily/use-routine';
+import { useColors } from '../../ui/theme';
+import { NextStep } from './next-step';
 import { PlaceLine } from './place-line';
 import { StatusTag } from './status-tag';
 import type { ShownCheckIn } from './use-recent-check-ins';
-import { TITLES } from './words';
+import { dayInWords, TITLES } from './words';
 
 interface Props {
   checkIn: ShownCheckIn;
+  day: ScheduledDay;
   position: Position;
   sending: boolean;
 }
@@ -33,54 +36,51 @@ interface Props {
 const MARKS = {
   unsent: { glyph: Smartphone, tone: 'info' },
   waiting: { glyph: Hourglass, tone: 'warn' },
-  sent: { glyph: CircleCheck, tone: 'good' },
+  counted: { glyph: CircleCheck, tone: 'good' },
+  rejected: { glyph: CircleX, tone: 'bad' },
 } as const;
 
-function useReportIsOpen(): boolean {
-  const { plan, report } = useRoutine().data ?? {};
-  return !report && !!plan && owedTaskIds(plan).length > 0;
+function stateOf(checkIn: ShownCheckIn): keyof typeof MARKS {
+  if (checkIn.unsent) return 'unsent';
+  if (awaitsDecision(checkIn)) return 'waiting';
+  return checkIn.status === 'rejected' ? 'rejected' : 'counted';
 }
 
-export function Receipt({ checkIn, position, sending }: Props): ReactNode {
-  const navigation = useNavigation();
+export function Receipt({ checkIn, day, position, sending }: Props): ReactNode {
+  const { type, at, unsent, reasons } = checkIn;
   const { timezone } = useMe().company;
   const reviewer = useReviewerName();
-  const suggestReport = useReportIsOpen() && checkIn.type === 'out';
-  const state = checkIn.unsent ? 'unsent' : awaitsDecision(checkIn) ? 'waiting' : 'sent';
-
-  const buttons = (
-    <>
-      {suggestReport && (
-        <Button
-          large
-          kind="primary"
-          label="Write daily report"
-          onPress={() => navigation.dispatch(StackActions.replace('Report'))}
-        />
-      )}
-      <Button
-        large={!suggestReport}
-        kind={suggestReport ? 'secondary' : 'primary'}
-        label="Done"
-        onPress={navigation.goBack}
-      />
-    </>
-  );
+  const state = stateOf(checkIn);
+  const mark = MARKS[state];
+  const backgroundColor = useColors()[`${mark.tone}Wash`];
 
   return (
-    <Screen title={TITLES[checkIn.type]} footer={buttons}>
-      <Section padded>
-        <Stack align="center" aria-live="polite" style={{ paddingVertical: space.xl }}>
-          <Icon {...MARKS[state]} size={56} />
-          <Text variant="figure" center>
-            Clocked {checkIn.type} at {localTime(checkIn.at, timezone)}
+    <Screen
+      title={TITLES[type]}
+      subtitle={dayInWords(day)}
+      footer={<NextStep after={type} date={day.date} />}
+    >
+      <Section>
+        <Stack align="center" gap="sm" pad="xl" aria-live="polite" style={{ backgroundColor }}>
+          <Icon {...mark} size={40} />
+          <Text variant="heading" tone={mark.tone} center>
+            Clocked {type} at{'\n'}
+            <Text variant="stamp" maxFontSizeMultiplier={1.5}>
+              {localTime(at, timezone)}
+            </Text>
           </Text>
-          <StatusTag checkIn={checkIn} />
+          <Text tone="muted">{dateInWords(localDate(at, timezone))}</Text>
+        </Stack>
+        <Stack pad="md">
           <PlaceLine position={position} />
-          <Text tone="muted">{state !== 'unsent' ? 'Sent' : sending ? 'Sending…' : 'Not sent yet'}</Text>
+          <Inline wrap>
+            <Icon glyph={unsent ? CloudOff : CloudCheck} size={16} />
+            <Text style={{ flexGrow: 1 }}>{!unsent ? 'Sent' : sending ? 'Sending…' : 'Not sent yet'}</Text>
+            <StatusTag checkIn={checkIn} />
+          </Inline>
         </Stack>
       </Section>
-      {state === 'unsent' && !sending && (
+      {unsent && !sending && (
         <Notice
           text={`It is sent, with this time, once the app is open and online. If that takes over ${LONGEST_DELAY_MIN} min, ${reviewer} will check it.`}
         />
@@ -90,7 +90,7 @@ export function Receipt({ checkIn, position, sending }: Props): ReactNode {
           tone="warn"
           icon={Hourglass}
           title={`Waiting for ${reviewer}`}
-          text={`${reasonsInWords(checkIn.reasons)}. Once approved, it counts from this time.`}
+          text={`${reasonsInWords(reasons)}. Once approved, it counts from this time.`}
         />
       )}
     </Screen>

@@ -1,38 +1,54 @@
-import { clockStateAt } from '@tam/core/check-ins/clock';
+import { clockStateAt, type ClockState } from '@tam/core/check-ins/clock';
+import { awaitsDecision } from '@tam/core/check-ins/verdict';
+import { durationInWords } from '@tam/core/time/words';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useMe } from '../../sync/context';
 import { useNow } from '../../sync/use-now';
+import { useReviewerName } from '../../sync/use-reviewers';
 import { Inline, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { RADIUS, space, useColors } from '../../ui/theme';
+import { space, useColors, type Tone } from '../../ui/theme';
+import { useSavedHere } from '../../ui/use-write';
 import { ClockButton } from './clock-button';
-import { StatusTag } from './status-tag';
-import { useRecentCheckIns } from './use-recent-check-ins';
+import { ShiftProgress } from './shift-progress';
+import { useRecentCheckIns, type ShownCheckIn } from './use-recent-check-ins';
 import { dayInWords, presenceInWords } from './words';
+
+/** Under the time: where the last check-in stands while that is open, and otherwise the shift. */
+function Detail({ clock: { day, last, lateMin, isDue } }: { clock: ClockState<ShownCheckIn> }): ReactNode {
+  const hasWorkplace = useMe().workplaces.length > 0;
+  const savedHere = useSavedHere();
+  const reviewer = useReviewerName();
+  const line = (text: string, tone: Tone): ReactNode => (
+    <Text variant="small" tone={tone}>
+      {text}
+    </Text>
+  );
+  if (!hasWorkplace) return line('No workplace yet', 'muted');
+  if (last?.unsent) return line(savedHere, 'info');
+  if (last && awaitsDecision(last)) return line(`Waiting for ${reviewer}`, 'warn');
+  if (isDue && lateMin !== null) return line(`${dayInWords(day)} · ${durationInWords(lateMin)} late`, 'warn');
+  return line(dayInWords(day), 'muted');
+}
 
 /** Today's slim line with the shift and the clock button. */
 export function ShiftStrip(): ReactNode {
-  const { schedule, workplaces } = useMe();
   const backgroundColor = useColors().surface;
-  const clock = clockStateAt(schedule, useRecentCheckIns().data ?? [], useNow());
-  const { day, last } = clock;
-  if (!day.clocksIn && clock.next === 'in') return null;
+  const now = useNow();
+  const clock = clockStateAt(useMe().schedule, useRecentCheckIns().data ?? [], now);
+  if (!clock.day.clocksIn && clock.next === 'in') return null;
 
   return (
-    <Inline pad="xs" style={{ paddingLeft: space.md, borderRadius: RADIUS, backgroundColor }}>
-      <Stack grow gap="none">
-        <Inline wrap gap="none" style={{ columnGap: space.sm }}>
-          <Text variant="strong">{presenceInWords(clock)}</Text>
-          {last && (last.unsent || last.status !== 'accepted') && <StatusTag checkIn={last} />}
-        </Inline>
-        <Text variant="small" tone="muted">
-          {workplaces.length === 0 ? 'No workplace yet' : dayInWords(day)}
-        </Text>
-      </Stack>
-      <ClockButton
-        clock={clock}
-        kind={day.expected && !last && workplaces.length > 0 ? 'primary' : 'secondary'}
-      />
-    </Inline>
+    <View style={{ backgroundColor }}>
+      <Inline pad="sm" style={{ paddingLeft: space.md }}>
+        <Stack grow gap="none">
+          <Text variant="heading">{presenceInWords(clock, now)}</Text>
+          <Detail clock={clock} />
+        </Stack>
+        <ClockButton clock={clock} kind={clock.isDue ? 'primary' : 'secondary'} />
+      </Inline>
+      <ShiftProgress clock={clock} />
+    </View>
   );
 }

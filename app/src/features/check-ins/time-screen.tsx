@@ -14,10 +14,12 @@ import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { Refusals } from '../outbox/refusals';
 import { CheckInRow } from './check-in-row';
 import { ClockButton } from './clock-button';
 import { NotTakenNotice, useCheckInsTaken } from './not-taken';
 import { PlaceLine } from './place-line';
+import { ShiftProgress } from './shift-progress';
 import { usePosition } from './use-position';
 import { useRecentCheckIns, type ShownCheckIn } from './use-recent-check-ins';
 import { dayInWords, presenceInWords } from './words';
@@ -26,19 +28,22 @@ import { dayInWords, presenceInWords } from './words';
 const Distance = (): ReactNode => <PlaceLine position={usePosition({ ask: false })} />;
 
 function Clock({ recent }: { recent: ShownCheckIn[] }): ReactNode {
-  const clock = clockStateAt(useMe().schedule, recent, useNow());
+  const now = useNow();
+  const clock = clockStateAt(useMe().schedule, recent, now);
   const { day, checkIns } = clock;
   const whereabouts = day.clocksIn ? <Distance /> : <Text tone="muted">You do not need to clock in.</Text>;
   return (
     <>
       <Section padded>
         <Stack gap="none">
-          <Text variant="figure">{presenceInWords(clock)}</Text>
+          <Text variant="figure">{presenceInWords(clock, now)}</Text>
           <Text tone="muted">{dayInWords(day)}</Text>
         </Stack>
+        <ShiftProgress clock={clock} />
         {useCheckInsTaken() ? whereabouts : <NotTakenNotice />}
         <ClockButton large clock={clock} kind={day.clocksIn ? 'primary' : 'secondary'} />
       </Section>
+      <Refusals about={({ route }) => route === 'createCheckIn'} />
       {checkIns.length > 0 && (
         <Section title="Today's check-ins">
           {checkIns.map((checkIn) => (

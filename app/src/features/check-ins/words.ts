@@ -2,7 +2,8 @@ import type { ClockState } from '@tam/core/check-ins/clock';
 import type { CheckInType } from '@tam/core/check-ins/entities';
 import type { Company } from '@tam/core/company/entities';
 import type { ScheduledDay } from '@tam/core/schedule/scheduled-day';
-import { counted } from '@tam/core/time/words';
+import { minutesBetween, type Instant } from '@tam/core/time/instants';
+import { counted, durationInWords } from '@tam/core/time/words';
 import { localTime } from '@tam/core/time/zones';
 
 export const TITLES: Record<CheckInType, string> = { in: 'Clock-in', out: 'Clock-out' };
@@ -15,9 +16,13 @@ export function dayInWords({ shift, startsAt, endsAt, rules, ...day }: Scheduled
   return `${shift.name} ${localTime(startsAt, rules.timezone)}–${localTime(endsAt, rules.timezone)}`;
 }
 
-export function presenceInWords({ last, next, day }: ClockState): string {
+/** "In since 08:58 · 3 h 10", "Out at 17:02" or "Not clocked in". */
+export function presenceInWords({ last, next, day }: ClockState, now: Instant): string {
   if (!last || last.type === next) return 'Not clocked in';
-  return `${last.type === 'in' ? 'In since' : 'Out at'} ${localTime(last.at, day.rules.timezone)}`;
+  const time = localTime(last.at, day.rules.timezone);
+  if (last.type === 'out') return `Out at ${time}`;
+  const minutes = minutesBetween(last.at, now);
+  return minutes > 0 ? `In since ${time} · ${durationInWords(minutes)}` : `In since ${time}`;
 }
 
 export const keptInWords = ({ photoKeepDays }: Company): string =>

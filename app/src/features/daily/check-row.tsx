@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { Checkbox } from '../../ui/checkbox';
+import { Checkbox, type CheckboxProps } from '../../ui/checkbox';
 import { Inline, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { space, useColors } from '../../ui/theme';
+import { space, TARGET, useColors } from '../../ui/theme';
 
-interface Props {
+interface Props extends Omit<CheckboxProps, 'label'> {
   title: string;
-  value: boolean;
-  onChange: (value: boolean) => void;
-  disabled?: boolean;
   /** A line under the title. */
   detail?: ReactNode;
   action?: ReactNode;
@@ -18,23 +15,23 @@ interface Props {
 }
 
 /** A task to pick or to mark. A tap on its title counts too, though screen readers get only the checkbox. */
-export function CheckRow({ title, value, onChange, disabled, detail, action, children }: Props): ReactNode {
+export function CheckRow({ title, detail, action, children, ...box }: Props): ReactNode {
   const { surface, line } = useColors();
   return (
     <View style={{ backgroundColor: surface, borderBottomWidth: 1, borderColor: line }}>
       <Inline gap="none">
-        <Checkbox label={title} value={value} onChange={onChange} disabled={disabled} />
+        <Checkbox label={title} {...box} />
         <Pressable
           accessible={false}
           tabIndex={-1}
-          disabled={disabled}
-          onPress={() => onChange(!value)}
+          disabled={box.disabled}
+          onPress={() => box.onChange(!box.value)}
           style={{
             flex: 1,
-            gap: 2,
+            gap: 3,
             minHeight: 52,
             justifyContent: 'center',
-            paddingVertical: 6,
+            paddingVertical: space.sm,
             paddingRight: space.sm,
           }}
         >
@@ -44,7 +41,7 @@ export function CheckRow({ title, value, onChange, disabled, detail, action, chi
         {action}
       </Inline>
       {children ? (
-        <Stack gap="xs" pad="md" style={{ paddingTop: 0 }}>
+        <Stack gap="xs" pad="sm" style={{ paddingTop: 0, paddingLeft: TARGET }}>
           {children}
         </Stack>
       ) : null}

@@ -5,14 +5,14 @@ import { counted } from '@tam/core/time/words';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Flame from 'lucide-react-native/icons/flame';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useMe } from '../../sync/context';
 import { useNow } from '../../sync/use-now';
 import { Icon, type Glyph } from '../../ui/icon';
 import { Inline } from '../../ui/layout';
 import { Tap } from '../../ui/tap';
 import { Text } from '../../ui/text';
-import { RADIUS, space, useColors } from '../../ui/theme';
+import { space, useColors } from '../../ui/theme';
 import { useSavedHere } from '../../ui/use-write';
 import { Celebration } from '../rewards/celebration';
 import { stateOf, type State } from './states';
@@ -24,7 +24,7 @@ interface BannerProps extends State {
   screen: 'Rewards' | 'Plan' | 'Report';
 }
 
-function Banner({ title, icon, screen, text, tone }: BannerProps): ReactNode {
+const Banner = memo(function Banner({ title, icon, screen, text, tone }: BannerProps): ReactNode {
   const colors = useColors();
   const navigation = useNavigation();
   const needsAction = screen !== 'Rewards' && (tone === 'accent' || tone === 'bad');
@@ -33,25 +33,32 @@ function Banner({ title, icon, screen, text, tone }: BannerProps): ReactNode {
       label={`${title}: ${text}`}
       onPress={() => navigation.navigate(screen)}
       style={{
-        flex: screen === 'Rewards' ? 2 : 3,
-        paddingHorizontal: space.sm,
-        paddingVertical: space.xs,
-        borderRadius: RADIUS,
+        flexGrow: 1,
+        flexShrink: screen === 'Rewards' ? 0 : 1,
+        gap: 2,
+        paddingLeft: space.md,
+        paddingRight: space.xs,
+        paddingVertical: space.sm,
         backgroundColor: needsAction ? colors[`${tone}Wash`] : colors.surface,
       }}
     >
       <Inline gap="xs">
-        <Icon glyph={icon} tone={tone} size={16} />
-        <Text variant="strong" maxFontSizeMultiplier={1.2} numberOfLines={1}>
+        <Icon glyph={icon} tone={tone} size={14} />
+        <Text
+          variant="label"
+          tone={needsAction ? tone : 'muted'}
+          maxFontSizeMultiplier={1.3}
+          numberOfLines={1}
+        >
           {title}
         </Text>
       </Inline>
-      <Text variant="small" tone={tone}>
+      <Text variant="small" tone={tone === 'muted' ? 'plain' : tone} style={{ fontWeight: '600' }}>
         {text}
       </Text>
     </Tap>
   );
-}
+});
 
 /** Today's row of the streak, the plan and the report. Once a day is over, the plan is the next one's. */
 export function DailyBanners(): ReactNode {
@@ -64,7 +71,7 @@ export function DailyBanners(): ReactNode {
   const planTitle =
     toPlan.day.date === current.day.date ? 'Plan' : `Plan ${spellDate(toPlan.day.date, 'ddd')}`;
   return (
-    <Inline gap="xs" align="stretch">
+    <Inline align="stretch" style={{ gap: 1 }}>
       <Banner
         title="Streak"
         icon={Flame}

@@ -1,7 +1,7 @@
-import { latenessAtStake, timeOn } from '@tam/core/daily/stakes';
+import { latenessAtStake } from '@tam/core/daily/stakes';
 import { timeliness } from '@tam/core/daily/timeliness';
 import { taskFields } from '@tam/core/tasks/contract';
-import { counted } from '@tam/core/time/words';
+import { counted, momentInWords } from '@tam/core/time/words';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/button';
@@ -58,7 +58,7 @@ export function PlanEditor({ routine, header }: { routine: ShownRoutine; header:
       title="Daily plan"
       subtitle={
         isInTime
-          ? `Submit or change it until ${timeOn(day, day.planDueAt)}`
+          ? `${plan ? 'You can change it until' : 'Due by'} ${momentInWords(day.planDueAt, day.rules.timezone)}`
           : 'Once submitted, it cannot change'
       }
       scroll={false}

@@ -4,7 +4,6 @@ import { timeOn } from '@tam/core/daily/stakes';
 import { timeliness } from '@tam/core/daily/timeliness';
 import { scheduledDay } from '@tam/core/schedule/scheduled-day';
 import type { LocalDate } from '@tam/core/time/dates';
-import { dateInWords } from '@tam/core/time/words';
 import { useState, type ReactNode } from 'react';
 import { useMe } from '../../sync/context';
 import { useDate, useNow } from '../../sync/use-now';
@@ -13,8 +12,10 @@ import { Choices } from '../../ui/fields/choice-field';
 import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
+import { Refusals } from '../outbox/refusals';
 import { PlanEditor } from './plan-editor';
 import { PlannedList } from './planned-list';
+import { workDateInWords } from './states';
 import { UnsentNotice } from './unsent-notice';
 import { useRoutine } from './use-routine';
 
@@ -32,11 +33,12 @@ export function PlanScreen(): ReactNode {
   const header = (
     <>
       <Choices
-        options={dates.map((value) => ({ value, label: dateInWords(value, today) }))}
+        options={dates.map((value) => ({ value, label: workDateInWords(value, today) }))}
         value={date}
         onChange={setChosen}
       />
       {routine?.plan?.unsent && <UnsentNotice />}
+      <Refusals about={({ route }) => route === 'submitPlan'} />
     </>
   );
   if (routine && (!routine.plan || timeliness(routine.day, 'plan', now) === 'on_time')) {

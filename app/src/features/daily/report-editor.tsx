@@ -9,12 +9,14 @@ import type { ReactNode } from 'react';
 import { useReviewerName } from '../../sync/use-reviewers';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
+import { Progress } from '../../ui/progress';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { useSavedHere, useSend } from '../../ui/use-write';
+import { Refusals } from '../outbox/refusals';
 import { PlannedList } from './planned-list';
 import { ReportItem } from './report-item';
-import { stateOf } from './states';
+import { stateOf, workDateInWords } from './states';
 import { SubmitBar } from './submit-bar';
 import { UnsentNotice } from './unsent-notice';
 import { useDayDraft, type ShownRoutine } from './use-routine';
@@ -42,6 +44,7 @@ export function ReportEditor({ routine, plan }: { routine: ShownRoutine; plan: D
   const tasks = owedTasks(plan);
   const excused = plan.tasks.filter((task) => !tasks.includes(task));
   const items = tasks.map(answerFor);
+  const done = items.filter((item) => item.done).length;
   const unmarked = tasks.filter((task) => !answerFor(task).done && canBeDone(task, memberId));
 
   async function submit(): Promise<unknown> {
@@ -70,10 +73,11 @@ export function ReportEditor({ routine, plan }: { routine: ShownRoutine; plan: D
   return (
     <Screen
       title="Daily report"
-      subtitle={`${dateInWords(date, today.date)} · ${state.text}`}
+      subtitle={`${workDateInWords(date, today.date)} · ${state.text}`}
       footer={footer}
     >
       {report?.unsent && <UnsentNotice />}
+      <Refusals about={({ route }) => route === 'submitReport'} />
       {isClosed(routine) && (
         <Notice
           tone="warn"
@@ -81,7 +85,8 @@ export function ReportEditor({ routine, plan }: { routine: ShownRoutine; plan: D
           text={`What you send now is kept for ${reviewer}, but changes neither your points nor your streak.`}
         />
       )}
-      <Section title={`${items.filter(({ done }) => done).length} of ${items.length} done`} action={markAll}>
+      <Section title={`${done} of ${items.length} done`} action={markAll}>
+        <Progress thin label="Planned tasks done" done={done} total={items.length} />
         {tasks.map((task) => (
           <ReportItem
             key={task.id}

@@ -19,8 +19,8 @@ interface Props {
 
 export function ReportItem({ title, answer: { done, note }, canBeDone, onChange }: Props): ReactNode {
   const [noting, setNoting] = useState(false);
-  const hasNoteBox = noting || !done || Boolean(note);
   const isReason = REASONS.includes(note ?? '');
+  const hasNoteBox = noting || (Boolean(note) && !isReason);
   const state = (
     <Text variant="small" tone={done ? 'good' : 'muted'}>
       {done ? 'Done' : canBeDone ? 'Not done' : 'Not done: it was cancelled or given away'}
@@ -29,6 +29,7 @@ export function ReportItem({ title, answer: { done, note }, canBeDone, onChange 
   return (
     <CheckRow
       title={title}
+      means="done"
       detail={state}
       value={done}
       disabled={!canBeDone}
@@ -44,7 +45,7 @@ export function ReportItem({ title, answer: { done, note }, canBeDone, onChange 
         )
       }
     >
-      {hasNoteBox && (
+      {(hasNoteBox || !done) && (
         <>
           {!done && (!note || isReason) && (
             <Chips>
@@ -58,15 +59,17 @@ export function ReportItem({ title, answer: { done, note }, canBeDone, onChange 
               ))}
             </Chips>
           )}
-          <TextBox
-            label={`Note on ${title}`}
-            placeholder={done ? 'Note' : 'What held it up?'}
-            autoFocus={noting}
-            maxLength={LONGEST_NOTE}
-            value={note}
-            onFocus={() => setNoting(true)}
-            onChange={(text) => onChange({ note: text })}
-          />
+          {hasNoteBox && (
+            <TextBox
+              label={`Note on ${title}`}
+              placeholder={done ? 'Note' : 'What held it up?'}
+              autoFocus={noting}
+              maxLength={LONGEST_NOTE}
+              value={note}
+              onFocus={() => setNoting(true)}
+              onChange={(text) => onChange({ note: text })}
+            />
+          )}
         </>
       )}
     </CheckRow>

@@ -3,6 +3,8 @@ import { isAllDone, owedTasks, wasDone } from '@tam/core/daily/planned-tasks';
 import { timeOn } from '@tam/core/daily/stakes';
 import { dueAt, timeliness } from '@tam/core/daily/timeliness';
 import { isClosed, isOwed } from '@tam/core/settlement/routine';
+import type { LocalDate } from '@tam/core/time/dates';
+import { dateInWords } from '@tam/core/time/words';
 import type { Tone } from '../../ui/theme';
 import type { ShownRoutine } from './use-routine';
 
@@ -10,6 +12,10 @@ export interface State {
   text: string;
   tone: Tone;
 }
+
+/** Past midnight, a night shift is not yesterday's to the one who works it. */
+export const workDateInWords = (date: LocalDate, today: LocalDate): string =>
+  date < today ? 'This shift' : dateInWords(date, today);
 
 function awaited(routine: ShownRoutine, kind: Submission, isNext: boolean): State {
   const { day, now } = routine;

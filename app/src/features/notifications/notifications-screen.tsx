@@ -1,24 +1,19 @@
 import { useLinkTo } from '@react-navigation/native';
 import { notificationRoutes as routes, type Notification } from '@tam/core/notifications/contract';
-import { momentInWords } from '@tam/core/time/words';
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
-import { useAccount, useMe } from '../../sync/context';
-import { useDate } from '../../sync/use-now';
+import { useAccount } from '../../sync/context';
 import { usePages } from '../../sync/use-read';
 import { IconButton } from '../../ui/button';
 import { Empty } from '../../ui/empty';
 import { List } from '../../ui/list';
-import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { Tag } from '../../ui/tag';
+import { NotificationRow } from './notification-row';
 
 export default function NotificationsScreen(): ReactNode {
   const reading = usePages(routes.listNotifications, {});
   const { outbox } = useAccount();
-  const { timezone } = useMe().company;
-  const today = useDate();
   const linkTo = useLinkTo();
 
   const isNew = ({ id, read }: Notification): boolean =>
@@ -49,12 +44,7 @@ export default function NotificationsScreen(): ReactNode {
         reading={reading}
         keyOf={({ id }) => id}
         row={(item) => (
-          <Row
-            title={item.title}
-            detail={`${item.body}\n${momentInWords(item.at, timezone, today)}`.trim()}
-            value={isNew(item) ? <Tag label="New" tone="accent" /> : undefined}
-            onPress={() => open(item)}
-          />
+          <NotificationRow notification={{ ...item, read: !isNew(item) }} onPress={() => open(item)} />
         )}
         empty={
           <Empty

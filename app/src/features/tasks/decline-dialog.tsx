@@ -9,7 +9,7 @@ export function DeclineDialog({ task, onClose }: { task: Task; onClose: () => vo
   return (
     <ReasonDialog
       title="Decline this task"
-      hint={`${nameOf(task.creatorId)} will see your reason.`}
+      hint={`${nameOf(task.creatorId)} will see why you declined “${task.title}”.`}
       submitLabel="Decline"
       onSubmit={useMoves(task).decline}
       onClose={onClose}

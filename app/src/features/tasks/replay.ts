@@ -24,6 +24,10 @@ export function taskIdOf(write: Unsent): string | null {
   }
 }
 
+/** As `taskIdOf`, with comments too. */
+export const taskBehind = (write: Unsent): string | null =>
+  write.route === 'commentOnTask' ? write.input.taskId : taskIdOf(write);
+
 /** A plan accepts its tasks, and a report completes those that it marks done. */
 function asTaskWrites(write: Unsent): Unsent[] {
   const move = (id: string, to: TaskStatus): Unsent => ({

@@ -28,7 +28,7 @@ function RowAction({ task, label, icon, tone, onPress }: ActionProps): ReactNode
       onPress={onPress}
       style={{
         alignItems: 'center',
-        marginRight: space.xs,
+        marginRight: 6,
         paddingHorizontal: space.xs,
         borderRadius: RADIUS,
         backgroundColor,

@@ -1,27 +1,34 @@
 import type { Task } from '@tam/core/tasks/entities';
 import { isOpen } from '@tam/core/tasks/moves';
-import { overdueInWords } from '@tam/core/tasks/words';
 import { dateInWords } from '@tam/core/time/words';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useMe, useNames } from '../../sync/context';
 import { useDate } from '../../sync/use-now';
-import { Inline } from '../../ui/layout';
+import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { PriorityTag, SourceTag, StatusTag } from './tags';
+import { useOverdue } from './use-overdue';
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
+});
 
 export interface TaskFactsProps {
   task: Task;
   /** What the heading above the row already says. */
   under?: 'priority' | 'dueDate' | 'source';
+  /** It is on the plan of the day, so the streak hangs on it. */
+  planned?: boolean;
 }
 
 /** The line under a task's title. It leaves out what is usual: mine, accepted, normal and due today. */
-export function TaskFacts({ task, under }: TaskFactsProps): ReactNode {
+export function TaskFacts({ task, under, planned }: TaskFactsProps): ReactNode {
   const { member } = useMe();
   const nameOf = useNames();
   const today = useDate();
   const mine = task.assigneeId === member.id;
-  const overdue = overdueInWords(task, today);
+  const overdue = useOverdue(task);
   const facts = [
     under !== 'source' && task.sourceId && task.sourceName,
     mine ? task.creatorId !== member.id && `From ${nameOf(task.creatorId)}` : nameOf(task.assigneeId),
@@ -32,8 +39,9 @@ export function TaskFacts({ task, under }: TaskFactsProps): ReactNode {
   ].filter(Boolean);
 
   return (
-    <Inline wrap style={{ columnGap: 6, rowGap: 2 }}>
+    <View style={styles.line}>
       {under !== 'source' && <SourceTag source={task.source} />}
+      {planned && <Tag label="Planned" tone="info" />}
       {!(mine && ['accepted', 'done'].includes(task.status)) && <StatusTag status={task.status} />}
       {under !== 'priority' && isOpen(task) && task.priority !== 'normal' && (
         <PriorityTag priority={task.priority} />
@@ -44,10 +52,10 @@ export function TaskFacts({ task, under }: TaskFactsProps): ReactNode {
         </Text>
       ) : null}
       {facts.length > 0 && (
-        <Text variant="small" tone="muted" numberOfLines={2}>
+        <Text variant="small" tone="muted" numberOfLines={1}>
           {facts.join(' · ')}
         </Text>
       )}
-    </Inline>
+    </View>
   );
 }

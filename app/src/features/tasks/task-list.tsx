@@ -5,14 +5,17 @@ import { PRIORITY_NAMES, STATUS_NAMES } from '@tam/core/tasks/words';
 import { dateInWords } from '@tam/core/time/words';
 import { localDate } from '@tam/core/time/zones';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { PagedReading } from '../../sync/use-read';
 import { List } from '../../ui/list';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { space, type Tone } from '../../ui/theme';
+import { Refusal } from '../outbox/refusal';
+import { useRefused } from '../outbox/refusals';
 import { ADD_BUTTON_SIZE } from './add-task-button';
+import { taskBehind } from './replay';
 import { PRIORITY_TONES } from './tags';
 import { TaskRow } from './task-row';
 import { useTasks, useViewpoint } from './use-tasks';
@@ -53,17 +56,19 @@ function withHeadings(tasks: Task[], by: Grouping, viewpoint: Viewpoint): (Task 
   });
 }
 
-const GroupHeading = ({ heading, tone, first }: Heading): ReactElement => (
-  <Text
-    role="heading"
-    aria-level={2}
-    variant="label"
-    tone={tone}
-    style={{ paddingTop: first ? 0 : space.md, paddingBottom: space.xs }}
-  >
-    {heading}
-  </Text>
-);
+const GroupHeading = memo(function GroupHeading({ heading, tone, first }: Heading): ReactElement {
+  return (
+    <Text
+      role="heading"
+      aria-level={2}
+      variant="label"
+      tone={tone}
+      style={{ paddingTop: first ? 0 : space.md, paddingBottom: space.xs }}
+    >
+      {heading}
+    </Text>
+  );
+});
 
 const ROOM_FOR_ADD_BUTTON = <View style={{ height: ADD_BUTTON_SIZE + space.md }} />;
 
@@ -72,26 +77,45 @@ interface ListProps {
   empty: ReactNode;
 }
 
+interface GroupedProps extends ListProps {
+  reading: PagedReading<Task>;
+  by: Grouping;
+  inSource?: boolean;
+  plannedIds?: string[];
+}
+
 /** Tasks that are already in order, with a heading above each group. */
-export function GroupedTasks({
-  reading,
-  by,
-  inSource,
-  ...list
-}: ListProps & { reading: PagedReading<Task>; by: Grouping; inSource?: boolean }): ReactNode {
+export function GroupedTasks({ reading, by, inSource, plannedIds, header, empty }: GroupedProps): ReactNode {
   const viewpoint = useViewpoint();
-  const data = useMemo(
-    () => reading.data && withHeadings(reading.data, by, viewpoint),
-    [reading.data, by, viewpoint],
-  );
+  const tasks = reading.data;
+  const data = useMemo(() => tasks && withHeadings(tasks, by, viewpoint), [tasks, by, viewpoint]);
   const under = by === 'priority' || by === 'dueDate' ? by : inSource ? 'source' : undefined;
+
+  // A refusal stands under its task. One whose task is gone, or never came to be, stands above them all.
+  const refused = useRefused((write) => taskBehind(write) !== null);
+  const homeless = refused.filter((write) => !tasks?.some(({ id }) => id === taskBehind(write)));
+  const above = (
+    <>
+      {header}
+      {homeless.map((write) => (
+        <Refusal key={write.key} write={write} />
+      ))}
+    </>
+  );
+  const rowOf = (task: Task): ReactElement => (
+    <>
+      <TaskRow task={task} under={under} planned={plannedIds?.includes(task.id)} />
+      {refused.map((write) => taskBehind(write) === task.id && <Refusal key={write.key} write={write} />)}
+    </>
+  );
   return (
     <List
-      {...list}
       reading={{ ...reading, data }}
       keyOf={(item) => item.id}
       kindOf={(item) => ('heading' in item ? 'heading' : 'task')}
-      row={(item) => ('heading' in item ? <GroupHeading {...item} /> : <TaskRow task={item} under={under} />)}
+      row={(item) => ('heading' in item ? <GroupHeading {...item} /> : rowOf(item))}
+      header={above}
+      empty={empty}
       footer={ROOM_FOR_ADD_BUTTON}
     />
   );

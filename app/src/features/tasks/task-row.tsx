@@ -3,6 +3,7 @@ import { isOpen } from '@tam/core/tasks/moves';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { memo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { useMe, useNames } from '../../sync/context';
 import { Avatar } from '../../ui/avatar';
 import { Checkbox } from '../../ui/checkbox';
@@ -12,17 +13,20 @@ import { Text } from '../../ui/text';
 import { space, TARGET, useColors } from '../../ui/theme';
 import { useSavedHere } from '../../ui/use-write';
 import { AnswerActions, ReassignAction } from './row-actions';
+import { PRIORITY_TONES } from './tags';
 import { TaskFacts, type TaskFactsProps } from './task-facts';
 import { useCreatorRights } from './use-creator-rights';
 import { useMoves } from './use-moves';
 import { useNotSent } from './use-task';
 
+const BOX_TONES = { ...PRIORITY_TONES, normal: undefined, low: undefined };
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1 },
   lead: { width: TARGET, alignItems: 'center' },
-  text: { flex: 1, gap: 2, paddingVertical: 6, paddingRight: space.sm },
+  text: { flex: 1, gap: 3, paddingVertical: space.sm, paddingRight: space.sm },
   closed: { textDecorationLine: 'line-through' },
-  notSent: { position: 'absolute', left: 2, top: 2 },
+  notSent: { position: 'absolute', right: space.xs, top: space.xs },
 });
 
 /** A row that loses its buttons or a line keeps its height, so that nothing moves under the finger. */
@@ -39,14 +43,13 @@ function NotSentMark({ id }: { id: string }): ReactNode {
   return (
     useNotSent(id) && (
       <View accessible role="img" aria-label={savedHere} style={styles.notSent}>
-        <Icon glyph={CloudOff} size={12} />
+        <Icon glyph={CloudOff} tone="info" size={16} />
       </View>
     )
   );
 }
 
-/** One task in any list: its assignee ticks, accepts or declines it in place, and a tap opens it. */
-export const TaskRow = memo(function TaskRow({ task, under }: TaskFactsProps): ReactNode {
+function Row({ task, ...facts }: TaskFactsProps): ReactNode {
   const { surface, line } = useColors();
   const navigation = useNavigation();
   const nameOf = useNames();
@@ -64,7 +67,13 @@ export const TaskRow = memo(function TaskRow({ task, under }: TaskFactsProps): R
     >
       <View style={styles.lead}>
         {mine && (done || isOpen(task)) ? (
-          <Checkbox label={task.title} value={done} onChange={done ? untick : tick} />
+          <Checkbox
+            means="done"
+            tone={BOX_TONES[task.priority]}
+            label={task.title}
+            value={done}
+            onChange={done ? untick : tick}
+          />
         ) : (
           <Avatar name={nameOf(task.assigneeId)} size={28} />
         )}
@@ -74,7 +83,7 @@ export const TaskRow = memo(function TaskRow({ task, under }: TaskFactsProps): R
         <Text tone={closed ? 'muted' : 'plain'} numberOfLines={2} style={closed && styles.closed}>
           {task.title}
         </Text>
-        <TaskFacts task={task} under={under} />
+        <TaskFacts task={task} {...facts} />
         {task.status === 'declined' && (
           <Text variant="small" tone="muted" numberOfLines={2}>
             “{task.declineReason}”
@@ -85,4 +94,11 @@ export const TaskRow = memo(function TaskRow({ task, under }: TaskFactsProps): R
       {canReassign && <ReassignAction key={task.id} task={task} />}
     </View>
   );
-});
+}
+
+/** One task in any list: its assignee ticks, accepts or declines it in place, and a tap opens it. */
+export const TaskRow = memo(
+  Row,
+  // Each answer, and each replay of a write, makes its own copy of a task.
+  ({ task: before, ...was }, { task, ...is }) => shallow(before, task) && shallow(was, is),
+);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { rhythmInWords } from '@tam/core/sources/words';
 import type { Task } from '@tam/core/tasks/entities';
-import { overdueInWords, SOURCE_NAMES } from '@tam/core/tasks/words';
+import { SOURCE_NAMES } from '@tam/core/tasks/words';
 import { dateInWords } from '@tam/core/time/words';
 import type { ReactNode } from 'react';
 import { useParams } from '../../navigation/screens';
@@ -15,17 +15,20 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
+import { Refusals } from '../outbox/refusals';
 import { useRepeatOf } from '../sources/use-repeat-of';
 import { Activity, CommentBox } from './activity';
+import { taskBehind } from './replay';
 import { NotSentTag, PriorityTag, SourceTag, StatusTag } from './tags';
 import { AssigneeActions, CreatorActions } from './task-actions';
+import { useOverdue } from './use-overdue';
 import { useTask } from './use-task';
 
 const SOURCE_SCREENS = { project: 'Project', process: 'Process', meeting: 'Meeting' } as const;
 
 function Summary({ task }: { task: Task }): ReactNode {
   const nameOf = useNames();
-  const overdue = overdueInWords(task, useDate());
+  const overdue = useOverdue(task);
   return (
     <Section padded>
       <Text variant="title" selectable>
@@ -78,10 +81,12 @@ function Fields({ task }: { task: Task }): ReactNode {
 }
 
 export function TaskScreen(): ReactNode {
-  const reading = useTask(useParams<'Task'>().id);
+  const { id } = useParams<'Task'>();
+  const reading = useTask(id);
   const { data, error, partial } = reading;
   return (
     <Screen title="Task" footer={data && error?.status !== 403 && <CommentBox task={data} />}>
+      <Refusals about={(write) => taskBehind(write) === id} />
       <Loaded reading={reading}>
         {(task) => (
           <>
