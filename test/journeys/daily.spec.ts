@@ -1,11 +1,16 @@
 import type { Page } from '@playwright/test';
-import { createOffice } from '../api/company';
+import { clock, createOffice } from '../api/company';
 import { completeDays, standingOf, startTuesday, TUESDAY } from '../api/daily';
 import type { TestServer } from '../api/server';
 import { button, countTaps, expect, field, seen, test } from './fixtures';
 
 const checkbox = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
 const tile = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
+
+const tapThrough = (page: Page, ...names: string[]) =>
+  countTaps(page, async () => {
+    for (const name of names) await button(page, name).click();
+  });
 
 async function passTime(server: TestServer, page: Page, moment: string) {
   await server.goTo(moment);
@@ -53,25 +58,54 @@ test('clocking in, planning, reporting and clocking out take 8 taps', async ({ s
   const { employee } = await startTuesday(server);
   await employee.post('/tasks', { title: 'Feed the starter' });
   const page = await open(employee, '/today');
-  async function fromToday(first: string, second: string, outcome: string) {
-    await page.goto('/app/today');
-    return countTaps(page, async () => {
-      await button(page, first).click();
-      await button(page, second).click();
-      await expect(seen(page, outcome)).toBeVisible();
-    });
-  }
 
-  let taps = await fromToday('Clock in', 'Take photo and clock in', 'Accepted');
-  taps += await fromToday('Plan: Due by 09:30', 'Submit plan · 1 task', 'Plan sent');
+  const morning = ['Clock in', 'Take photo and clock in', 'Plan the day', 'Submit plan · 1 task'];
+  let taps = await tapThrough(page, ...morning);
+  await expect(button(page, 'Plan: Sent')).toBeVisible();
   await checkbox(page, 'Feed the starter').click();
   await expect(button(page, 'Plan: 1 of 1 done')).toBeVisible();
   await passTime(server, page, `${TUESDAY} 17:00`);
-  taps += await fromToday('Report: Due by 18:00', 'Submit report', 'Report sent');
-  taps += await fromToday('Clock out', 'Take photo and clock out', 'Accepted');
+  const evening = ['Clock out', 'Take photo and clock out', 'Write daily report', 'Submit report'];
+  taps += await tapThrough(page, ...evening);
+  await expect(button(page, 'Report: Sent')).toBeVisible();
 
   expect(taps).toBe(8);
   expect((await standingOf(employee)).currentStreak).toBe(2);
+});
+
+test('a night shift stays one day past midnight, through a restart with no network', async ({
+  server,
+  open,
+}) => {
+  const { admin, employee } = await createOffice(server);
+  const night = await admin.post('/shifts', {
+    name: 'Night',
+    start: '22:00',
+    end: '06:00',
+    weekdays: [2, 3],
+  });
+  await admin.post('/shift-assignments', { memberId: employee.id, shiftId: night.id, from: TUESDAY });
+  await server.goTo(`${TUESDAY} 21:50`);
+  await clock(employee, 'in');
+  await employee.post('/tasks', { title: 'Bake rye' });
+  const page = await open(employee, '/today', { serviceWorkers: 'allow' });
+  expect(await tapThrough(page, 'Plan: Due by 22:30', 'Submit plan · 1 task')).toBe(2);
+  await expect(button(page, 'Plan: Sent')).toBeVisible();
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+
+  await page.context().setOffline(true);
+  await passTime(server, page, '2027-02-03 06:02');
+  await page.reload();
+  await expect(seen(page, 'In since 21:50 · 8 h 12')).toBeVisible();
+  await expect(button(page, /^Bake rye/)).toContainText('Planned');
+  await expect(button(page, /^Bake rye/)).not.toContainText('overdue');
+  await checkbox(page, 'Bake rye').click();
+  await tapThrough(page, 'Clock out', 'Take photo and clock out', 'Done');
+  expect(await tapThrough(page, 'Report: Due by 07:00', 'Submit report')).toBe(2);
+  await expect(seen(page, 'Out at 06:02')).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect(button(page, 'Streak: 1 day')).toBeVisible();
 });
 
 test('drafts survive a restart, and a penalty is stated before the tap', async ({ server, open }) => {

@@ -24,6 +24,10 @@ test('a refused write is set aside with its reason while the rest go on, and can
   await page.context().setOffline(false);
   await expect(page.getByRole('alert')).toContainText('cancelled');
   await expect.poll(async () => (await employee.get(`/tasks/${kept.id}`)).status).toBe('done');
+
+  await page.goto('/app/today');
+  await expect(page.getByRole('alert')).toContainText('Not saved: Complete “Call supplier”');
+  await button(page, 'Outbox, 1 not sent').click();
   await Promise.all([page.waitForResponse(`**/tasks/${cancelled.id}/moves`), button(page, 'Retry').click()]);
   await button(page, 'Discard').click();
   await button(page.getByRole('dialog'), 'Discard').click();

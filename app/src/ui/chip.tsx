@@ -21,7 +21,6 @@ export function Chip({ label, selected = false, onPress, icon, disabled }: Props
     <Tap
       label={label}
       aria-pressed={selected}
-      accessibilityState={{ selected }}
       onPress={onPress}
       disabled={disabled}
       style={{ maxWidth: '100%' }}

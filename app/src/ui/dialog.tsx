@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './button';
+import { Layer } from './layer';
 import { Inline, Stack } from './layout';
 import { Text } from './text';
 import { RADIUS, space, useColors, useWide } from './theme';
@@ -35,13 +36,7 @@ export function Dialog({ title, onClose, dirty, footer, children }: Props): Reac
   } as const;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={close}
-    >
+    <Layer label={title} onRequestClose={close}>
       <KeyboardAvoidingView
         behavior="padding"
         style={{ flex: 1, alignItems: 'center', justifyContent: wide ? 'center' : 'flex-end' }}
@@ -71,7 +66,7 @@ export function Dialog({ title, onClose, dirty, footer, children }: Props): Reac
         </View>
       </KeyboardAvoidingView>
       {asking && <DiscardDialog onKeep={() => setAsking(false)} onDiscard={onClose} />}
-    </Modal>
+    </Layer>
   );
 }
 

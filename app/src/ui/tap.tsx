@@ -5,6 +5,7 @@ import { TARGET } from './theme';
 export interface TapProps extends Omit<PressableProps, 'style' | 'children'> {
   /** What a screen reader calls it. Null where the text inside says it all. */
   label: string | null;
+  'aria-pressed'?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -15,6 +16,8 @@ export function Tap({ label, style, role = 'button', ...rest }: TapProps): React
     <Pressable
       role={role}
       aria-label={label ?? undefined}
+      // Phones ignore aria-pressed.
+      accessibilityState={{ selected: rest['aria-pressed'] }}
       style={({ pressed }) => [
         { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center' },
         style,

@@ -6,7 +6,7 @@ import { scheduledDay } from '@tam/core/schedule/scheduled-day';
 import type { LocalDate } from '@tam/core/time/dates';
 import { useState, type ReactNode } from 'react';
 import { useMe } from '../../sync/context';
-import { useDate, useNow } from '../../sync/use-now';
+import { useDate, useNow, useWorkDate } from '../../sync/use-now';
 import { Button } from '../../ui/button';
 import { Choices } from '../../ui/fields/choice-field';
 import { Loaded } from '../../ui/loaded';
@@ -23,7 +23,7 @@ export function PlanScreen(): ReactNode {
   const navigation = useNavigation();
   const { schedule } = useMe();
   const now = useNow();
-  const today = useDate();
+  const [today, workDate] = [useDate(), useWorkDate()];
   const [chosen, setChosen] = useState<LocalDate>();
   const dates = plannableDates(schedule, now).filter((each) => now < scheduledDay(schedule, each).closesAt);
   const date = dates.find((each) => each === chosen) ?? dateToPlan(schedule, now);
@@ -33,7 +33,7 @@ export function PlanScreen(): ReactNode {
   const header = (
     <>
       <Choices
-        options={dates.map((value) => ({ value, label: workDateInWords(value, today) }))}
+        options={dates.map((value) => ({ value, label: workDateInWords(value, workDate, today) }))}
         value={date}
         onChange={setChosen}
       />

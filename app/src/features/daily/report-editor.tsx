@@ -73,7 +73,7 @@ export function ReportEditor({ routine, plan }: { routine: ShownRoutine; plan: D
   return (
     <Screen
       title="Daily report"
-      subtitle={`${workDateInWords(date, today.date)} · ${state.text}`}
+      subtitle={`${workDateInWords(date, date, today.date)} · ${state.text}`}
       footer={footer}
     >
       {report?.unsent && <UnsentNotice />}

@@ -13,9 +13,11 @@ export interface State {
   tone: Tone;
 }
 
-/** Past midnight, a night shift is not yesterday's to the one who works it. */
-export const workDateInWords = (date: LocalDate, today: LocalDate): string =>
-  date < today ? 'This shift' : dateInWords(date, today);
+/** Past midnight, a night shift is not yesterday's to the one who works it, nor is the next one today's. */
+export function workDateInWords(date: LocalDate, workDate: LocalDate, today: LocalDate): string {
+  if (workDate === today) return dateInWords(date, today);
+  return date === workDate ? 'This shift' : 'Next shift';
+}
 
 function awaited(routine: ShownRoutine, kind: Submission, isNext: boolean): State {
   const { day, now } = routine;
@@ -43,8 +45,9 @@ export function stateOf(routine: ShownRoutine, kind: Submission, savedHere: stri
     if (!plan) return awaited(routine, kind, day.date <= today.date);
     return done > 0 ? { ...sent(plan), text: `${done} of ${owed.length} done` } : sent(plan);
   }
+  const isShiftOver = day.endsAt !== null && routine.now >= day.endsAt;
   const finished = done > 0 && done === owed.length;
-  if (!plan || !report) return awaited(routine, kind, finished);
+  if (!plan || !report) return awaited(routine, kind, finished || (!!plan && isShiftOver));
   if (report.submittedAt >= day.closesAt) return { text: 'Sent after close', tone: 'warn' };
   const isBehind = finished && !isAllDone(plan, report.items) && !isClosed(routine);
   return isBehind ? { text: 'Needs an update', tone: 'accent' } : sent(report);
