@@ -78,3 +78,12 @@ test("nothing changes a locked month's task figures, and a late completion count
     expect(items).toMatchObject([{ tasksCompleted: 1, onTimeRate: 1 }]);
   }
 });
+
+test('reassignments that race all go through, each with its event', async () => {
+  const { admin, manager, employee, colleague } = await createTeam(server);
+  const { id } = await manager.post('/tasks', { title: 'Call supplier' });
+  const assignees = Array.from({ length: 10 }, () => [admin, employee, colleague]).flat();
+  await Promise.all(assignees.map((assignee) => manager.patch(`/tasks/${id}`, { assigneeId: assignee.id })));
+  const { assigneeId, events } = await manager.get(`/tasks/${id}`);
+  expect(events.at(-1)).toMatchObject({ assigneeId, toStatus: 'pending' });
+});

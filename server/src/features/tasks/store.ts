@@ -37,19 +37,22 @@ export async function findTask(scope: Scope, id: string): Promise<TaskRow> {
   return task;
 }
 
-/** A task is guarded by its assignee's lock. Gives it as it is under that lock, with its people and `others`. */
+/**
+ * A task is guarded by its assignee's lock. Gives it as it is under that lock, with its people and `others`.
+ * The task's own lock comes first, so that it is not reassigned while this waits for the assignee's.
+ */
 export async function lockTask(
   tx: Tx,
   id: string,
   others: string[] = [],
 ): Promise<{ task: TaskRow; people: People }> {
-  const { assigneeId, creatorId } = await findTask(tx, id);
+  const [, { assigneeId, creatorId }] = await Promise.all([tx.lock([`task ${id}`]), findTask(tx, id)]);
   const [, people, task] = await Promise.all([
     tx.lock([assigneeId, ...others]),
     loadPeople(tx, [assigneeId, creatorId, ...others]),
     findTask(tx, id),
   ]);
-  return task.assigneeId === assigneeId ? { task, people } : lockTask(tx, id, others);
+  return { task, people };
 }
 
 /** Tasks and events are given as JSON. */
