@@ -24,7 +24,8 @@ export async function createDevServer(): Promise<DevServer> {
   const settings = readSettings({
     LOG_LEVEL: 'warn',
     ...process.env,
-    SESSION_SECRET: process.env.SESSION_SECRET || 'a secret that serves for development only',
+    // Only production insists on a long one.
+    SESSION_SECRET: (process.env.SESSION_SECRET || 'a secret that serves for development only').padEnd(32),
     DATABASE_URL: await devDatabase(),
   });
   const clock = settableClock();
