@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { waited } from '../../../../test/api/caller';
 import { createCompany } from '../../../../test/api/company';
@@ -133,6 +134,13 @@ describe('a queued plan', () => {
     expect(
       (await employee.put('/daily-plans/2027-02-04', { taskIds: [rye] }, waited(5))).excusedTaskIds,
     ).toEqual([rye]);
+  });
+
+  it('and its report go on without a task that the server never took', async () => {
+    const { plan, report, rye } = await startTuesday(server);
+    const refused = randomUUID();
+    expect((await plan([rye, refused], waited(5))).body.taskIds).toEqual([rye]);
+    expect((await report({ [rye]: true, [refused]: true }, waited(4))).body.items).toHaveLength(1);
   });
 
   it('cannot count yesterday’s work again', async () => {

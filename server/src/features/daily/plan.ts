@@ -9,7 +9,7 @@ import type { Write } from '../../platform/context';
 import { moveOwnTasks } from '../tasks/move';
 import { openClaims, updateClaims } from './late-syncs';
 import { plansOf, routineChanged } from './store';
-import { loadSending, loadTasks } from './submission';
+import { assertFound, loadSending, loadTasks } from './submission';
 
 export async function submitPlan(
   write: Write,
@@ -24,6 +24,7 @@ export async function submitPlan(
     stored.executeTakeFirst(),
     openClaims(write, date),
   ]);
+  assertFound(sending, askedIds, asked);
   assertPlannableDate(sending);
 
   const { plan, claim } = planAfter(sending, asked, earlier, claims.plan);

@@ -10,7 +10,7 @@ import type { Write } from '../../platform/context';
 import { moveOwnTasks } from '../tasks/move';
 import { openClaims, updateClaims } from './late-syncs';
 import { plansOf, reportRow, reportsOf, routineChanged } from './store';
-import { loadSending, loadTasks } from './submission';
+import { assertFound, loadSending, loadTasks } from './submission';
 
 export async function submitReport(
   write: Write,
@@ -26,6 +26,7 @@ export async function submitReport(
     loadTasks(write, answeredIds),
     openClaims(write, date),
   ]);
+  assertFound(sending, answeredIds, answered);
   assertDayBegun(sending);
   if (!plan) throw refused('no_plan', `A report needs a plan, and there is none for ${dateInWords(date)}.`);
 

@@ -27,7 +27,7 @@ export async function loadSending(write: Write, date: LocalDate): Promise<Sendin
   return sending;
 }
 
-/** These tasks, in the order given. */
+/** Those of these tasks that the company has, in the order given. */
 export async function loadTasks({ db, companyId }: Scope, ids: string[]): Promise<Candidate[]> {
   if (ids.length === 0) return [];
   const tasks = await db
@@ -36,6 +36,11 @@ export async function loadTasks({ db, companyId }: Scope, ids: string[]): Promis
     .where('id', '=', anyOf(ids))
     .where('companyId', '=', companyId)
     .execute();
-  if (tasks.length < ids.length) throw notFound('task');
   return tasks.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+}
+
+/** A queued plan or report goes on without a task whose creation was refused ahead of it in the queue. */
+export function assertFound(sending: Sending, ids: string[], found: Candidate[]): void {
+  const isForgiven = wasQueued(sending) && found.length > 0;
+  if (found.length < ids.length && !isForgiven) throw notFound('task');
 }
