@@ -11,7 +11,7 @@ const APP_PORT = process.env.APP_PORT ?? '8081';
 const APP_URL = `http://localhost:${APP_PORT}/app/`;
 
 runEntry(async () => {
-  const server = await createDevServer();
+  const server = await createDevServer({ rewinds: true });
   await seedDemo(server);
   const serverUrl = await serve(server);
 

@@ -19,8 +19,11 @@ const terminalMailer: Mailer = {
 
 const clockSetting = z.object({ now: input.instant.nullable() });
 
-/** The real server with a clock that can be set, mail in the terminal, and no push. */
-export async function createDevServer(): Promise<DevServer> {
+/**
+ * The real server with a clock that can be set, mail in the terminal, and no push. With `rewinds`, setting the
+ * clock back also undoes what was judged since, which would be slow on a database of many companies.
+ */
+export async function createDevServer({ rewinds = false } = {}): Promise<DevServer> {
   const settings = readSettings({
     LOG_LEVEL: 'warn',
     ...process.env,
@@ -52,7 +55,11 @@ export async function createDevServer(): Promise<DevServer> {
       const before = clock.now();
       clock.stoppedAt = body.now;
       // Reminders are planned ahead from the old time, which a real clock never goes back on.
-      if (clock.now() < before) await sql`update members set "remindAt" = 'epoch'`.execute(server.runtime.db);
+      const settleAt = rewinds ? sql`'epoch'` : sql`"settleAt"`;
+      if (clock.now() < before)
+        await sql`update members set "remindAt" = 'epoch', "settleAt" = ${settleAt}`.execute(
+          server.runtime.db,
+        );
       await server.tick();
       // Any answer carries the new time, so a hint is enough to make open apps follow.
       const companies = await server.runtime.db.selectFrom('companies').select('id as companyId').execute();

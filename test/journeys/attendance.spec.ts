@@ -1,4 +1,5 @@
 import { createOffice } from '../api/company';
+import { at } from '../api/server';
 import { dayOf, work } from '../api/settled';
 import { button, expect, seen, test } from './fixtures';
 
@@ -29,6 +30,26 @@ test('a member fixes a day, and it changes once their manager approves', async (
   await expect(button(page, /09:14.*Accepted/)).toBeVisible();
   await button(page, 'Back').click();
   await expect(button(page, 'Tuesday 2 February, Present')).toBeVisible();
+});
+
+test('a manager takes back a correction that was entered by mistake', async ({ server, open }) => {
+  const { manager, employee } = await createOffice(server);
+  await server.goTo('2027-02-04 08:00');
+  const periods = [{ in: at('2027-02-02 09:00'), out: at('2027-02-02 17:00') }];
+  await manager.post('/corrections', {
+    memberId: employee.id,
+    date: '2027-02-02',
+    periods,
+    reason: 'Flat phone',
+  });
+
+  const page = await open(manager, `/days/2027-02-02?memberId=${employee.id}`);
+  await button(page, 'Take back').click();
+  await page.getByLabel('Reason').fill('Meant for Carl');
+  await page.getByRole('dialog').getByRole('button', { name: 'Take back', exact: true }).click();
+
+  await expect(seen(page, 'Cancelled by Max Manager')).toBeVisible();
+  expect(await dayOf(employee, '2027-02-02')).toMatchObject({ status: 'absent', paidMin: 0 });
 });
 
 test('a manager confirms one day with no clock-out, and fixes another', async ({ server, open }) => {
