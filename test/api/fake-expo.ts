@@ -5,7 +5,7 @@ import { createGunzip } from 'node:zlib';
 
 /** Expo's push service on loopback. A token with "gone" in it fails in its ticket, and one with "stale" in its receipt. */
 export async function startFakeExpo() {
-  const fake = { delivered: [], chunkSizes: [], faults: [] as (number | 'hang')[] };
+  const fake = { delivered: [], chunkSizes: [], faults: [] as (number | 'hang' | 'MessageRateExceeded')[] };
   const dead = { status: 'error', message: 'Not registered', details: { error: 'DeviceNotRegistered' } };
 
   const http = createServer(async (request, response) => {
@@ -16,6 +16,8 @@ export async function startFakeExpo() {
       response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(content));
     const fault = fake.faults.shift();
     if (fault === 'hang') return;
+    if (fault === 'MessageRateExceeded')
+      return answer(200, { data: body.map(() => ({ status: 'error', details: { error: fault } })) });
     if (fault) return answer(fault, { errors: [{ code: 'FAULT', message: 'Try later' }] });
     if (request.url.includes('getReceipts')) {
       return answer(200, {

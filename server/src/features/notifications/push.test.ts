@@ -64,7 +64,7 @@ test("several due tasks share one push, and a reminder carries its local twin's 
   ]);
 });
 
-test.each([429, 500, 503, 'hang'])(
+test.each([429, 500, 503, 'hang', 'MessageRateExceeded'])(
   'after %s the row is there at once, and the push comes once',
   async (fault) => {
     const { employee, assign } = await phoneOwner();

@@ -9,6 +9,7 @@ import { PUSH_JOB } from '../../platform/notices';
 import { PUSH_CHUNK } from '../../platform/push';
 
 const RECEIPTS_AFTER_MIN = 15;
+const RESEND_AFTER_MIN = 1;
 /** Keeps a message under Expo's 4,096 bytes in any script. */
 const MOST_CHARACTERS = 200;
 
@@ -51,15 +52,18 @@ export async function registerPushToken(
     .execute();
 }
 
+const errorOf = (outcome: ExpoPushReceipt | undefined): string | null =>
+  outcome?.status === 'error' ? (outcome.details?.error ?? 'Unknown') : null;
+
 async function dropDeadTokens(
   { db, log }: Runtime,
   outcomes: [token: string, outcome: ExpoPushReceipt | undefined][],
 ): Promise<void> {
   const dead: string[] = [];
   for (const [token, outcome] of outcomes) {
-    if (outcome?.status !== 'error') continue;
-    if (outcome.details?.error === 'DeviceNotRegistered') dead.push(token);
-    else log.warn({ cause: outcome.details?.error }, 'A push was not delivered');
+    const cause = errorOf(outcome);
+    if (cause === 'DeviceNotRegistered') dead.push(token);
+    else if (cause) log.warn({ cause }, 'A push was not delivered');
   }
   await db.deleteFrom('push_tokens').where('token', '=', anyOf(dead)).execute();
 }
@@ -82,6 +86,11 @@ const sendChunk: Job<{ messages: Message[] }> = {
   maxAttempts: PUSH_JOB.maxAttempts,
   async run(runtime, { messages }) {
     const tickets = (await runtime.push?.send(messages)) ?? [];
+    const slowed = messages.filter((_, index) => errorOf(tickets[index]) === 'MessageRateExceeded');
+    if (slowed.length === messages.length)
+      throw new Error('The push service asks for fewer messages at a time.');
+    if (slowed.length > 0) await addJob(runtime.db, sendChunk, { messages: slowed }, RESEND_AFTER_MIN);
+
     const tokenByTicket: Record<string, string> = {};
     for (const [index, { to }] of messages.entries()) {
       const ticket = tickets[index];
