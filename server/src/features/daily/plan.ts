@@ -4,8 +4,10 @@ import type { dailyRoutes } from '@tam/core/daily/contract';
 import type { DailyPlan } from '@tam/core/daily/entities';
 import { planAfter } from '@tam/core/daily/plan-changes';
 import { assertPlannableDate } from '@tam/core/daily/plan-rules';
+import { isOwed } from '@tam/core/settlement/routine';
 import { lockPerson } from '../../access/people';
 import type { Write } from '../../platform/context';
+import { replanReminders } from '../notifications/reminders';
 import { moveOwnTasks } from '../tasks/move';
 import { openClaims, updateClaims } from './late-syncs';
 import { plansOf, routineChanged } from './store';
@@ -36,6 +38,8 @@ export async function submitPlan(
   await moveOwnTasks(write, (claim?.held ?? plan).taskIds, 'accepted');
 
   await updateClaims(write, person, claims, { plan: claim });
+  // A plan can make a report due that was not, as on the day someone joins.
+  if (!isOwed({ ...sending, plan: earlier }, 'report')) await replanReminders(write, [actor.id]);
   await routineChanged(write, person, date);
   return stored.executeTakeFirstOrThrow();
 }

@@ -2,7 +2,7 @@ import { addMinutes } from '@tam/core/time/instants';
 import { localDate, localTime } from '@tam/core/time/zones';
 import { expect, test } from 'vitest';
 import { callerOf } from '../../../../test/api/caller';
-import { clock, createOffice, PASSWORD } from '../../../../test/api/company';
+import { clock, createCompany, createOffice, PASSWORD } from '../../../../test/api/company';
 import { at } from '../../../../test/api/server';
 import { planOneTask, takeLeave } from '../../../../test/api/settled';
 import { useServer } from '../../../../test/api/use-server';
@@ -140,4 +140,13 @@ test('the tick leaves a leaver alone until they come back', async () => {
   await server.goTo('2027-02-04 09:00');
   const { token } = await server.nobody.post('/auth/login', { email: employee.email, password: PASSWORD });
   expect(await remindersOf(callerOf(server.url, token))).toContain('02-04 09:00 plan-reminder');
+});
+
+test('someone who joins after the plan deadline and then plans is reminded of the report', async () => {
+  server.setClock('2027-02-01 11:00');
+  const { admin } = await createCompany(server);
+  await server.tick();
+  await planOneTask(admin, '2027-02-01');
+  await server.goTo('2027-02-01 18:00');
+  expect(await remindersOf(admin)).toEqual(['02-01 18:00 report-reminder']);
 });
