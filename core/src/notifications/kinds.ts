@@ -14,6 +14,7 @@ export const NOTIFICATION_KINDS = [
   'check-in-decided',
   'correction-decided',
   'dispute-decided',
+  'plan-change-held',
   'late-sync-decided',
   'leave-changed',
   'reward',

@@ -23,6 +23,7 @@ import { RADIUS, useColors, type Tone } from '../../ui/theme';
 const LOOKS: Record<NotificationKind, [Glyph, Tone]> = {
   'plan-reminder': [ClipboardList, 'warn'],
   'report-reminder': [ClipboardList, 'warn'],
+  'plan-change-held': [ClipboardList, 'warn'],
   'late-sync-decided': [ClipboardList, 'info'],
   'task-assigned': [SquareCheckBig, 'info'],
   'task-due': [SquareCheckBig, 'warn'],

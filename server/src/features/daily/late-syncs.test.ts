@@ -85,6 +85,7 @@ it.each([
   await plan([rye]);
   server.setClock(`${TUESDAY} 17:00`);
   expect((await plan([flour], waited(460))).body.taskIds).toEqual([rye]);
+  expect(await noticesOf(employee, 'plan-change-held')).toHaveLength(1);
   await employee.post(`/tasks/${flour}/moves`, { to: 'done' });
   await report(wait ? { [flour]: true } : { [rye]: false }, waited(wait));
   await server.goTo(`${TUESDAY} 19:00`);

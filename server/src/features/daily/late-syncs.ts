@@ -43,28 +43,8 @@ async function loadClaimedDay(write: Write, claims: OpenClaims): Promise<Claimed
   return { memberId, schedule, day: scheduledDay(schedule, date), plan, report, claims, heldTasks };
 }
 
-/** Follows a submission, once it is stored. A reviewer is asked as soon as the wait costs the member anything. */
-export async function updateClaims(
-  write: Write,
-  person: Person,
-  before: OpenClaims,
-  change: Partial<Claims>,
-): Promise<void> {
-  const { db, companyId } = write;
-  const claims = { ...before, ...change };
-  const { id, date, plan, report } = claims;
-  if (!plan && !report) {
-    if (before.plan ?? before.report) await db.deleteFrom('late_syncs').where('id', '=', id).execute();
-    return;
-  }
-  const cost = costOfWait(await loadClaimedDay(write, claims));
-  const row = { ...cost, plan: plan && JSON.stringify(plan), report: report && JSON.stringify(report) };
-  await db
-    .insertInto('late_syncs')
-    .values({ ...claims, ...row, companyId, status: 'pending' })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
-    .execute();
-  if (cost.points <= 0 && !cost.costsStreak) return;
+function askForReview(write: Write, person: Person, claims: OpenClaims): void {
+  const { id, date } = claims;
   for (const memberId of askedToReview(person)) {
     write.notify({
       memberId,
@@ -76,6 +56,42 @@ export async function updateClaims(
       key: `late-sync:${id}`,
     });
   }
+  if (!claims.plan?.held) return;
+  // Otherwise the change would just seem to vanish from their screen.
+  write.notify({
+    memberId: person.id,
+    kind: 'plan-change-held',
+    refId: id,
+    title: `Your change to the plan for ${dateInWords(date)} awaits approval`,
+    body: 'It arrived after the deadline. Until it is accepted, the plan stays as it was.',
+    link: '/plan',
+    key: `plan-change-held:${id}`,
+    evenToActor: true,
+  });
+}
+
+/** Follows a submission, once it is stored. A reviewer is asked as soon as the wait costs the member anything. */
+export async function updateClaims(
+  write: Write,
+  person: Person,
+  before: OpenClaims,
+  change: Partial<Claims>,
+): Promise<void> {
+  const { db, companyId } = write;
+  const claims = { ...before, ...change };
+  const { id, plan, report } = claims;
+  if (!plan && !report) {
+    if (before.plan ?? before.report) await db.deleteFrom('late_syncs').where('id', '=', id).execute();
+    return;
+  }
+  const cost = costOfWait(await loadClaimedDay(write, claims));
+  const row = { ...cost, plan: plan && JSON.stringify(plan), report: report && JSON.stringify(report) };
+  await db
+    .insertInto('late_syncs')
+    .values({ ...claims, ...row, companyId, status: 'pending' })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
+    .execute();
+  if (cost.points > 0 || cost.costsStreak) askForReview(write, person, claims);
 }
 
 async function acceptOwnTimes(write: Write, sync: LateSync): Promise<void> {
