@@ -1,42 +1,18 @@
 import { contract } from '@tam/core/contract';
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { openAccount } from '../../app/src/sync/account';
+import { expect, test } from 'vitest';
 import { unsentSince } from '../../app/src/sync/outbox-entries';
 import { memoryStorage } from './memory-storage';
+import { fetch, offline, open, pass, reply, sent, useScriptedNetwork } from './scripted';
 
-// How the outbox meets each kind of reply, on a scripted network and fake timers.
+// How the outbox meets each kind of reply.
 
-const { createTask, moveTask, createCheckIn, getToday } = contract;
-const fetch = vi.fn();
-const reply =
-  (status, body = { type: '', title: '', status, code: 'no', detail: 'Because.' }) =>
-  async () =>
-    Response.json(body, { status, headers: { 'x-server-time': new Date().toISOString() } });
+useScriptedNetwork();
+
+const { createCheckIn, getToday } = contract;
 const hang = (_, { signal }) => new Promise((_, reject) => signal.addEventListener('abort', reject));
-const sent = () =>
-  fetch.mock.calls.map(([url, { body }]) => JSON.parse(body ?? '{}').title ?? new URL(url).pathname);
-const pass = (ms = 0) => vi.advanceTimersByTimeAsync(ms);
-
-function open(storage = memoryStorage(), memberId = 'anna') {
-  const events = { onSignedOut: vi.fn(), onRefused: vi.fn() };
-  const device = { now: () => Date.now(), newId: () => crypto.randomUUID() };
-  const account = openAccount(
-    { url: 'http://127.0.0.1', memberId, token: 't' },
-    { storage, device, ...events },
-  );
-  const add = (title) => account.outbox.add(createTask, { title }, title);
-  const states = () => account.entries.list.getState().map(({ state }) => state);
-  return { ...account, ...events, storage, add, states };
-}
-
-beforeEach(() => {
-  vi.useFakeTimers();
-  vi.stubGlobal('fetch', fetch.mockReset().mockImplementation(reply(200, {})));
-});
-afterEach(() => void vi.useRealTimers());
 
 test.each([
-  ['no network', () => Promise.reject(new TypeError('Network request failed'))],
+  ['no network', offline],
   ['no answer in 10 s', hang],
   ['429', reply(429)],
   ['503', reply(503)],
@@ -74,6 +50,19 @@ test.each([
   expect(states()).toEqual(['confirmed', 'confirmed']);
 });
 
+test('a retried write goes back to its place, ahead of those that build on it', async () => {
+  fetch.mockImplementationOnce(reply(409)).mockImplementation(offline);
+  const { add, outbox } = open();
+  const key = add('first');
+  add('second');
+  await pass();
+  outbox.retry(key);
+  await pass();
+  fetch.mockClear().mockImplementation(reply(200, {}));
+  await outbox.flush();
+  expect(sent()).toEqual(['first', 'second']);
+});
+
 test('after a 401 the work waits for its own author, and nobody else sees it', async () => {
   fetch.mockImplementationOnce(reply(401));
   const anna = open();
@@ -88,8 +77,7 @@ test('after a 401 the work waits for its own author, and nobody else sees it', a
 });
 
 test('a tick can be undone for 4 seconds, and a later write sends it at once', async () => {
-  const { outbox, add } = open();
-  const tick = (id) => outbox.add(moveTask, { id, to: 'done' }, id, { undoable: true });
+  const { outbox, add, tick } = open();
   const undone = tick('a');
   await pass(3999);
   expect(outbox.discard(undone)).toBe(true);

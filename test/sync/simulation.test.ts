@@ -1,98 +1,30 @@
-import { createHash } from 'node:crypto';
 import { contract } from '@tam/core/contract';
+import { PRIORITIES } from '@tam/core/tasks/entities';
+import { todaysList } from '@tam/core/tasks/lists';
 import { addDays } from '@tam/core/time/dates';
+import { addMinutes } from '@tam/core/time/instants';
 import { sql } from 'kysely';
-import { afterEach, expect, test, vi } from 'vitest';
-import { openAccount } from '../../app/src/sync/account';
-import { isPending } from '../../app/src/sync/outbox-entries';
+import { expect, test } from 'vitest';
+import { replayTasks } from '../../app/src/features/tasks/replay';
+import { unsentSince } from '../../app/src/sync/outbox-entries';
+import { callerOf } from '../api/caller';
 import { createOffice, metresAway, newPhoto, PASSWORD } from '../api/company';
 import { useServer } from '../api/use-server';
-import { memoryStorage } from './memory-storage';
+import { deviceOf, dice, faults, useBadNetworks } from './simulated-phone';
 
 // Real outboxes against the real server, over a network that fails. The seed fixes what each device does and
 // which of its requests fail. SIMULATED_WRITES makes a longer run.
 
 const WRITES = Number(process.env.SIMULATED_WRITES ?? 500);
-const SEED = process.env.SIMULATION_SEED ?? '1';
 const DAY_MS = 86_400_000;
+const TODAY = '2027-02-01';
 
 const server = useServer();
-const realFetch = globalThis.fetch;
-const faults = { dropped: 0, replyLost: 0, duplicated: 0, captivePortal: 0, restarts: 0, expiredTokens: 0 };
-const networks = new Map<string, typeof fetch>();
-afterEach(() => void vi.unstubAllGlobals());
+useBadNetworks();
 
-function dice(name: string) {
-  let rolls = 0;
-  return (sides: number) =>
-    createHash('md5').update(`${SEED} ${name} ${rolls++}`).digest().readUInt32BE() % sides;
-}
-
-const badNetwork = (roll) => async (url, request) => {
-  const fault = ['dropped', 'dropped', 'replyLost', 'replyLost', 'duplicated', 'captivePortal'][roll(20)];
-  if (!fault) return realFetch(url, request);
-  faults[fault]++;
-  if (fault === 'captivePortal') return new Response('<h1>Welcome</h1>');
-  const deliver = () => realFetch(url, request).then((response) => response.text());
-  if (fault === 'duplicated') return (await Promise.all([deliver(), realFetch(url, request)]))[1];
-  if (fault === 'replyLost') await deliver();
-  throw new TypeError('Network request failed');
-};
-
-function deviceOf(member, name: string, clockErrorMs: number) {
-  const storage = memoryStorage();
-  const network = badNetwork(dice(`${name} network`));
-  const device = {
-    now: () => Date.parse(server.clock.now()) + clockErrorMs,
-    newId: () => crypto.randomUUID(),
-  };
-  let token;
-  const phone = {
-    member,
-    name,
-    storage,
-    account: undefined,
-    /** Kills the app where it stands: nothing that it still does reaches the disk. */
-    kill: () => undefined,
-    async start() {
-      phone.kill();
-      token ??= (await server.nobody.post('/auth/login', { email: member.email, password: PASSWORD })).token;
-      networks.set(`Bearer ${token}`, network);
-      const disk = { values: { ...storage.values }, blobs: { ...storage.blobs } };
-      const used = token;
-      const onSignedOut = () => token === used && (token = undefined);
-      const account = openAccount(
-        { url: server.url, memberId: member.id, token },
-        { storage: disk, device, onSignedOut, onRefused() {} },
-      );
-      phone.account = account;
-      phone.kill = () => {
-        account.outbox.stop();
-        disk.values.set = disk.values.remove = disk.blobs.remove = async () => undefined;
-      };
-    },
-    async sendAll() {
-      while (phone.account.entries.list.getState().some(isPending)) {
-        if (!token) await phone.start();
-        phone.account.outbox.release();
-        await phone.account.outbox.flush();
-      }
-    },
-    async readToday() {
-      for (;;) {
-        if (!token) await phone.start();
-        const { cache } = phone.account;
-        const query = {
-          queryKey: ['getToday', {}],
-          queryFn: () => cache.fetch(contract.getToday, {}),
-          staleTime: 0,
-        };
-        const fetched = await cache.queries.fetchQuery(query).catch(() => undefined);
-        if (fetched) return fetched.answer;
-      }
-    },
-  };
-  return phone;
+async function todayOnServer({ email }) {
+  const { token } = await server.nobody.post('/auth/login', { email, password: PASSWORD });
+  return callerOf(server.url, token).get('/today');
 }
 
 /** Every write carries a mark of its own in a text field, by which its effect is counted afterwards. */
@@ -145,14 +77,11 @@ test(
   async () => {
     const { admin, manager, employee, colleague } = await createOffice(server);
     const people = [admin, manager, employee, colleague];
-    server.setClock('2027-02-01 12:00');
+    server.setClock(`${TODAY} 12:00`);
     const phones = [...people, employee].map((member, index) =>
-      deviceOf(member, `phone${index}`, ((index % 3) - 1) * DAY_MS),
+      deviceOf(server, member, `phone${index}`, ((index % 3) - 1) * DAY_MS),
     );
     const [taskIds, marks] = [[], []];
-    vi.stubGlobal('fetch', (url, request) =>
-      (networks.get(request.headers.authorization) ?? realFetch)(url, request),
-    );
     await Promise.all(
       phones.map(async (phone) => {
         await phone.start();
@@ -164,13 +93,7 @@ test(
     const refused = [];
     for (const phone of phones) {
       const shown = await phone.readToday();
-      expect(shown).toEqual(
-        await (
-          await realFetch(`${server.url}/today`, {
-            headers: { authorization: `Bearer ${phone.account.token}` },
-          })
-        ).json(),
-      );
+      expect(shown).toEqual(await todayOnServer(phone.member));
       await phone.start();
       expect(phone.account.cache.queries.getQueryData(['getToday', {}]).answer).toEqual(shown);
       const left = phone.account.entries.list.getState();
@@ -194,3 +117,61 @@ test(
       console.log({ writes: marks.length, applied: rows.length, refused: refused.length, ...faults });
   },
 );
+
+test('what a device shows, with its unsent writes replayed, is what the server comes to hold', async () => {
+  const { manager, employee } = await createOffice(server);
+  server.setClock(`${TODAY} 12:00`);
+  const me = await employee.get('/me');
+  const phone = deviceOf(server, employee, 'replay', -DAY_MS);
+  const roll = dice('replay');
+  const oneOf = (choices) => choices[roll(choices.length)];
+
+  function shown() {
+    const { cache, entries } = phone.account;
+    const { answer, asOf } = cache.queries.getQueryData(['getToday', {}]);
+    const tasks = replayTasks(
+      [...answer.tasks, ...answer.upcoming],
+      unsentSince(entries.list.getState(), asOf),
+      me,
+    );
+    const viewpoint = { memberId: employee.id, today: TODAY, timezone: me.company.timezone };
+    return todaysList(tasks, viewpoint).map((task) => ({ sourceName: null, ...task }));
+  }
+
+  function choicesFor({ id, creatorId }) {
+    const moves = ['accepted', 'in_progress', 'done'].map((to) => [contract.moveTask, { id, to }]);
+    if (creatorId !== employee.id)
+      return [...moves, [contract.moveTask, { id, to: 'declined', reason: 'No time' }]];
+    const edits = [
+      { priority: oneOf(PRIORITIES) },
+      { dueDate: addDays(TODAY, roll(3) - 1) },
+      { assigneeId: manager.id },
+    ];
+    return [
+      ...moves,
+      ...edits.map((edit) => [contract.updateTask, { id, ...edit }]),
+      [contract.deleteTask, { id }],
+    ];
+  }
+
+  await phone.start();
+  for (let round = 0; round < 10; round++) {
+    await manager.post('/tasks', { title: `Given ${round}`, assigneeId: employee.id });
+    await phone.readToday();
+    for (let count = 0; count < 10; count++) {
+      server.clock.stoppedAt = addMinutes(server.clock.now(), 1);
+      const task = roll(3) > 0 && oneOf(shown());
+      const create = [contract.createTask, { title: `Own ${round} ${count}`, priority: oneOf(PRIORITIES) }];
+      // Stopped, so that no request is under way while the clock jumps.
+      phone.account.outbox.stop();
+      phone.account.outbox.add(...(task ? oneOf(choicesFor(task)) : create), 'A write');
+    }
+    const beforeSending = shown();
+    await phone.start();
+    await phone.sendAll();
+    await phone.start();
+    const { tasks } = await employee.get('/today');
+    expect(beforeSending).toMatchObject(tasks);
+    expect(shown(), 'confirmed, but not yet fetched').toMatchObject(tasks);
+  }
+});

@@ -13,11 +13,15 @@ import { SignedInNavigator } from './navigators';
 
 /** Catches up whenever the network or the user comes back. Gives the function that stops it. */
 function stayCurrent({ url, token, cache, outbox }: Account, device: Device): () => void {
-  const live = openLive({ url, token, refresh: cache.refresh });
-  function catchUp(): void {
-    live.reconnect();
+  function exchange(): void {
     cache.refresh('all');
     void outbox.flush();
+  }
+  const live = openLive({ url, token, onHint: (topic) => cache.refresh([topic]), onGap: exchange });
+  const stopKeepingCurrent = cache.keepCurrent();
+  function catchUp(): void {
+    live.reconnect();
+    exchange();
   }
 
   let wasOnline = true;
@@ -33,6 +37,7 @@ function stayCurrent({ url, token, cache, outbox }: Account, device: Device): ()
 
   return () => {
     live.close();
+    stopKeepingCurrent();
     stopWatchingNetwork();
     appState.remove();
   };

@@ -51,8 +51,7 @@ export function openAccount(
 
   function resume(): void {
     cache.restore();
-    entries.reload();
-    void outbox.flush();
+    outbox.resume();
   }
   resume();
   const stopFollowingTabs = storage.tabs?.onStoreChange(resume);
@@ -70,6 +69,7 @@ export function openAccount(
       outbox.stop();
       cache.queries.clear();
       for (const key of answers.keys()) answers.remove(key);
+      for (const { key, state } of entries.list.getState()) if (state === 'confirmed') entries.remove(key);
     },
   };
 }

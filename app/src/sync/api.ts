@@ -24,7 +24,7 @@ export type Api = <R extends Route>(
 interface Connection {
   url: string;
   token?: string;
-  onServerTime?: (now: Instant) => void;
+  onServerTime?: (now: Instant, tookMs: number) => void;
   onSignedOut?: () => void;
 }
 
@@ -79,6 +79,7 @@ export function createApi({ url, token, onServerTime, onSignedOut }: Connection)
         ...(body && { 'content-type': 'application/json' }),
         ...options?.headers,
       };
+      const askedAt = Date.now();
       const response = await fetch(url + path, { method: route.method, headers, body, signal: abort.signal });
       const serverTime = response.headers.get(SERVER_TIME_HEADER);
       // Without that header, a captive portal or a proxy answered in the server's place.
@@ -86,7 +87,7 @@ export function createApi({ url, token, onServerTime, onSignedOut }: Connection)
         throw response.status === 413
           ? new Problem(413, 'too_large', 'This is too large to send.')
           : unreachable();
-      if (!route.file) onServerTime?.(serverTime);
+      if (!route.file) onServerTime?.(serverTime, Date.now() - askedAt);
       if (response.status === 401) onSignedOut?.();
       return (await answerOf(route, response)) as never;
     } catch (error) {

@@ -2,7 +2,7 @@ import { contract, type Contract } from '@tam/core/contract';
 import type { Topic } from '@tam/core/contract/live';
 import type { Problem } from '@tam/core/contract/problem';
 import type { RequestOf, Route } from '@tam/core/contract/route';
-import { QueryCache, QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
+import { QueryCache, QueryClient, QueryObserver, type Query, type QueryKey } from '@tanstack/react-query';
 import { isPassing, type AnswerOf, type Api } from './api';
 import type { Entries } from './outbox-entries';
 import { routeOf } from './outbox-lane';
@@ -32,6 +32,8 @@ export interface Cache {
   refresh(topics: readonly Topic[] | 'all'): void;
   /** Fetches an answer that has come back into view, if it is outdated. */
   catchUp(queryKey: QueryKey): void;
+  /** Keeps what is needed offline current, whichever screen is open. Gives the function that stops it. */
+  keepCurrent(): () => void;
   /** Takes in the stored answers: at the start, and when another tab has fetched newer ones. */
   restore(): void;
 }
@@ -44,8 +46,17 @@ const FRESH_MS = 60_000;
 const RETRY_MS = 10_000;
 const UNUSED_MS = 30 * 60_000;
 const REFRESH_GAP_MS = 150;
+/** The kept answers reach only so many days ahead, and no hint tells of time passing. */
+const RENEW_MS = 60 * 60_000;
+/** A screen that stays out of view keeps its old answer for as long as the app runs. */
+const MOST_CONFIRMED = 200;
 
 const topicsOf = ({ queryKey }: Query): readonly Topic[] => contract[queryKey[0] as keyof Contract].topics;
+
+const retryOr =
+  (otherwise: number | false) =>
+  ({ state }: Pick<Query, 'state'>): number | false =>
+    state.error && isPassing(state.error) ? RETRY_MS : otherwise;
 
 function asOfQuery({ state }: Query): number {
   const data = state.data as Fetched | { pages: Fetched[] } | undefined;
@@ -66,21 +77,26 @@ export function createCache(api: Api, entries: Entries, kept: Shelf<Fetched>): C
         retry: false,
         staleTime: FRESH_MS,
         gcTime: UNUSED_MS,
-        refetchInterval: ({ state }) => (state.error && isPassing(state.error) ? RETRY_MS : false),
+        refetchInterval: retryOr(false),
       },
     },
   });
-  for (const { name } of KEPT) queries.setQueryDefaults([name], { gcTime: Infinity });
+  for (const { name } of KEPT)
+    queries.setQueryDefaults([name], { gcTime: Infinity, refetchInterval: retryOr(RENEW_MS) });
 
   /** A confirmed write stays in the outbox until every answer that it bears on was fetched after it. */
   function forgetShownWrites(): void {
     const cached = queries.getQueryCache().getAll();
+    const tooOld = entries.confirmations() - MOST_CONFIRMED;
     for (const entry of entries.list.getState()) {
       const { confirmation } = entry;
       if (confirmation === undefined) continue;
       const bearsOn = (query: Query): boolean =>
         topicsOf(query).some((topic) => routeOf(entry).topics.includes(topic));
-      if (!cached.some((query) => asOfQuery(query) < confirmation && bearsOn(query)))
+      if (
+        confirmation <= tooOld ||
+        !cached.some((query) => asOfQuery(query) < confirmation && bearsOn(query))
+      )
         entries.remove(entry.key);
     }
   }
@@ -108,11 +124,21 @@ export function createCache(api: Api, entries: Entries, kept: Shelf<Fetched>): C
     const asOf = entries.confirmations();
     return { asOf, answer: await api(route, input) };
   };
+  const optionsFor: Cache['optionsFor'] = (route, input) => ({
+    queryKey: [route.name, input],
+    queryFn: () => fetch(route, input),
+  });
 
   return {
     queries,
     fetch,
-    optionsFor: (route, input) => ({ queryKey: [route.name, input], queryFn: () => fetch(route, input) }),
+    optionsFor,
+    keepCurrent() {
+      const stops = KEPT.map((route) =>
+        new QueryObserver(queries, optionsFor(route, {})).subscribe(() => undefined),
+      );
+      return () => stops.forEach((stop) => stop());
+    },
     refresh(topics) {
       for (const topic of topics === 'all' ? [topics] : topics) outdated.add(topic);
       if (!refreshing) void refreshInRounds();

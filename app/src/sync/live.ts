@@ -3,7 +3,9 @@ import { CLOSED_SIGNED_OUT, hint, LIVE_PATH, type Topic } from '@tam/core/contra
 interface LiveParts {
   url: string;
   token: string;
-  refresh(topics: readonly Topic[] | 'all'): void;
+  onHint(topic: Topic): void;
+  /** Called after each connection, since hints may have been missed. */
+  onGap(): void;
 }
 
 export interface Live {
@@ -15,8 +17,8 @@ export interface Live {
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
 
-/** Listens for hints, and fetches everything again after each connection, since hints may have been missed. */
-export function openLive({ url, token, refresh }: LiveParts): Live {
+/** Listens for hints, and connects again whenever the socket closes. */
+export function openLive({ url, token, onHint, onGap }: LiveParts): Live {
   let socket: WebSocket | undefined;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
@@ -35,11 +37,12 @@ export function openLive({ url, token, refresh }: LiveParts): Live {
     opened.onmessage = ({ data }): void => {
       failures = 0;
       const topic = hint.safeParse(JSON.parse(String(data))).data?.topic;
-      refresh(topic ? [topic] : 'all');
+      if (topic) onHint(topic);
+      else onGap();
     };
     opened.onclose = ({ code }): void => {
       // A request finds out whether the token has really ended.
-      if (code === CLOSED_SIGNED_OUT) refresh('all');
+      if (code === CLOSED_SIGNED_OUT) onGap();
       const delay = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures++);
       retry = setTimeout(reconnect, delay * (0.5 + Math.random()));
     };

@@ -1,4 +1,4 @@
-import type { Contract } from '@tam/core/contract';
+import { contract, type Contract } from '@tam/core/contract';
 import type { OutputOf, RequestOf, Route } from '@tam/core/contract/route';
 import type { Instant } from '@tam/core/time/instants';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -32,6 +32,9 @@ export type Unsent = { [Name in keyof Contract]: Entry<Contract[Name]> }[keyof C
 export interface Entries {
   /** In the order of the user's actions. */
   list: StoreApi<Entry[]>;
+  /** Throws where the store is full, since a write must be safe before it is shown. */
+  add(entry: Entry): void;
+  /** Goes ahead on a full store too, which only sending can empty. */
   save(entry: Entry): void;
   remove(key: string): void;
   confirm(entry: Entry, answer: unknown): void;
@@ -49,18 +52,21 @@ export const unsentSince = (entries: Entry[], asOf: number): Unsent[] =>
 /** Each entry has a key of its own in the store, so two tabs never overwrite each other's writes. */
 export function createEntries(shelf: Shelf<Entry>, numbers: Shelf<number>): Entries {
   const inOrder = (entries: Entry[]): Entry[] => entries.sort((a, b) => a.order - b.order);
-  const stored = (): Entry[] => inOrder(shelf.keys().flatMap((key) => shelf.get(key) ?? []));
+  // A tab that runs a newer release may have stored a write that only it can send.
+  const isKnown = (entry?: Entry): entry is Entry => entry !== undefined && entry.route in contract;
+  const stored = (): Entry[] => inOrder(shelf.keys().map(shelf.get).filter(isKnown));
   const list = createStore(stored);
   const without = (key: string): Entry[] => list.getState().filter((entry) => entry.key !== key);
   const confirmations = (): number => numbers.get('confirmations') ?? 0;
 
-  function save(entry: Entry): void {
-    shelf.set(entry.key, entry);
+  function save(entry: Entry, store = shelf.set): void {
+    store(entry.key, entry);
     list.setState(inOrder([...without(entry.key), entry]), true);
   }
 
   return {
     list,
+    add: (entry) => save(entry, shelf.setDurably),
     save,
     confirmations,
     remove(key) {

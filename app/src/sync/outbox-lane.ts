@@ -55,18 +55,26 @@ export function createLane(name: 'writes' | 'uploads', parts: LaneParts, events:
       'x-acted-at': entry.deviceAt,
       'x-sent-at': toInstant(device.now()),
     };
-    return api(routeOf(entry), input, { headers, timeoutMs: attachment ? UPLOAD_TIMEOUT_MS : undefined });
+    const timeoutMs = attachment ? UPLOAD_TIMEOUT_MS : undefined;
+    return api(routeOf(entry), input, { headers, timeoutMs }).catch((problem: Problem) => {
+      // No other write has this key. So it succeeded, before an upgrade changed how the server reads it.
+      if (problem.code !== 'key_reused') throw problem;
+    });
   }
 
-  /** Throws where the entry should be tried again. */
+  /**
+   * Throws where the entry should be tried again. An answer that comes after signing out is dropped:
+   * someone else may hold the device by then, and the write's key gets the same answer later.
+   */
   async function send(entry: Entry): Promise<void> {
     try {
       const answer = await post(entry);
+      if (stopped) return;
       entries.confirm(entry, answer);
       events.onSent(entry, answer);
       if (entry.attachment) await storage.blobs.remove(entry.key);
     } catch (error) {
-      if (!(error instanceof Problem) || isPassing(error)) throw error;
+      if (stopped || !(error instanceof Problem) || isPassing(error)) throw error;
       const serverErrors = (entry.serverErrors ?? 0) + 1;
       if (error.status === 500 && serverErrors < MOST_SERVER_ERRORS) {
         entries.save({ ...entry, serverErrors });

@@ -1,9 +1,9 @@
-import type { Problem } from '@tam/core/contract/problem';
+import { Problem } from '@tam/core/contract/problem';
 import type { OutputOf, RequestOf, Route } from '@tam/core/contract/route';
 import { toInstant, type Instant } from '@tam/core/time/instants';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { TIMEOUT_MS } from './api';
-import type { Entry } from './outbox-entries';
+import { isPending, type Entry } from './outbox-entries';
 import { createLane, type LaneEvents, type LaneParts } from './outbox-lane';
 
 export const UNDO_MS = 4000;
@@ -15,7 +15,7 @@ export type Outcome<Answer = unknown> =
   | { state: 'saved' };
 
 export interface Outbox {
-  /** True from a failed attempt until the next answer from the server. */
+  /** True from a failed attempt until nothing waits any more. */
   stalled: StoreApi<boolean>;
   /** Stores a write, then sends it, and gives its key. An undoable one is held for UNDO_MS or until the next write. */
   add<R extends Route>(route: R, input: RequestOf<R>, label: string, options?: { undoable: boolean }): string;
@@ -30,9 +30,12 @@ export interface Outbox {
   outcome<R extends Route>(key: string): Promise<Outcome<OutputOf<R>>>;
   /** Drops a write that is held or was refused. Any other may have reached the server, and stays. */
   discard(key: string): boolean;
+  /** Puts a refused write back in its old place, ahead of those that may build on it. */
   retry(key: string): void;
   /** Tries now, without waiting out a backoff. */
   flush(): Promise<void>;
+  /** Takes in what is stored, and sends it: at the start, and when another tab has changed it. */
+  resume(): void;
   /** Ends the time for Undo. */
   release(): void;
   stop(): void;
@@ -50,11 +53,12 @@ export function createOutbox(parts: OutboxParts): Outbox {
   const all = entries.list.getState;
   const stalled = createStore(() => false);
   const listeners = new Map<string, (outcome: Outcome) => void>();
-  let undoTime: ReturnType<typeof setTimeout> | undefined;
+  let undoTime: { key: string; timer: ReturnType<typeof setTimeout> } | undefined;
+  entries.list.subscribe((list) => list.some(isPending) || stalled.setState(false));
 
   function tell(key: string, outcome: Outcome): boolean {
     listeners.get(key)?.(outcome);
-    stalled.setState(outcome.state === 'saved');
+    if (outcome.state === 'saved') stalled.setState(all().some(isPending));
     return listeners.delete(key);
   }
 
@@ -71,12 +75,16 @@ export function createOutbox(parts: OutboxParts): Outbox {
   const lanes = [createLane('writes', parts, events), createLane('uploads', parts, events)];
 
   async function flush(): Promise<void> {
-    if (all().some(({ state }) => state === 'held')) undoTime ??= setTimeout(release, UNDO_MS);
+    const held = all().find(({ state }) => state === 'held');
+    if (held?.key !== undoTime?.key) {
+      clearTimeout(undoTime?.timer);
+      undoTime = held && { key: held.key, timer: setTimeout(release, UNDO_MS) };
+    }
     await Promise.all(lanes.map((lane) => lane.flush()));
   }
 
   function endUndoTime(): void {
-    clearTimeout(undoTime);
+    clearTimeout(undoTime?.timer);
     undoTime = undefined;
     for (const entry of all()) if (entry.state === 'held') entries.save({ ...entry, state: 'waiting' });
   }
@@ -86,11 +94,19 @@ export function createOutbox(parts: OutboxParts): Outbox {
     void flush();
   }
 
-  function append(entry: Omit<Entry, 'order'>): string {
+  function append(write: Omit<Entry, 'order'>): string {
+    const entry = { ...write, order: (all().at(-1)?.order ?? 0) + 1 };
     endUndoTime();
-    entries.save({ ...entry, order: (all().at(-1)?.order ?? 0) + 1 });
-    void flush();
-    return entry.key;
+    try {
+      entries.add(entry);
+      return entry.key;
+    } catch {
+      const problem = new Problem(507, 'store_full', 'This device has no free space.');
+      parts.onRefused(entry, problem);
+      throw problem;
+    } finally {
+      void flush();
+    }
   }
 
   function newEntry(route: Route, input: object, label: string): Omit<Entry, 'order'> {
@@ -136,11 +152,21 @@ export function createOutbox(parts: OutboxParts): Outbox {
     },
     retry(key) {
       const entry = all().find((each) => each.key === key);
-      if (entry?.state === 'refused')
-        append({ ...entry, state: 'waiting', serverErrors: 0, refusal: undefined });
+      if (entry?.state !== 'refused') return;
+      entries.save({ ...entry, state: 'waiting', serverErrors: 0, refusal: undefined });
+      release();
+    },
+    resume() {
+      entries.reload();
+      for (const { key, state, answer, refusal = '' } of all()) {
+        if (state === 'confirmed') tell(key, { state: 'sent', answer });
+        if (state === 'refused') tell(key, { state, problem: new Problem(409, 'refused', refusal) });
+      }
+      void flush();
     },
     stop() {
-      clearTimeout(undoTime);
+      clearTimeout(undoTime?.timer);
+      listeners.clear();
       for (const lane of lanes) lane.stop();
     },
   };

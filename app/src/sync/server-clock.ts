@@ -4,7 +4,8 @@ import type { Shelf } from './shelf';
 
 export interface ServerClock {
   now(): Instant;
-  follow(serverTime: Instant): void;
+  /** The server read its clock at some point during a request that took `tookMs`. */
+  follow(serverTime: Instant, tookMs: number): void;
   onJump(listener: () => void): () => void;
 }
 
@@ -16,9 +17,11 @@ export function createServerClock(deviceNow: () => number, numbers: Shelf<number
   const offset = createStore(() => numbers.get('clock-offset') ?? 0);
   return {
     now: () => toInstant(deviceNow() + offset.getState()),
-    follow(serverTime) {
+    follow(serverTime, tookMs) {
       const measured = Date.parse(serverTime) - deviceNow();
-      if (Math.abs(measured - offset.getState()) < TOLERANCE_MS) return;
+      const aheadMs = offset.getState() - measured;
+      // An answer can be hours old, where the app was put to sleep before it could read it.
+      if (aheadMs > -TOLERANCE_MS && aheadMs < tookMs + TOLERANCE_MS) return;
       offset.setState(measured);
       numbers.set('clock-offset', measured);
     },
