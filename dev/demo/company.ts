@@ -44,7 +44,7 @@ async function register(stage: Stage, character: Character, how: object): Promis
   const { name, email } = character;
   const { token, member } = await stage.callerFor()(contract.register, {
     name,
-    email,
+    email: stage.draftPrefix + email,
     password: DEMO_PASSWORD,
     ...how,
   });

@@ -1,6 +1,8 @@
+import { addMinutes, DAY_MIN } from '@tam/core/time/instants';
 import { expect, it } from 'vitest';
 import { callerOf } from '../../test/api/caller';
 import { useServer } from '../../test/api/use-server';
+import { moveClock } from '../server/move-clock';
 import { DEMO_PASSWORD, DEMO_SIGN_INS, seedDemo } from './seed';
 
 const server = useServer();
@@ -30,6 +32,7 @@ it.each([
     'projects',
     'processes',
     'meetings',
+    'repeats',
     `attendance-days?month=${month}`,
   ];
   for (const email of Object.values(DEMO_SIGN_INS)) {
@@ -52,4 +55,20 @@ it.each([
     lateSyncs: { length: 1 },
     disputes: { length: 1 },
   });
+});
+
+it('makes the whole demo after a run that was cut short, and takes back a day when the clock returns', async () => {
+  server.setClock('2027-06-02 11:00');
+  const cutShort = { ...server, tick: () => Promise.reject(new Error('Ctrl-C')) };
+  await expect(seedDemo(cutShort, 'Europe/Berlin')).rejects.toThrow('Ctrl-C');
+  await seedDemo(server, 'Europe/Berlin');
+  const anna = await signIn(DEMO_SIGN_INS.employee);
+  const standing = await anna.get('/standing');
+  expect(standing.currentStreak).toBe(9);
+
+  const now = server.clock.now();
+  await moveClock(server, server.clock, { now: addMinutes(now, DAY_MIN), rewinds: true });
+  expect((await anna.get('/standing')).currentStreak).toBe(0);
+  await moveClock(server, server.clock, { now, rewinds: true });
+  expect(await anna.get('/standing')).toEqual(standing);
 });

@@ -1,4 +1,6 @@
 import { contract } from '@tam/core/contract';
+import { properZoneName } from '@tam/core/time/zones';
+import { sql } from 'kysely';
 import type { DevServer } from '../server/create-dev-server';
 import { DEMO_SIGN_INS } from './cast';
 import { foundCompany, HISTORY_DAYS } from './company';
@@ -9,14 +11,15 @@ import { scriptWorkingDays } from './working-days';
 
 export { DEMO_PASSWORD, DEMO_SIGN_INS } from './cast';
 
+const hostZone = (): string =>
+  properZoneName(Intl.DateTimeFormat().resolvedOptions().timeZone ?? '') ?? 'UTC';
+
 /**
  * Makes the demo company, unless it is there, with a month of history up to the clock's present. All of it
  * goes through the product's own routes, so it is what a real company would have after that month.
+ * Its people get their e-mail addresses last, so a run that is cut short is simply made again.
  */
-export async function seedDemo(
-  server: DevServer,
-  timezone = Intl.DateTimeFormat().resolvedOptions().timeZone,
-): Promise<void> {
+export async function seedDemo(server: DevServer, timezone = hostZone()): Promise<void> {
   const { clock, runtime } = server;
   const owner = runtime.db.selectFrom('accounts').select('email').where('email', '=', DEMO_SIGN_INS.admin);
   if (await owner.executeTakeFirst()) return;
@@ -40,4 +43,9 @@ export async function seedDemo(
     clock.stoppedAt = stoppedAt;
   }
   await server.tick();
+  await runtime.db
+    .updateTable('accounts')
+    .set({ email: sql`replace(email, ${stage.draftPrefix}, '')` })
+    .where('email', 'like', `${stage.draftPrefix}%`)
+    .execute();
 }

@@ -87,7 +87,13 @@ async function handOutTasks(stage: Stage, { olga, max, anna, tomasz }: Staff): P
   await anna.call(contract.commentOnTask, { taskId, body: 'Shall I ask for a refund, or for the sacks?' });
   await max.call(contract.commentOnTask, { taskId, body: 'The sacks, please. We run out in three days.' });
 
-  await assign(stage, anna, { title: 'Water the window boxes', to: anna, due: 0, priority: 'low' });
+  const chore = await assign(stage, anna, {
+    title: 'Water the window boxes',
+    to: anna,
+    due: 0,
+    priority: 'low',
+  });
+  await anna.call(contract.repeatTask, { taskId: chore, every: 'day', skipDaysOff: true });
   await assign(stage, olga, { title: 'Draft next week’s roster', to: max, due: 0 });
   const reason = 'The van is at the garage that day';
   await assign(stage, max, {

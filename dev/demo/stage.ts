@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { OutputOf, RequestOf, Route } from '@tam/core/contract/route';
 import { addDays, type LocalDate } from '@tam/core/time/dates';
 import type { Instant } from '@tam/core/time/instants';
@@ -14,6 +15,8 @@ export type Call = <R extends Route>(
 /** Where the demo's history is written down as scenes, and then played against the real server. */
 export interface Stage {
   timezone: string;
+  /** Stands before each e-mail address until the history is whole. */
+  draftPrefix: string;
   /** The moment at which history ends. */
   present: Instant;
   today: LocalDate;
@@ -32,6 +35,7 @@ export function createStage({ http, clock }: DevServer, timezone: string): Stage
 
   return {
     timezone,
+    draftPrefix: `${randomUUID()}.`,
     present,
     today,
     moment: (days, time) => instantAt(addDays(today, days), time, timezone),
