@@ -37,7 +37,7 @@ export async function createServer(parts: Parts): Promise<Server> {
   await migrate(settings.DATABASE_URL);
 
   const http = await createHttp(parts);
-  const database = connect(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
+  const database = connect(settings);
   const sockets = createSockets((token) => authenticate(runtime, token));
   const channel = await openChannel(settings.DATABASE_URL, {
     onSignal: sockets.deliver,

@@ -16,7 +16,7 @@ export async function blockTable(databaseUrl: string, table: string) {
   };
 }
 
-/** A relay on loopback in front of the test's database, which can be cut and mended. */
+/** A relay on loopback in front of the test's database, which can be cut and mended, or go silent. */
 export async function cableTo(databaseUrl: string) {
   const { host, port } = new pg.Client(databaseUrl);
   const sockets = new Set<Socket>();
@@ -40,9 +40,17 @@ export async function cableTo(databaseUrl: string) {
     isCut = true;
     for (const socket of sockets) socket.destroy();
   }
+  /** Neither end of the open connections hears anything again, not even that the other has closed. */
+  function silence() {
+    for (const socket of sockets)
+      socket
+        .unpipe()
+        .removeAllListeners('error')
+        .on('error', () => undefined);
+  }
   onTestFinished(() => (cut(), void relay.close()));
 
   const url = Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${relay.address().port}` });
   url.searchParams.delete('host');
-  return { url: url.href, cut, mend: () => (isCut = false) };
+  return { url: url.href, cut, silence, mend: () => (isCut = false) };
 }

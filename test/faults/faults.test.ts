@@ -112,6 +112,29 @@ test('the database is cut off and comes back: 503 meanwhile, then writes, hints 
   await runQueuedTick(env.DATABASE_URL);
 });
 
+test('the database goes silent in mid-write: both ends give up, and the write takes effect once when sent again', async () => {
+  const env = await newInstall();
+  const cable = await cableTo(env.DATABASE_URL);
+  const server = await start({
+    ...env,
+    DATABASE_URL: cable.url,
+    DATABASE_TIMEOUT_S: '4',
+    DATABASE_POOL_SIZE: '2',
+  });
+  const { manager, employee } = await createOffice(server);
+  const write = assignment('Call supplier', employee);
+
+  const block = await blockTable(env.DATABASE_URL, 'receipts');
+  const unanswered = manager.send(...write);
+  await block.reached();
+  cable.silence();
+  await block.release();
+  expect((await unanswered).body).toMatchObject({ status: 503, code: 'unavailable' });
+
+  await expect.poll(async () => (await manager.send(...write)).status).toBe(201);
+  expect(await titlesOf(employee)).toEqual(['Call supplier']);
+});
+
 test('the photo folder cannot be written: no check-in is stored until its photo is', async () => {
   const env = await newInstall();
   const { manager, employee } = await createOffice(await start(env));

@@ -11,7 +11,7 @@ runEntry(async () => {
   const address = email.safeParse(process.argv[2]).data;
   if (!address) throw new SetupError('Name the account: npm run reset-code -- name@example.com');
   const settings = readSettings(process.env);
-  const { db, close } = connect(settings.DATABASE_URL, 1);
+  const { db, close } = connect(settings);
   try {
     const account = await findAccount(db, address);
     if (!account?.active) throw new SetupError(`No active member signs in as ${address}.`);

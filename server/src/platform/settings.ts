@@ -8,6 +8,7 @@ const variables = z.object({
     .string("is missing: set it to PostgreSQL's address, such as postgres://user:password@localhost/tam")
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   DATABASE_POOL_SIZE: whole(2, 200).default(10),
+  DATABASE_TIMEOUT_S: whole(1, 3600).default(60),
   SESSION_SECRET: z
     .string('is missing: set it to a random text, such as the output of `openssl rand -hex 32`')
     .min(32, 'must have at least 32 characters'),

@@ -1,5 +1,6 @@
 import { CompiledQuery, type Kysely } from 'kysely';
 import pg from 'pg';
+import type { Settings } from '../settings';
 import { kyselyOverClient, kyselyOverPool } from './driver';
 import type { Tables } from './tables';
 
@@ -34,19 +35,31 @@ types.setTypeParser(INT8, Number);
 types.setTypeParser(NUMERIC, Number);
 types.setTypeParser(TIMESTAMPTZ, (text) => new Date(text).toISOString());
 
+/** Left to the system, a connection that has gone silent would be noticed after two hours. */
+export const WATCHFUL = {
+  connectionTimeoutMillis: 8000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 30_000,
+};
+
 /** A pool that outlives its connections: a broken one fails its own queries and is replaced. */
 export function createPool(config: pg.PoolConfig): pg.Pool {
-  const pool = new pg.Pool({ connectionTimeoutMillis: 8000, keepAlive: true, ...config });
+  const pool = new pg.Pool({ ...WATCHFUL, ...config });
   const reportedByQueries = (): void => undefined;
   pool.on('error', reportedByQueries);
   pool.on('connect', (client) => client.on('error', reportedByQueries));
   return pool;
 }
 
-export function connect(connectionString: string, max: number): Database & { close(): Promise<void> } {
+export function connect(settings: Settings): Database & { close(): Promise<void> } {
+  const timeoutMs = settings.DATABASE_TIMEOUT_S * 1000;
   const pool = createPool({
-    connectionString,
-    max,
+    connectionString: settings.DATABASE_URL,
+    max: settings.DATABASE_POOL_SIZE,
+    // Each side gives up on the other. Else a hung database fills the pool, and a vanished server keeps its locks.
+    query_timeout: timeoutMs,
+    lock_timeout: timeoutMs,
+    idle_in_transaction_session_timeout: timeoutMs,
     types,
     pipeline: true,
     idleTimeoutMillis: 600_000,

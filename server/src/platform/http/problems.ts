@@ -4,10 +4,10 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
 
 /** Lost connections, conflicts between transactions, exhausted resources, shutdowns and disk faults. */
-const PASSING_SQL_STATES = /^(08|25006|40|53|55|57|58)/;
+const PASSING_SQL_STATES = /^(08|25006|25P03|40|53|55|57|58)/;
 /** pg reports a dead connection with a plain error that has no code. */
 const LOST_CONNECTION =
-  /connection terminated|connection error|timeout exceeded when trying to connect|not queryable/i;
+  /connection terminated|connection error|timeout exceeded when trying to connect|not queryable|query read timeout/i;
 
 function isOutage(error: Error): boolean {
   if (error instanceof pg.DatabaseError) return PASSING_SQL_STATES.test(error.code ?? '');

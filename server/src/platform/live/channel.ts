@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import type { Signal } from '../context';
+import { WATCHFUL } from '../database/connect';
 
 export interface Channel {
   send(signals: Signal[]): void;
@@ -35,7 +36,7 @@ export async function openChannel(connectionString: string, listener: Listener):
   let closed = false;
 
   async function listen(): Promise<void> {
-    const next = new pg.Client({ connectionString, keepAlive: true, pipeline: true });
+    const next = new pg.Client({ connectionString, ...WATCHFUL, pipeline: true });
     next.on('error', () => void next.end());
     next.on('notification', ({ payload = origin }) => {
       if (!payload.startsWith(origin)) listener.onSignal(JSON.parse(payload.slice(origin.length)) as Signal);
