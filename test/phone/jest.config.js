@@ -25,4 +25,10 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/phone/setup.ts'],
 });
 
-export default { projects: ['ios', 'android'].map(project), testTimeout: 120_000, maxWorkers: 2 };
+export default {
+  projects: ['ios', 'android'].map(project),
+  globalSetup: './start-server.js',
+  transform: {},
+  testTimeout: 180_000,
+  maxWorkers: 2,
+};

@@ -8,8 +8,6 @@ import { Platform } from 'react-native';
 import { askInTurn } from '../../app/adapters/phone/ask-in-turn';
 import { phoneLocation } from '../../app/adapters/phone/location';
 
-jest.mock('expo-location');
-
 const remove = jest.fn();
 const fix = (coords = {}, rest = {}) => ({
   coords: { latitude: 52.52, longitude: 13.4, accuracy: 20, ...coords },
@@ -23,7 +21,6 @@ const deliver = (...fixes) =>
   });
 
 beforeEach(() => {
-  jest.clearAllMocks();
   getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
   requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
   deliver(fix());

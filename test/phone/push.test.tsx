@@ -1,27 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { createPhonePush } from '../../app/adapters/phone/push';
 
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
-  SchedulableTriggerInputTypes: { DATE: 'date' },
-  ...Object.fromEntries(
-    [
-      'setNotificationHandler',
-      'setNotificationChannelAsync',
-      'getPermissionsAsync',
-      'requestPermissionsAsync',
-      'getExpoPushTokenAsync',
-      'scheduleNotificationAsync',
-      'cancelAllScheduledNotificationsAsync',
-      'dismissAllNotificationsAsync',
-      'getLastNotificationResponse',
-      'clearLastNotificationResponse',
-      'addNotificationResponseReceivedListener',
-    ].map((name) => [name, jest.fn()]),
-  ),
-}));
-beforeEach(() => jest.clearAllMocks());
-
 const plan = {
   key: 'plan-reminder:2027-02-01',
   link: '/plan',

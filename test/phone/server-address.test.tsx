@@ -4,9 +4,6 @@ import { Linking } from 'react-native';
 import { phoneServices } from '../../app/adapters/phone/services';
 import { createApp } from '../../app/src/shell/create-app';
 
-jest.mock('../../app/adapters/phone/camera', () => ({}));
-jest.mock('expo-notifications', () => ({ setNotificationHandler() {} }));
-
 const SERVER = 'https://work.example.com';
 
 beforeEach(() => {

@@ -4,12 +4,7 @@ import { createMMKV } from 'react-native-mmkv';
 import { phoneFiles } from '../../app/adapters/phone/files';
 import { openPhoneStorage } from '../../app/adapters/phone/storage';
 
-jest.mock('expo-sharing');
 jest.mock('react-native-mmkv', () => ({ createMMKV: jest.fn() }));
-jest.mock('expo-secure-store', () => {
-  const keychain = new Map();
-  return { getItem: (key) => keychain.get(key) ?? null, setItem: (key, value) => keychain.set(key, value) };
-});
 
 test('the store is encrypted with one random key that stays in secure storage', () => {
   openPhoneStorage();
