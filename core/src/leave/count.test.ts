@@ -25,8 +25,8 @@ describe('counting', () => {
     [march(1, 2, 'start end'), 1, 'Mon half, Tue half: 1 day'],
     [march(1, 1, 'start'), 0.5, '0.5 days'],
     [march(1, 1, 'start end'), 0.5, '0.5 days'],
-    [march(5, 8), 2, '2 days off: 2 days'],
-    [march(8, 19), 8, '10 Mar is a holiday, 3 days off: 8 days'],
+    [march(5, 8), 2, '2 days off not counted: 2 days'],
+    [march(8, 19), 8, '10 Mar is a holiday, 3 days off not counted: 8 days'],
   ])('%o is %d days', (span, days, words) => {
     const count = countLeave(schedule, span);
     expect([count.days, countInWords(count)]).toEqual([days, words]);

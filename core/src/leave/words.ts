@@ -37,7 +37,7 @@ export function countInWords({ days, dates }: LeaveCount): string {
     ...(holidays.length > 1
       ? [`${holidays.length} holidays`]
       : holidays.map(({ date }) => `${name(date)} is a holiday`)),
-    ...(daysOff.length > 0 ? [counted(daysOff.length, 'day off', 'days off')] : []),
+    ...(daysOff.length > 0 ? [`${counted(daysOff.length, 'day off', 'days off')} not counted`] : []),
     ...halves.map(({ date }) => `${name(date)} half`),
   ];
   return (notes.length > 0 ? `${notes.join(', ')}: ` : '') + counted(days, 'day');

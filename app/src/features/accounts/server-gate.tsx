@@ -28,10 +28,10 @@ function ServerForm({
     const invite = readInvite(address);
     if (!invite) throw badInput('address', NO_ADDRESS);
     await createApi({ url: invite.server })(accountRoutes.getServerInfo, {}).catch(() => {
-      throw badInput(
-        'address',
-        `Can't reach a server at ${invite.server}. Check the address and your connection.`,
-      );
+      const fix = invite.server.startsWith('http://')
+        ? 'The phone app needs an https:// address.'
+        : 'Check the address and your connection.';
+      throw badInput('address', `Can't reach a server at ${invite.server}. ${fix}`);
     });
     onFound(invite);
   });

@@ -9,6 +9,7 @@ const optionOf = (zone: string, detail?: string): Option<string> => ({
   value: zone,
   label: zoneInWords(zone),
   detail,
+  keywords: zone,
 });
 
 const ZONES = Object.entries(zonesByCountry).flatMap(([country, zones]) =>

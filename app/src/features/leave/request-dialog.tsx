@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { leaveRoutes } from '@tam/core/leave/contract';
 import type { LeaveRequest } from '@tam/core/leave/entities';
 import { spanInWords } from '@tam/core/leave/words';
@@ -7,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useMe, useNames } from '../../sync/context';
 import { useDate } from '../../sync/use-now';
 import { useCanReview, useReviewerName } from '../../sync/use-reviewers';
+import { Button } from '../../ui/button';
 import { ConfirmButton } from '../../ui/confirm-button';
 import { Dialog } from '../../ui/dialog';
 import { Stack } from '../../ui/layout';
@@ -42,7 +44,8 @@ function Step({ verb, by, at, reason }: StepProps): ReactNode {
   );
 }
 
-function Cancel({ request, onClose }: Props): ReactNode {
+function Actions({ request, onClose }: Props): ReactNode {
+  const { navigate } = useNavigation();
   const mine = useMe().member.id === request.memberId;
   const canReview = useCanReview(request.memberId);
   const reviewerName = useReviewerName(request.memberId);
@@ -56,6 +59,10 @@ function Cancel({ request, onClose }: Props): ReactNode {
     onClose();
   }
   const withdraw = useAction(() => cancel());
+  function openApprovals(): void {
+    onClose();
+    navigate('Approvals');
+  }
 
   if (request.status === 'pending' && mine) {
     return (
@@ -68,6 +75,8 @@ function Cancel({ request, onClose }: Props): ReactNode {
       />
     );
   }
+  if (request.status === 'pending' && canReview)
+    return <Button kind="primary" label="Decide in Approvals" onPress={openApprovals} />;
   if (request.status !== 'approved') return null;
   if (!canReview) return <Text tone="muted">To change this leave, ask {reviewerName} to cancel it.</Text>;
   return (
@@ -81,7 +90,7 @@ function Cancel({ request, onClose }: Props): ReactNode {
   );
 }
 
-/** A request with who did what to it, and the way to cancel it. */
+/** A request with who did what to it, and what can still be done about it. */
 export function RequestDialog({ request, onClose }: Props): ReactNode {
   return (
     <Dialog title={spanInWords(request, useDate())} onClose={onClose}>
@@ -99,7 +108,7 @@ export function RequestDialog({ request, onClose }: Props): ReactNode {
         at={request.cancelledAt}
         reason={request.cancelReason}
       />
-      <Cancel request={request} onClose={onClose} />
+      <Actions request={request} onClose={onClose} />
     </Dialog>
   );
 }

@@ -48,7 +48,7 @@ function TermsDialog({ onClose }: { onClose: () => void }): ReactNode {
 
 const detailOf = (person: LeaveEntitlement): string =>
   balanceInWords(person) +
-  (person.ownAllowance === null && person.proRata !== null ? ` · pro rata ${person.proRata}` : '');
+  (person.ownAllowance === null && person.proRata !== null ? `\nPro rata would be ${person.proRata}` : '');
 
 export default function SettingsScreen(): ReactNode {
   const navigation = useNavigation();

@@ -30,7 +30,6 @@ const styles = StyleSheet.create({
   },
 });
 
-/** Seven columns leave a phone no room for larger text. Tapping a day spells it out at any size. */
 export function Lines({ lines, tone }: { lines: string[]; tone: Ink }): ReactNode {
   const wide = useWide();
   return lines.map((line, index) => (

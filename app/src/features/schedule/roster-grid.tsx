@@ -69,15 +69,19 @@ export function RosterLine({ row, onPick }: { row: RosterRow; onPick: (day: Rost
   const member = colleagues.find(({ id }) => id === row.memberId);
   const canChange = (day: RosterDay): boolean =>
     member !== undefined && canRoster(me, member) && day.employed && !isLockedOn(company, day.date);
+  const isFixed = !row.days.some(canChange);
+  const isLocked = row.days.every(({ date }) => isLockedOn(company, date));
   const plannedMin = row.days.reduce((sum, day) => sum + day.plannedMin, 0);
   const notes = [
     member?.active === false && 'Left',
-    !row.days.some(canChange) && 'View only',
+    isFixed && (isLocked ? 'Locked' : 'View only'),
     plannedMin > 0 && durationInWords(plannedMin),
   ];
   return (
     <Inline
       role="row"
+      // With no day to tap, the keyboard still needs a way down the list.
+      tabIndex={isFixed ? 0 : undefined}
       wrap={!wide}
       gap="none"
       align="stretch"

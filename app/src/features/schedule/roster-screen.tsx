@@ -23,6 +23,7 @@ import { Text } from '../../ui/text';
 import { space, useWide } from '../../ui/theme';
 import { CopyWeekButton } from './copy-week-button';
 import { OverrideDialog, type RosterCell } from './override-dialog';
+import { RosterFrame } from './roster-frame';
 import { RosterHead, RosterLine } from './roster-grid';
 import { useShifts } from './use-shifts';
 
@@ -80,7 +81,7 @@ export default function RosterScreen(): ReactNode {
         <ShiftFilter shifts={shifts} shiftId={shiftId} />
         {wide && copy}
       </Inline>
-      <Stack grow gap="none" role="table" aria-label="Roster">
+      <RosterFrame>
         <RosterHead dates={datesIn(week)} rows={roster.loadMore ? undefined : rows} shiftId={shiftId} />
         <List
           reading={{ ...roster, data: rows }}
@@ -95,7 +96,7 @@ export default function RosterScreen(): ReactNode {
             )
           }
         />
-      </Stack>
+      </RosterFrame>
       {picked && <OverrideDialog {...picked} onClose={() => setPicked(undefined)} />}
     </Screen>
   );

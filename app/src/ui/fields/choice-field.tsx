@@ -6,6 +6,8 @@ export interface Option<Value> {
   value: Value;
   label: string;
   detail?: string;
+  /** Not shown, but found by a search. */
+  keywords?: string;
 }
 
 /** The list with the item added, or taken out if it was there. */

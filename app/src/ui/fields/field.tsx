@@ -66,6 +66,7 @@ interface PickerProps extends FieldFrame {
   text: string | null | undefined;
   placeholder?: string;
   icon?: Glyph;
+  lines?: number;
   dialog: (close: () => void) => ReactNode;
 }
 
@@ -74,6 +75,7 @@ export function PickerField({
   text,
   placeholder = 'Choose',
   icon = ChevronDown,
+  lines = 1,
   dialog,
   ...frame
 }: PickerProps): ReactNode {
@@ -85,7 +87,7 @@ export function PickerField({
         onPress={() => setOpen(true)}
         style={[useBox(frame.error), { flexDirection: 'row', alignItems: 'center', gap: space.sm }]}
       >
-        <Text tone={text ? 'plain' : 'muted'} numberOfLines={3} style={{ flex: 1 }}>
+        <Text tone={text ? 'plain' : 'muted'} numberOfLines={lines} style={{ flex: 1, minWidth: 0 }}>
           {text || placeholder}
         </Text>
         <Icon glyph={icon} size={18} />

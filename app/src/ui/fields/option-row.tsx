@@ -26,7 +26,6 @@ export function OptionRow({ label, detail, selected, several, ...tap }: Props): 
       {...tap}
       label={null}
       aria-pressed={selected}
-      accessibilityState={{ selected }}
       style={{
         flexDirection: 'row',
         alignItems: 'center',

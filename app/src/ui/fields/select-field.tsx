@@ -29,7 +29,9 @@ export function SelectDialog<Value>({
   onClose,
   several,
 }: DialogProps<Value>): ReactNode {
-  const { found, box } = useSearch(options, ({ label, detail = '' }) => `${label} ${detail}`);
+  const { found, box } = useSearch(options, ({ label, detail, keywords }) =>
+    [label, detail, keywords].join(' '),
+  );
   function pick(value: Value): void {
     onPick(value);
     if (!several) onClose();

@@ -24,6 +24,8 @@ export function TextBox({
       value={value ?? ''}
       onChangeText={onChange}
       multiline={multiline}
+      // iOS lifts a multiline field above the keyboard only if the field itself does not scroll.
+      scrollEnabled={false}
       placeholderTextColor={muted}
       style={[
         useBox(error) as TextStyle,

@@ -30,7 +30,6 @@ function Numbers({ label, numbers, value, onChange }: FieldProps<number> & { num
             key={number}
             label={`${label} ${twoDigits(number)}`}
             aria-pressed={number === value}
-            accessibilityState={{ selected: number === value }}
             onPress={() => onChange(number)}
             style={[{ width: '16.66%', borderRadius: RADIUS }, number === value && { backgroundColor: fill }]}
           >

@@ -21,7 +21,6 @@ export function WeekdaysField({ value, onChange, ...frame }: FieldProps<number[]
               key={name}
               label={name}
               aria-pressed={selected}
-              accessibilityState={{ selected }}
               onPress={() => onChange(toggled(chosen, index + 1).sort())}
               style={{
                 flexGrow: 1,
