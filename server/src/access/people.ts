@@ -2,6 +2,7 @@ import type { Role } from '@tam/core/company/roles';
 import { notFound } from '@tam/core/contract/problem';
 import { sql } from 'kysely';
 import type { Scope, Tx } from '../platform/context';
+import { inCompany } from '../platform/database/sql';
 import { statement } from '../platform/database/statement';
 
 /** A member, with what decides who may see and judge them. */
@@ -23,8 +24,7 @@ const selectWithAdmins = statement(
     select id, name, role, "managerId", active from members
     where "companyId" = ${companyId} and role = 'admin' and active
     union all
-    select id, name, role, "managerId", active from unnest(${ids}::uuid[]) as id join members using (id)
-    where "companyId" = ${companyId}
+    select id, name, role, "managerId", active from members where id = any(${ids}) and ${inCompany(companyId)}
   `,
 );
 

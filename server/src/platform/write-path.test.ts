@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { waited } from '../../../test/api/caller';
-import { createTeam } from '../../../test/api/company';
+import { clock, createOffice, createTeam, newPhoto } from '../../../test/api/company';
 import { at } from '../../../test/api/server';
 import { useServer } from '../../../test/api/use-server';
 
@@ -56,4 +57,19 @@ test('old receipts, sessions and notifications are cleared out, and recent ones 
   expect([await count('receipts'), await count('sessions'), (await assigned()).length]).toEqual([1, 4, 1]);
   await server.goTo('2028-02-03 07:00');
   expect([await count('receipts'), await count('sessions'), (await assigned()).length]).toEqual([0, 0, 0]);
+});
+
+test('a repeated check-in stores no second photo, and its key does not serve for another photo', async () => {
+  const { employee } = await createOffice(server);
+  const key = { 'idempotency-key': crypto.randomUUID() };
+  const large = async () => ({
+    photo: Buffer.concat([Buffer.from(await newPhoto(), 'base64')], 20_000).toString('base64'),
+  });
+  const first = await large();
+
+  expect(await clock(employee, 'in', first, key)).toEqual(await clock(employee, 'in', first, key));
+  await expect(clock(employee, 'in', await large(), key)).rejects.toThrow('key_reused');
+  expect(await readdir(`${server.runtime.settings.DATA_DIR}/checkins/${employee.company.id}`)).toHaveLength(
+    1,
+  );
 });

@@ -8,7 +8,7 @@ import type { DateRange, LocalDate } from '@tam/core/time/dates';
 import type { Instant } from '@tam/core/time/instants';
 import { sql, type RawBuilder } from 'kysely';
 import type { Scope } from '../platform/context';
-import { instantText, listOf } from '../platform/database/sql';
+import { inCompany, instantText, listOf } from '../platform/database/sql';
 import { statement } from '../platform/database/statement';
 import { loadSchedules } from './load-schedules';
 
@@ -112,7 +112,7 @@ const selectLedgers = statement(
       select ${first}::date, ${last}::date, ${from}::date, ${to}::date
     )
     select ${LEDGER}, case when ${recount} then ${COUNTED_POINTS} else points end as points
-    from pass, members where id = any(${memberIds}) and "companyId" = ${companyId}
+    from pass, members where id = any(${memberIds}) and ${inCompany(companyId)}
   `,
 );
 

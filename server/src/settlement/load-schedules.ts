@@ -3,11 +3,14 @@ import type { Schedule } from '@tam/core/schedule/schedule';
 import type { DateRange } from '@tam/core/time/dates';
 import { sql, type RawBuilder } from 'kysely';
 import type { Scope } from '../platform/context';
-import { instantText, listOf } from '../platform/database/sql';
+import { inCompany, instantText, listOf } from '../platform/database/sql';
 import { statement } from '../platform/database/statement';
 
 type CompanyPart = Pick<Schedule, 'rules' | 'shifts' | 'holidays' | 'firstWorkplaceAt'>;
 type MemberPart = Omit<Schedule, keyof CompanyPart> & { id: string };
+
+/** Sent as a value, so that the plan cannot take the index of the whole company's approved leave. */
+const APPROVED = 'approved';
 
 type Wanted = DateRange & { companyId: string; ids: readonly string[] };
 
@@ -37,8 +40,8 @@ const memberParts = ({ companyId, ids, from, to }: Wanted): RawBuilder<MemberPar
       where "memberId" = members.id and date between ${from} and ${to}`)} as overrides,
     ${listOf(sql`
       select type, start, "end", "halfStart", "halfEnd" from leave_requests
-      where "memberId" = members.id and status = 'approved' and start <= ${to} and "end" >= ${from}`)} as leave
-  from unnest(${ids}::uuid[]) as id join members using (id) where "companyId" = ${companyId}`;
+      where "memberId" = members.id and status = ${APPROVED} and start <= ${to} and "end" >= ${from}`)} as leave
+  from members where id = any(${ids}) and ${inCompany(companyId)}`;
 
 const selectSchedules = statement(
   (wanted: Wanted) => sql<CompanyPart & { members: MemberPart[] }>`

@@ -79,8 +79,16 @@ export async function settle(tx: Tx, members: Audience, changed?: Changed): Prom
   // Read under the lock: a request that waited behind the tick must not reopen the day that the tick closed.
   const now = tx.runtime.clock.now();
   const from = changed ? addDays(changed.from, -RIPPLE_DAYS) : null;
-  for (const batch of inBatches(await idsOf(tx, members))) {
-    let backlog: Backlog = new Map(batch.map((id) => [id, from]));
-    while (backlog.size > 0) backlog = await runPass(tx, backlog, now, changed);
+  // A holiday next month changes no day that exists yet.
+  if (members === 'everyone' && from && from > addDays(now.slice(0, 10), OPEN_DAYS.ahead)) return;
+
+  const batches = inBatches(await idsOf(tx, members)).values();
+  async function work(): Promise<void> {
+    for (const batch of batches) {
+      let backlog: Backlog = new Map(batch.map((id) => [id, from]));
+      while (backlog.size > 0) backlog = await runPass(tx, backlog, now, changed);
+    }
   }
+  // The database reads one batch while the processor judges another.
+  await Promise.all([work(), work()]);
 }

@@ -10,7 +10,7 @@ import { lockPeople, type People } from '../../access/people';
 import { assertCanReview, circleOf } from '../../access/review';
 import { audit } from '../../platform/audit';
 import type { Write } from '../../platform/context';
-import { anyOf } from '../../platform/database/sql';
+import { anyOf, inCompany } from '../../platform/database/sql';
 import { assertDaysOpen, settleAround } from './days';
 import { lockForReview } from './find';
 
@@ -74,7 +74,7 @@ export async function approveCheckIns(
 ): Promise<{ items: CheckIn[] }> {
   const chosen = write.db
     .selectFrom('check_ins')
-    .where('companyId', '=', write.companyId)
+    .where(inCompany(write.companyId))
     .where('id', '=', anyOf(ids));
   const owners = await chosen.select('memberId').execute();
   if (owners.length < ids.length) throw notFound('check-in');

@@ -3,6 +3,7 @@ import type { Selectable } from 'kysely';
 import { lockPerson, type Person } from '../../access/people';
 import { assertCanReview } from '../../access/review';
 import type { Scope, Write } from '../../platform/context';
+import { inCompany } from '../../platform/database/sql';
 import type { Tables } from '../../platform/database/tables';
 
 export type CheckInRow = Selectable<Tables['check_ins']>;
@@ -11,7 +12,7 @@ export const findCheckIn = ({ db, companyId }: Scope, id: string): Promise<Check
   db
     .selectFrom('check_ins')
     .selectAll()
-    .where('companyId', '=', companyId)
+    .where(inCompany(companyId))
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('check-in'));
 

@@ -1,5 +1,6 @@
 import type { FileAnswer } from '@tam/core/contract/route';
 import type { Read } from '../../platform/context';
+import { inCompany } from '../../platform/database/sql';
 
 /** The tables whose rows are each about one member, by their name in the export. */
 const RECORDS = {
@@ -39,8 +40,13 @@ export async function exportOwnRecords({ db, companyId, actor, now, today }: Rea
     tasks: await db
       .selectFrom('tasks')
       .selectAll()
-      .where('companyId', '=', companyId)
-      .where((task) => task.or({ assigneeId: actor.id, creatorId: actor.id }))
+      .where(inCompany(companyId))
+      .where((task) =>
+        task.or([
+          task('assigneeId', '=', actor.id),
+          task('creatorId', '=', actor.id).and('creatorId', '<>', task.ref('assigneeId')),
+        ]),
+      )
       .execute(),
     taskComments: await db.selectFrom('task_comments').selectAll().where('authorId', '=', actor.id).execute(),
   };

@@ -6,7 +6,7 @@ import { addDays, earliest, type LocalDate } from '@tam/core/time/dates';
 import { localDate } from '@tam/core/time/zones';
 import { assertMonthOpen } from '../../access/month-lock';
 import type { Scope, Write } from '../../platform/context';
-import { anyOf } from '../../platform/database/sql';
+import { anyOf, inCompany } from '../../platform/database/sql';
 import { loadSchedule } from '../../settlement/load-schedules';
 
 // What submitting a plan and submitting a report have in common.
@@ -34,7 +34,7 @@ export async function loadTasks({ db, companyId }: Scope, ids: string[]): Promis
     .selectFrom('tasks')
     .selectAll()
     .where('id', '=', anyOf(ids))
-    .where('companyId', '=', companyId)
+    .where(inCompany(companyId))
     .execute();
   return tasks.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
 }

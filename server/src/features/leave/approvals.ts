@@ -1,5 +1,6 @@
 import type { LeaveApprovals, LeaveToDecide } from '@tam/core/leave/approvals';
 import { remainingAfter } from '@tam/core/leave/balance';
+import { earliest, latest } from '@tam/core/time/dates';
 import { sql } from 'kysely';
 import { MOST_TO_REVIEW, reviewedBy } from '../../access/review';
 import type { Read } from '../../platform/context';
@@ -7,20 +8,37 @@ import { loadLedgers } from './ledger';
 
 const MOST_NAMES = 4;
 
-const othersOff = sql<LeaveToDecide['othersOff']>`(
-  select json_build_object(
-    'names', coalesce((array_agg(
-      other.name order by other."managerId" is distinct from members."managerId", other.name
-    ))[1:${sql.lit(MOST_NAMES)}], '{}'),
-    'count', count(*)
-  )
-  from members as other
-  where other.active and other.id <> members.id and other.id in (
-    select "memberId" from leave_requests
-    where "companyId" = request."companyId" and status = 'approved'
-      and "end" >= request.start and start <= request."end"
-  )
-)`;
+type Absence = Pick<LeaveToDecide, 'memberId' | 'memberName' | 'start' | 'end'> & {
+  managerId: string | null;
+};
+
+/** The approved leave of active members that may overlap any of these requests, by name. */
+async function approvedAround({ db, companyId }: Read, requests: Absence[]): Promise<Absence[]> {
+  if (requests.length === 0) return [];
+  return db
+    .selectFrom('leave_requests as request')
+    .innerJoin('members', 'members.id', 'request.memberId')
+    .select(['memberId', 'name as memberName', 'managerId', 'start', 'end'])
+    .where('request.companyId', '=', companyId)
+    .where('status', '=', sql.lit('approved'))
+    .where('end', '>=', requests.map(({ start }) => start).reduce(earliest))
+    .where('start', '<=', requests.map(({ end }) => end).reduce(latest))
+    .where('active', '=', true)
+    .orderBy('name')
+    .execute();
+}
+
+/** The requester's own team is named first. */
+function othersOff(request: Absence, approved: Absence[]): LeaveToDecide['othersOff'] {
+  const overlapping = approved.filter(
+    ({ memberId, start, end }) =>
+      end >= request.start && start <= request.end && memberId !== request.memberId,
+  );
+  const others = [...new Map(overlapping.map((other) => [other.memberId, other])).values()];
+  const isTeammate = (other: Absence): boolean => other.managerId === request.managerId;
+  const ranked = [...others.filter(isTeammate), ...others.filter((other) => !isTeammate(other))];
+  return { names: ranked.slice(0, MOST_NAMES).map((other) => other.memberName), count: others.length };
+}
 
 /** The pending requests that the caller may decide, oldest first. */
 export async function leaveApprovals(read: Read): Promise<LeaveApprovals> {
@@ -28,20 +46,22 @@ export async function leaveApprovals(read: Read): Promise<LeaveApprovals> {
     .selectFrom('leave_requests as request')
     .innerJoin('members', 'members.id', 'request.memberId')
     .selectAll('request')
-    .select(['members.name as memberName', othersOff.as('othersOff')])
+    .select(['members.name as memberName', 'managerId'])
     .where('request.companyId', '=', read.companyId)
     .where('status', '=', sql.lit('pending'))
     .where(reviewedBy(read.actor, 'request.memberId'))
     .orderBy('request.seq')
     .limit(MOST_TO_REVIEW)
     .execute();
-  const ledgerOf = await loadLedgers(
-    read,
-    requests.map(({ memberId }) => memberId),
-  );
+  const memberIds = requests.map(({ memberId }) => memberId);
+  const [ledgerOf, approved] = await Promise.all([
+    loadLedgers(read, memberIds),
+    approvedAround(read, requests),
+  ]);
   return {
     leaveRequests: requests.map((request) => ({
       ...request,
+      othersOff: othersOff(request, approved),
       balanceAfter:
         request.type === 'annual' ? remainingAfter(ledgerOf(request.memberId), request.charges) : [],
     })),

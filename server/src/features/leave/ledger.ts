@@ -5,7 +5,7 @@ import type { Instant } from '@tam/core/time/instants';
 import { localDate } from '@tam/core/time/zones';
 import { sql, type RawBuilder } from 'kysely';
 import type { Read } from '../../platform/context';
-import { listOf } from '../../platform/database/sql';
+import { inCompany, listOf } from '../../platform/database/sql';
 import { statement } from '../../platform/database/statement';
 
 type LedgerRow = Omit<LeaveLedger, 'firstYear'> & { id: string; joinedAt: Instant; startDate: LocalDate };
@@ -14,7 +14,7 @@ const annualDays = (status: 'approved' | 'pending'): RawBuilder<unknown> =>
   listOf(sql`
     select charge.year, sum(charge.days) as days
     from leave_requests, jsonb_to_recordset(charges) as charge (year integer, days numeric)
-    where "memberId" = members.id and type = 'annual' and status = ${sql.lit(status)} group by 1`);
+    where "memberId" = members.id and type = 'annual' and status = ${status} group by 1`);
 
 const ledgerColumns = sql`
   members.id, "joinedAt", "startDate",
@@ -31,9 +31,8 @@ const ledgerColumns = sql`
 const selectLedgers = statement(
   ({ companyId, ids }: { companyId: string; ids: string[] }) => sql<LedgerRow>`
     select ${ledgerColumns}
-    from unnest(${ids}::uuid[]) as wanted (id)
-    join members on members.id = wanted.id join companies on companies.id = members."companyId"
-    where companies.id = ${companyId}
+    from companies, members
+    where companies.id = ${companyId} and members.id = any(${ids}) and ${inCompany(companyId)}
   `,
 );
 

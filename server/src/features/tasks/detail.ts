@@ -6,6 +6,7 @@ import type { Task, TaskComment, TaskDetail } from '@tam/core/tasks/entities';
 import { loadPeople } from '../../access/people';
 import { assertInAudience, audienceOf, isInAudience } from '../../access/tasks';
 import type { Audience, Read, Write } from '../../platform/context';
+import { inCompany } from '../../platform/database/sql';
 import { sourceName } from './columns';
 import { noticeAbout } from './notices';
 
@@ -19,7 +20,7 @@ async function visibleTask(read: Read, id: string): Promise<{ task: Task; audien
     .selectAll()
     .select(sourceName.as('sourceName'))
     .where('id', '=', id)
-    .where('companyId', '=', read.companyId)
+    .where(inCompany(read.companyId))
     .where('deletedAt', 'is', null)
     .executeTakeFirstOrThrow(() => notFound('task'));
   const audience = audienceOf(task, await loadPeople(read, [task.assigneeId]));

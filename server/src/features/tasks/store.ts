@@ -4,6 +4,7 @@ import { searchTextOf } from '@tam/core/tasks/search';
 import { sql, type CompiledQuery, type RawBuilder, type Selectable } from 'kysely';
 import { loadPeople, type People } from '../../access/people';
 import type { Scope, Tx, Write } from '../../platform/context';
+import { inCompany } from '../../platform/database/sql';
 import { statement } from '../../platform/database/statement';
 import type { Tables } from '../../platform/database/tables';
 
@@ -23,7 +24,7 @@ export const actOf = ({ actor, actedAt }: Write): Act => ({ actorId: actor.id, a
 const selectTasks = statement(
   ({ companyId, ids }: { companyId: string; ids: readonly string[] }) => sql<TaskRow>`
     select *, (select "lockedThrough" from companies where id = tasks."companyId")
-    from tasks where id = any(${ids}) and "companyId" = ${companyId}
+    from tasks where id = any(${ids}) and ${inCompany(companyId)}
   `,
 );
 

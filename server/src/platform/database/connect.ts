@@ -62,6 +62,8 @@ export function connect(settings: Settings): Database & { close(): Promise<void>
     idle_in_transaction_session_timeout: timeoutMs,
     types,
     pipeline: true,
+    // Plans go with their connection, so they follow a table's growth even where nothing analyses it.
+    maxUses: 5000,
     idleTimeoutMillis: 600_000,
     options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   });
@@ -69,7 +71,7 @@ export function connect(settings: Settings): Database & { close(): Promise<void>
 
   async function transaction<Result>(work: (db: Db, send: Send) => Promise<Result>): Promise<Result> {
     const client = await pool.connect();
-    const db = dbOfClient.get(client) ?? kyselyOverClient(client);
+    const db = dbOfClient.get(client) ?? (await kyselyOverClient(client));
     dbOfClient.set(client, db);
     let sendFailure: unknown;
     let lastSent: Promise<unknown> | undefined;

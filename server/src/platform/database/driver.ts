@@ -74,9 +74,9 @@ export const kyselyOverPool = (pool: pg.Pool): Kysely<Tables> =>
   kyselyOn(new PreparingDriver((config, values) => pool.query(config, values)));
 
 /** Statements that start together leave in one packet, since a write to the socket costs more than most of them. */
-export function kyselyOverClient(client: pg.PoolClient): Kysely<Tables> {
+export async function kyselyOverClient(client: pg.PoolClient): Promise<Kysely<Tables>> {
   const { stream } = client.connection;
-  return kyselyOn(
+  const db = kyselyOn(
     new PreparingDriver((config, values) => {
       if (!stream.writableCorked) {
         stream.cork();
@@ -85,4 +85,7 @@ export function kyselyOverClient(client: pg.PoolClient): Kysely<Tables> {
       return client.query(config, values);
     }),
   );
+  // Kysely starts its driver on first use, and a later statement could overtake one that waits for that.
+  await db.connection().execute(() => Promise.resolve());
+  return db;
 }

@@ -30,3 +30,13 @@ test('signing out ends the token and closes its socket', async () => {
   expect(await live.closed).toBe(4401);
   expect((await admin.send('GET', '/me')).status).toBe(401);
 });
+
+test('a large answer is compressed for a caller who accepts that, and a small one is not', async () => {
+  const encodingOf = async (path: string, accepted: string) =>
+    (await server.nobody.send('GET', path, undefined, { 'accept-encoding': accepted })).headers.get(
+      'content-encoding',
+    );
+  expect(await encodingOf('/openapi.json', 'gzip')).toBe('gzip');
+  expect(await encodingOf('/openapi.json', 'identity')).toBeNull();
+  expect(await encodingOf('/health', 'gzip')).toBeNull();
+});

@@ -14,7 +14,7 @@ create table rewards (
   foreign key ("companyId", "memberId") references members ("companyId", id),
   foreign key ("companyId", "giverId") references members ("companyId", id)
 );
-create index on rewards ("memberId", date, seq);
+create index on rewards ("memberId", date, seq) include (points);
 create unique index on rewards ("memberId", date) where kind = 'streak_badge';
 
 -- A record that is void with no voidedBy lost its cause, and settlement voided it.
@@ -31,7 +31,7 @@ create table discipline_records (
   "voidedAt" timestamptz,
   "voidedBy" uuid,
   "voidReason" text,
-  unique ("memberId", date, kind),
+  unique ("memberId", date, kind) include (points, "voidedAt"),
   unique (id, "companyId"),
   foreign key ("companyId", "memberId") references members ("companyId", id),
   foreign key ("companyId", "voidedBy") references members ("companyId", id)
