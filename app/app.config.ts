@@ -5,6 +5,7 @@ const GRAPHITE = '#24282D';
 const PHOTO_USE = 'A live photo shows your manager that it was you who clocked in or out.';
 const POSITION_USE =
   'Your position is read when you clock in or out, to check that you are at the workplace.';
+const NETWORK_USE = "This lets the app reach your company's server when it is on the same network.";
 // The App Store refuses an upload without this text, since expo-location links the motion framework.
 const MOTION_USE = 'This app never asks for, or reads, your motion and fitness activity.';
 
@@ -15,7 +16,11 @@ const config: ExpoConfig = {
   scheme: 'tam',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, infoPlist: { NSCameraUsageDescription: PHOTO_USE } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: { NSCameraUsageDescription: PHOTO_USE, NSLocalNetworkUsageDescription: NETWORK_USE },
+  },
   android: {
     package: APP_ID,
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
@@ -43,6 +48,7 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/mark.png', color: '#FF7A1A' }],
     ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: GRAPHITE }],
   ],
   extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
 };

@@ -53,6 +53,16 @@ test('a watch that may not ask shows no prompt', async () => {
   expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
+test('a watch that may not ask waits for the answer to a prompt that is on screen', async () => {
+  let answer;
+  askInTurn(() => new Promise((resolve) => (answer = resolve)));
+  const result = new Promise((resolve) => phoneLocation.watch(resolve, { ask: false }));
+  await new Promise((resolve) => setImmediate(resolve));
+  getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  answer();
+  expect(await result).toMatchObject({ lat: 52.52 });
+});
+
 test('a watch that is stopped while it starts reports nothing, and still ends', async () => {
   const listener = jest.fn();
   phoneLocation.watch(listener, { ask: true })();

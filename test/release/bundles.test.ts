@@ -85,6 +85,7 @@ test(
     const plist = await readFile(join(project, 'ios/TaskAttendance/Info.plist'), 'utf8');
     expect(plist.match(/NS\w+UsageDescription/g).sort()).toEqual([
       'NSCameraUsageDescription',
+      'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
       'NSMotionUsageDescription',
     ]);

@@ -1,6 +1,6 @@
 import { Temporal } from '@js-temporal/polyfill';
 import fc from 'fast-check';
-import { afterEach, expect, test, vi } from 'vitest';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { instantAt, properZoneName } from './zones';
 
 /** Clocks that change by an hour, by half of one, by two, at midnight, for Ramadan and by a whole day. */
@@ -76,4 +76,15 @@ test.each([
   ['Mars/Olympus', null],
 ])('the proper name of %s is %s', (name, proper) => {
   expect(properZoneName(name)).toBe(proper);
+});
+
+test('a renamed zone works on a phone that knows only its older name', () => {
+  const { DateTimeFormat } = Intl;
+  const olderPhone = vi.spyOn(Intl, 'DateTimeFormat').mockImplementation(function (locale, options) {
+    if (options.timeZone === 'Europe/Kyiv') throw new RangeError('Invalid timezone name!');
+    return new DateTimeFormat(locale, options);
+  });
+  onTestFinished(() => olderPhone.mockRestore());
+  expect(properZoneName('Europe/Kyiv')).toBe('Europe/Kyiv');
+  expect(instantAt('2027-07-01', '09:00', 'Europe/Kyiv')).toBe('2027-07-01T06:00:00.000Z');
 });

@@ -9,6 +9,26 @@ export type LocalTime = string;
 const DAY_MS = DAY_MIN * MINUTE_MS;
 const MOST_CACHED_DAYS = 5_000;
 
+/** Hermes takes its zones from the phone, and an older one knows these clocks only by another name. */
+const OLDER_NAMES = new Map([
+  ['America/Ciudad_Juarez', 'America/Denver'],
+  ['America/Nuuk', 'America/Godthab'],
+  ['Asia/Kolkata', 'Asia/Calcutta'],
+  ['Asia/Yangon', 'Asia/Rangoon'],
+  ['Europe/Kyiv', 'Europe/Kiev'],
+  ['Pacific/Kanton', 'Pacific/Enderbury'],
+]);
+
+function formatIn(zone: string, options?: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...options, timeZone: zone });
+  } catch (error) {
+    const older = OLDER_NAMES.get(zone);
+    if (!older) throw error;
+    return formatIn(older, options);
+  }
+}
+
 const zones = new Map<string, { clock: Intl.DateTimeFormat; offsetByDay: Map<number, number> }>();
 
 function zoneNamed(name: string): NonNullable<ReturnType<typeof zones.get>> {
@@ -16,7 +36,7 @@ function zoneNamed(name: string): NonNullable<ReturnType<typeof zones.get>> {
   if (!zone) {
     const two = '2-digit';
     const fields = { year: 'numeric', month: two, day: two, hour: two, minute: two } as const;
-    const clock = new Intl.DateTimeFormat('en-US', { timeZone: name, hour12: false, ...fields });
+    const clock = formatIn(name, { hour12: false, ...fields });
     zone = { clock, offsetByDay: new Map() };
     zones.set(name, zone);
   }
@@ -70,7 +90,7 @@ export function instantAt(date: LocalDate, time: LocalTime, zone: string): Insta
 /** The zone's name in its proper letter case, or null where there is no such zone. */
 export function properZoneName(name: string): string | null {
   try {
-    const known = new Intl.DateTimeFormat('en-US', { timeZone: name }).resolvedOptions().timeZone;
+    const known = formatIn(name).resolvedOptions().timeZone;
     // Intl may answer with an older alias, such as Asia/Calcutta, which nobody asked for.
     return known.toLowerCase() === name.toLowerCase() ? known : name;
   } catch {
