@@ -79,3 +79,18 @@ test("a manager does a day's main jobs by keyboard alone", async ({ server, open
   expect((await employee.get('/today')).tasks).toMatchObject([{ title: 'Call supplier', status: 'pending' }]);
   expect(await employee.get('/leave-balance?year=2027')).toMatchObject({ taken: 1, pending: 0 });
 });
+
+test('the Tab key walks a long list in the order that it is shown', async ({ server, open }) => {
+  const { manager } = await createOffice(server);
+  const names = Array.from({ length: 40 }, (_, index) => `Project ${index + 10}`);
+  for (const name of names) await manager.post('/projects', { name });
+  const page = await open(manager, '/projects');
+  const row = (name: string) => button(page, new RegExp(`^${name}`));
+
+  await row(names[0]).focus();
+  for (const name of names.slice(1)) {
+    await expect(row(name)).toBeVisible();
+    await page.keyboard.press('Tab');
+    await expect(row(name)).toBeFocused();
+  }
+});

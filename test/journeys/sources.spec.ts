@@ -128,7 +128,6 @@ test('a task repeats on chosen weekdays, takes an edit along, and is stopped', a
   await tap(anna, 'Tue', 'Thu', 'Save');
   await expect(seen(anna, 'Every Tue, Thu')).toBeVisible();
 
-  await anna.goto('/app/today');
   await tap(anna, /^Clean the ovens/, 'Edit');
   await field(anna, 'Title').fill('Scrub the ovens');
   await anna.getByRole('switch', { name: 'Change later ones too' }).click();

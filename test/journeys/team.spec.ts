@@ -1,7 +1,7 @@
 import { clock, createOffice, metresAway } from '../api/company';
 import { planOneTask, takeLeave } from '../api/settled';
 import type { TestServer } from '../api/server';
-import { button, countTaps, expect, seen, tab, test } from './fixtures';
+import { button, countTaps, expect, field, seen, tab, test } from './fixtures';
 
 test('the board follows the team without a refresh, and leads to a person', async ({ server, open }) => {
   const { admin, manager, employee, colleague } = await createOffice(server);
@@ -85,4 +85,17 @@ test('a decision made offline reads "Not sent yet" until the server has it', asy
 
   await page.context().setOffline(false);
   await expect(seen(page, 'Approved')).toBeVisible();
+});
+
+test("from the board, a manager voids a person's record, which refunds it", async ({ server, open }) => {
+  const { manager } = await createOffice(server);
+  await server.goTo('2027-02-01 19:00');
+  const page = await open(manager, '/team');
+  await button(page, /^Anna Baker/).click();
+  await button(page, 'Rewards and discipline').click();
+  await expect(page.getByRole('group', { name: 'Points: -4' })).toBeVisible();
+  await button(page, /^Void: Missing plan/).click();
+  await field(page, 'Reason').fill('She was at the fair for us');
+  await button(page, 'Void').click();
+  await expect(page.getByRole('group', { name: 'Points: -2' })).toBeVisible();
 });

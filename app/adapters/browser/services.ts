@@ -3,13 +3,13 @@ import { serverAuth } from '../common/auth';
 import { anyDevice } from '../common/device';
 import { browserCamera } from './camera';
 import { browserFiles } from './files';
-import { holdFocus, pressOnSpace } from './keyboard';
+import { holdFocus, onKeyDown } from './keyboard';
 import { browserLocation } from './location';
 import { browserStorage } from './storage';
 
 export function browserServices(serverUrl: string): Services {
   const server = { get: () => serverUrl };
-  document.addEventListener('keydown', pressOnSpace, { capture: true });
+  document.addEventListener('keydown', onKeyDown, { capture: true });
   return {
     server,
     auth: serverAuth(server, browserStorage.values, browserStorage.values),

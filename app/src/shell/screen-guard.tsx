@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { hasRole, type Role } from '@tam/core/company/roles';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { Component, Suspense, use, useEffect, useRef, type ReactNode } from 'react';
+import { Component, Suspense, use, useCallback, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { MeContext, useServices } from '../sync/context';
 import { Empty } from '../ui/empty';
@@ -30,8 +30,7 @@ class CatchFailure extends Component<{ children: ReactNode }, { failed: boolean 
 function HoldFocus({ children }: { children: ReactNode }): ReactNode {
   const { device } = useServices();
   const screen = useRef<View>(null);
-  const inView = useIsFocused();
-  useEffect(() => (inView ? device.holdFocus?.(screen.current) : undefined), [device, inView]);
+  useFocusEffect(useCallback(() => device.holdFocus?.(screen.current), [device]));
   return (
     <View ref={screen} style={{ flex: 1 }}>
       {children}

@@ -66,6 +66,10 @@ export const repeat = z.object({
   startDate: output.date,
   /** Null where the assignee is off on all of its dates in the next five weeks. */
   nextDate: output.date.nullable(),
+  /** It repeats a whole process run, rather than one task. */
+  isRun: z.boolean(),
+  /** Its latest task or run. Null where all of its tasks were deleted. */
+  latestId: output.id.nullable(),
   /** Why its latest instance could not be made. */
   heldUpBy: z.string().nullable(),
 });

@@ -19,14 +19,13 @@ import { useNow } from '../../sync/use-now';
 import { useRead } from '../../sync/use-read';
 import { useReviewerName } from '../../sync/use-reviewers';
 import { Button, IconButton } from '../../ui/button';
-import { Chip } from '../../ui/chip';
+import { Choices } from '../../ui/fields/choice-field';
 import { TextField } from '../../ui/fields/text-field';
 import { TimeField } from '../../ui/fields/time-field';
 import { FormScreen } from '../../ui/form';
 import { Inline } from '../../ui/layout';
-import { Loaded } from '../../ui/loaded';
+import { LoadedScreen } from '../../ui/loaded-screen';
 import { Notice } from '../../ui/notice';
-import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { useForm } from '../../ui/use-form';
 import { useSend } from '../../ui/use-write';
@@ -79,7 +78,7 @@ function FixForm({ day }: { day: DayDetail }): ReactNode {
   return (
     <FormScreen
       title={TITLE}
-      subtitle={[name, dateInWords(date)].filter(Boolean).join(' · ')}
+      subtitle={[dateInWords(date), name].filter(Boolean).join(' · ')}
       form={form}
       submitLabel={day.canReview ? 'Save correction' : `Send to ${reviewer}`}
     >
@@ -122,17 +121,11 @@ function FixForm({ day }: { day: DayDetail }): ReactNode {
           (fault ? <Notice tone="warn" text={fault} /> : <Outcome periods={periods} terms={terms} />)}
       </Section>
       <Section padded note="The check-ins stay on record beside the correction.">
-        <TextField label="Reason" {...form.field('reason')} />
-        <Inline wrap style={{ rowGap: 0 }}>
-          {USUAL_REASONS.map((reason) => (
-            <Chip
-              key={reason}
-              label={reason}
-              selected={form.values.reason === reason}
-              onPress={() => form.set('reason', reason)}
-            />
-          ))}
-        </Inline>
+        <TextField label="Reason" onSubmitEditing={form.submit} {...form.field('reason')} />
+        <Choices
+          options={USUAL_REASONS.map((value) => ({ value, label: value }))}
+          {...form.field('reason')}
+        />
       </Section>
     </FormScreen>
   );
@@ -141,10 +134,9 @@ function FixForm({ day }: { day: DayDetail }): ReactNode {
 export default function FixDayScreen(): ReactNode {
   const { date } = useParams<'FixDay'>();
   const reading = useRead(attendanceRoutes.getAttendanceDay, { date, memberId: useShownMember().memberId });
-  if (reading.data) return <FixForm day={reading.data} />;
   return (
-    <Screen title={TITLE}>
-      <Loaded reading={reading}>{() => null}</Loaded>
-    </Screen>
+    <LoadedScreen title={TITLE} reading={reading}>
+      {(day) => <FixForm day={day} />}
+    </LoadedScreen>
   );
 }

@@ -58,12 +58,17 @@ function Aftermath({ record }: { record: DisciplineRecord }): ReactNode {
   const { timezone } = useMe().company;
   const nameOf = useNames();
   const reviewer = useReviewerName(memberId);
+  const canReview = useCanReview(memberId);
   return (
     <>
       {dispute && <Text variant="small">Disputed: “{dispute.reason}”</Text>}
       {dispute?.status === 'pending' && !voidedAt && (
         <Inline>
-          <Tag label={`Waiting for ${reviewer}`} tone="warn" icon={Hourglass} />
+          <Tag
+            label={`Waiting for ${canReview ? 'you, in Approvals' : reviewer}`}
+            tone="warn"
+            icon={Hourglass}
+          />
         </Inline>
       )}
       {dispute?.status === 'rejected' && dispute.reviewerId && (
@@ -89,11 +94,11 @@ export function RecordCard({ record, unsent }: { record: DisciplineRecord; unsen
   return (
     <Stack pad="md" gap="sm" style={{ backgroundColor: surface, borderBottomWidth: 1, borderColor: line }}>
       <Stack gap="xs">
-        <Inline justify="space-between">
+        <Inline wrap gap="xs" justify="space-between">
           <Text variant="strong" tone={voidedAt ? 'muted' : 'plain'}>
             {DISCIPLINE_NAMES[kind]} · {dateInWords(date, today)}
           </Text>
-          {voidedAt ? <Tag label="Void" /> : <Tag label={counted(points, 'point')} tone="bad" />}
+          {voidedAt ? <Tag label="Voided" /> : <Tag label={counted(points, 'point')} tone="bad" />}
         </Inline>
         <Text variant="small" tone="muted">
           {evidence}

@@ -27,7 +27,7 @@ export function StandingSummary({ points, currentStreak, bestStreak }: Standing)
       />
       {goal !== null && (
         <Section padded>
-          <Inline justify="space-between">
+          <Inline wrap gap="xs" justify="space-between">
             <Text variant="strong">{counted(goal - currentStreak, 'day')} to the next badge</Text>
             <Tag label={`+${counted(streakRewardPoints, 'point')}`} tone="accent" />
           </Inline>

@@ -43,7 +43,7 @@ function MeetingForm({ meeting }: { meeting?: Meeting }): ReactNode {
   return (
     <FormScreen title={meeting ? 'Edit meeting' : 'New meeting'} form={form} submitLabel="Save meeting">
       <Section padded>
-        <TextField label="Title" {...form.field('title')} />
+        <TextField label="Title" autoFocus={!meeting} {...form.field('title')} />
         <Inline align="flex-start">
           <DateField grow label="Date" value={date} onChange={(picked) => hold(picked, time)} />
           <TimeField grow label="Time" value={time} onChange={(picked) => hold(date, picked)} />
@@ -52,6 +52,7 @@ function MeetingForm({ meeting }: { meeting?: Meeting }): ReactNode {
         <TextField
           label="Notes"
           hint="Everyone in the company can read them."
+          autoFocus={meeting?.notes === ''}
           multiline
           numberOfLines={8}
           {...form.field('notes')}

@@ -30,7 +30,12 @@ function ProcessForm({ saved }: { saved?: Process }): ReactNode {
     <FormScreen title={saved ? 'Edit process' : 'New process'} form={form} submitLabel="Save process">
       {saved && <Notice text="Changes apply to new runs. Earlier runs keep their tasks." />}
       <Section padded>
-        <TextField label="Name" placeholder="Opening up, Onboarding" {...form.field('name')} />
+        <TextField
+          label="Name"
+          autoFocus={!saved}
+          placeholder="Opening up, Onboarding"
+          {...form.field('name')}
+        />
       </Section>
       <StepsField label="Steps" {...form.field('steps')} />
       {saved && <RemoveButton source="process" id={saved.id} name={saved.name} />}

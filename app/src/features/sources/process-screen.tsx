@@ -4,14 +4,17 @@ import { processRoutes } from '@tam/core/sources/routes/processes';
 import { stepsInWords } from '@tam/core/sources/words';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { useParams } from '../../navigation/screens';
 import type { Unsent } from '../../sync/outbox-entries';
 import { useRead } from '../../sync/use-read';
 import { Button } from '../../ui/button';
 import { Choices } from '../../ui/fields/choice-field';
+import { Stack } from '../../ui/layout';
 import { LoadedScreen } from '../../ui/loaded-screen';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
+import { space } from '../../ui/theme';
 import { AddTaskButton, NoTasks } from '../tasks/add-task-button';
 import { SOURCE_ICONS } from '../tasks/tags';
 import { TaskList } from '../tasks/task-list';
@@ -40,17 +43,11 @@ function ProcessView({ template, unsent }: { template: Process; unsent: Unsent[]
   const { id, name, ownerId, steps } = template;
   const preset = { source: 'process', sourceId: id } as const;
   const edit = (): void => navigation.navigate('ProcessEditor', { id });
-  const header = (
-    <>
-      <Choices options={VIEWS} value={view} onChange={setView} />
-      <NotSent unsent={unsent} routes={processRoutes} />
-    </>
-  );
   return (
     <Screen
       title={name}
       subtitle={`Process · ${stepsInWords(steps)}`}
-      scroll={view === 'steps'}
+      scroll={false}
       actions={<EditButton source="process" ownerId={ownerId} onPress={edit} />}
       footer={
         view !== 'tasks' && (
@@ -58,24 +55,23 @@ function ProcessView({ template, unsent }: { template: Process; unsent: Unsent[]
         )
       }
     >
+      <Stack gap="sm" pad="md" style={{ paddingBottom: 0 }}>
+        <Choices options={VIEWS} value={view} onChange={setView} />
+        <NotSent unsent={unsent} routes={processRoutes} />
+      </Stack>
       {view === 'steps' && (
-        <>
-          {header}
+        <ScrollView tabIndex={0} contentContainerStyle={{ padding: space.md }}>
           <Section>
             {steps.map((step, index) => (
               <StepRow key={index} step={step} index={index} />
             ))}
           </Section>
-        </>
+        </ScrollView>
       )}
-      {view === 'runs' && <RunList processId={id} header={header} />}
+      {view === 'runs' && <RunList processId={id} />}
       {view === 'tasks' && (
         <>
-          <TaskList
-            filter={{ sourceId: id }}
-            header={header}
-            empty={<NoTasks {...NO_TASKS} preset={preset} />}
-          />
+          <TaskList filter={{ sourceId: id }} empty={<NoTasks {...NO_TASKS} preset={preset} />} />
           <AddTaskButton preset={preset} />
         </>
       )}

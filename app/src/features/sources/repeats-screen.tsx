@@ -39,10 +39,11 @@ function StopButton({ id, title }: Repeat): ReactNode {
 }
 
 function RepeatRow({ repeat }: { repeat: Repeat }): ReactElement {
+  const navigation = useNavigation();
   const { member } = useMe();
   const nameOf = useNames();
   const today = useDate();
-  const { assigneeId, creatorId, nextDate, heldUpBy } = repeat;
+  const { assigneeId, creatorId, nextDate, latestId, heldUpBy } = repeat;
   const facts = [
     nextDate && `Next: ${dateInWords(nextDate, today)}`,
     assigneeId === member.id ? creatorId !== member.id && `From ${nameOf(creatorId)}` : nameOf(assigneeId),
@@ -65,6 +66,9 @@ function RepeatRow({ repeat }: { repeat: Repeat }): ReactElement {
             </Text>
           ) : null}
         </>
+      }
+      onPress={
+        latestId ? () => navigation.navigate(repeat.isRun ? 'Run' : 'Task', { id: latestId }) : undefined
       }
       action={canManage(member, creatorId) && <StopButton key={repeat.id} {...repeat} />}
     />

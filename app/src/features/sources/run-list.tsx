@@ -11,7 +11,7 @@ import { List } from '../../ui/list';
 import { Row } from '../../ui/row';
 import { ProgressLine } from './progress-line';
 
-export function RunList({ processId, header }: { processId: string; header: ReactNode }): ReactNode {
+export function RunList({ processId }: { processId: string }): ReactNode {
   const navigation = useNavigation();
   const nameOf = useNames();
   const today = useDate();
@@ -19,7 +19,6 @@ export function RunList({ processId, header }: { processId: string; header: Reac
     <List
       reading={usePages(processRoutes.listRuns, { processId })}
       keyOf={({ id }) => id}
-      header={header}
       row={({ id, startDate, assigneeId, progress }) => (
         <Row
           title={dateInWords(startDate, today)}

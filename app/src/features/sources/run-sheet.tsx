@@ -9,7 +9,7 @@ import { useDate } from '../../sync/use-now';
 import { DateField } from '../../ui/fields/date-field';
 import { PersonField } from '../../ui/fields/person-field';
 import { FormDialog } from '../../ui/form';
-import { Inline, Stack } from '../../ui/layout';
+import { Stack } from '../../ui/layout';
 import { SectionTitle } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { useForm } from '../../ui/use-form';
@@ -52,6 +52,7 @@ export function RunSheet({ template, onClose }: { template: Process; onClose: ()
     startDate,
     assigneeId: form.values.assigneeId ?? defaults.assigneeId,
   });
+  const hasOwnAssignees = template.steps.some(({ assigneeId }) => assigneeId);
 
   return (
     <FormDialog
@@ -60,10 +61,12 @@ export function RunSheet({ template, onClose }: { template: Process; onClose: ()
       submitLabel={`Create ${counted(steps.length, 'task')}`}
       onClose={onClose}
     >
-      <Inline align="flex-start">
-        <DateField grow label="Start" {...form.field('startDate')} />
-        <PersonField grow label="Assignee" {...form.field('assigneeId')} />
-      </Inline>
+      <DateField label="Start" {...form.field('startDate')} />
+      <PersonField
+        label="Assignee"
+        hint={hasOwnAssignees ? 'Steps that have their own assignee keep them.' : undefined}
+        {...form.field('assigneeId')}
+      />
       <RepeatField date={startDate} {...form.field('repeat')} />
       <SectionTitle title="Tasks" />
       {steps.map((step, index) => (

@@ -27,7 +27,10 @@ export default function ApprovalsScreen(): ReactNode {
   const [shown, setShown] = useState(PAGE_SIZE);
   const waiting = queue.filter(({ outcome }) => outcome === null).length;
   return (
-    <Screen title="Approvals" subtitle={reading.data && `${waiting || 'None'} waiting for you`}>
+    <Screen
+      title="Approvals"
+      subtitle={queue.length > 0 ? `${waiting || 'None'} waiting for you` : undefined}
+    >
       <Loaded reading={reading}>
         {({ checkIns }) => (
           <>

@@ -9,14 +9,11 @@ import Images from 'lucide-react-native/icons/images';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
 import { useRead } from '../../sync/use-read';
-import { Icon } from '../../ui/icon';
-import { Inline } from '../../ui/layout';
+import { Count } from '../../ui/count';
+import { Stack } from '../../ui/layout';
+import { LinkTiles } from '../../ui/link-tiles';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
-import { Tag } from '../../ui/tag';
-import { Tap } from '../../ui/tap';
-import { Text } from '../../ui/text';
-import { space } from '../../ui/theme';
 
 const LINKS = [
   { screen: 'Roster', label: 'Roster', icon: CalendarRange },
@@ -31,29 +28,19 @@ export function TeamLinks(): ReactNode {
   const approvals = useRead(teamRoutes.getApprovals, {}).data;
   const count = approvals ? countApprovals(approvals) : 0;
   return (
-    <Section>
-      <Row
-        icon={Inbox}
-        title="Approvals"
-        detail={
-          approvals ? approvalsInWords(approvals) || 'Nothing waits for you' : 'Leave, check-ins and more'
-        }
-        value={count > 0 ? <Tag label={String(count)} tone="accent" /> : undefined}
-        onPress={() => navigation.navigate('Approvals')}
-      />
-      <Inline wrap gap="none">
-        {LINKS.map(({ screen, label, icon }) => (
-          <Tap
-            key={screen}
-            label={label}
-            onPress={() => navigation.navigate(screen)}
-            style={{ flexGrow: 1, minWidth: '25%', alignItems: 'center', gap: space.xs, padding: space.sm }}
-          >
-            <Icon glyph={icon} />
-            <Text variant="small">{label}</Text>
-          </Tap>
-        ))}
-      </Inline>
-    </Section>
+    <Stack gap="xs">
+      <Section>
+        <Row
+          icon={Inbox}
+          title="Approvals"
+          detail={
+            approvals ? approvalsInWords(approvals) || 'Nothing waits for you' : 'Leave, check-ins and more'
+          }
+          value={<Count count={count} />}
+          onPress={() => navigation.navigate('Approvals')}
+        />
+      </Section>
+      <LinkTiles links={LINKS} />
+    </Stack>
   );
 }

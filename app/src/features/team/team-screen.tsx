@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { fold } from '@tam/core/text/search';
 import { teamRoutes } from '@tam/core/team/contract';
 import { boardInWords } from '@tam/core/team/words';
 import { dateInWords } from '@tam/core/time/words';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useMe } from '../../sync/context';
 import { useDate } from '../../sync/use-now';
 import { useRead } from '../../sync/use-read';
 import { Empty } from '../../ui/empty';
-import { TextBox } from '../../ui/fields/text-field';
+import { useSearch } from '../../ui/fields/use-search';
 import { List } from '../../ui/list';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
@@ -17,8 +16,6 @@ import { Text } from '../../ui/text';
 import { BoardRow } from './board-row';
 import { TeamLinks } from './team-links';
 import { useEachMinute } from './use-each-minute';
-
-const SEARCH_FROM = 15;
 
 function NoTeam(): ReactNode {
   const navigation = useNavigation();
@@ -40,9 +37,8 @@ function NoTeam(): ReactNode {
 export default function TeamScreen(): ReactNode {
   const reading = useRead(teamRoutes.getTeamBoard, {});
   useEachMinute(reading.refetch);
-  const [search, setSearch] = useState('');
   const board = reading.data?.items ?? [];
-  const found = board.filter(({ name }) => fold(name).includes(fold(search.trim())));
+  const { found, box } = useSearch(board, ({ name }) => name, 'Find a person');
 
   const header = (
     <>
@@ -51,15 +47,7 @@ export default function TeamScreen(): ReactNode {
         <Notice tone="warn" title="This may be out of date" text={reading.error.message} />
       )}
       <TeamLinks />
-      {(board.length >= SEARCH_FROM || search !== '') && (
-        <TextBox
-          label="Find a person"
-          placeholder="Find a person"
-          autoCorrect={false}
-          value={search}
-          onChange={setSearch}
-        />
-      )}
+      {box}
     </>
   );
   return (
@@ -69,7 +57,7 @@ export default function TeamScreen(): ReactNode {
         keyOf={({ memberId }) => memberId}
         row={(entry) => <BoardRow entry={entry} />}
         header={header}
-        empty={search ? <Empty icon={Users} title="Nobody has that name" /> : <NoTeam />}
+        empty={board.length > 0 ? <Empty icon={Users} title="Nobody has that name" /> : <NoTeam />}
       />
     </Screen>
   );

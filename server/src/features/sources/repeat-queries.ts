@@ -13,13 +13,24 @@ import { paged } from '../../platform/database/paging';
 import type { Tables } from '../../platform/database/tables';
 import { loadSchedules } from '../../settlement/load-schedules';
 
-export type RepeatRow = Selectable<Tables['repeats']> & { title: string };
+export type RepeatRow = Selectable<Tables['repeats']> & Pick<Repeat, 'title' | 'isRun' | 'latestId'>;
 
 const title = sql<string>`coalesce(task ->> 'title', (select name from processes where id = "sourceId"))`;
 
+const latestId = sql<string | null>`(
+  select id from repeat_instances made
+  where "repeatId" = repeats.id
+    and not exists (select from tasks where id = made.id and "deletedAt" is not null)
+  order by date desc limit 1
+)`;
+
 /** Stopped ones too. */
 export const selectRepeats = ({ db, companyId }: Scope): SelectQueryBuilder<Tables, 'repeats', RepeatRow> =>
-  db.selectFrom('repeats').selectAll().select(title.as('title')).where('companyId', '=', companyId);
+  db
+    .selectFrom('repeats')
+    .selectAll()
+    .select([title.as('title'), sql<boolean>`task is null`.as('isRun'), latestId.as('latestId')])
+    .where('companyId', '=', companyId);
 
 export const hasInstance = (instanceId: string): RawBuilder<SqlBool> =>
   sql`id in (select "repeatId" from repeat_instances where id = ${instanceId})`;
