@@ -29,5 +29,9 @@ export function Loaded<Data>({ reading: { data, error, refetch }, children }: Pr
   const action = { label: 'Try again', kind: 'secondary', onPress: refetch } as const;
   if (isUnreachable(error))
     return <Empty icon={CloudOff} title="This needs the network" text={error.message} action={action} />;
-  return <Empty icon={CircleAlert} title="This can't be shown" text={error.message} action={action} />;
+  const text = error.status === 400 ? 'The link may be cut short or mistyped.' : error.message;
+  const isFinal = error.status === 400 || error.status === 404;
+  return (
+    <Empty icon={CircleAlert} title="This can't be shown" text={text} action={isFinal ? undefined : action} />
+  );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TARGET } from './theme';
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'children'> {
@@ -10,6 +10,10 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'children'> {
   children?: ReactNode;
 }
 
+const styles = StyleSheet.create({
+  target: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center' },
+});
+
 /** Whatever can be tapped: named, large enough for a thumb, and dimmed while it is pressed. */
 export function Tap({ label, style, role = 'button', ...rest }: TapProps): ReactNode {
   return (
@@ -19,7 +23,7 @@ export function Tap({ label, style, role = 'button', ...rest }: TapProps): React
       // Phones ignore aria-pressed.
       accessibilityState={{ selected: rest['aria-pressed'] }}
       style={({ pressed }) => [
-        { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center' },
+        styles.target,
         style,
         (pressed || rest.disabled) && { opacity: pressed ? 0.6 : 0.45 },
       ]}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { type, useColors, type Ink } from './theme';
 
 interface Props extends TextProps {
@@ -8,12 +8,15 @@ interface Props extends TextProps {
   center?: boolean;
 }
 
+const styles = StyleSheet.create({
+  ...type,
+  any: { flexShrink: 1, minWidth: 0 },
+  center: { textAlign: 'center' },
+});
+
 export function Text({ variant = 'body', tone = 'plain', center, style, ...rest }: Props): ReactNode {
   const color = useColors()[tone];
   return (
-    <NativeText
-      style={[type[variant], { color, flexShrink: 1 }, center && { textAlign: 'center' }, style]}
-      {...rest}
-    />
+    <NativeText style={[styles.any, styles[variant], center && styles.center, { color }, style]} {...rest} />
   );
 }

@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
 export interface TaskFactsProps {
   task: Task;
   /** What the heading above the row already says. */
-  under?: 'priority' | 'dueDate' | 'source';
+  under?: 'priority' | 'dueDate' | 'source' | 'assignee';
   /** It is on the plan of the day, so the streak hangs on it. */
   planned?: boolean;
 }
@@ -31,10 +31,12 @@ export function TaskFacts({ task, under, planned }: TaskFactsProps): ReactNode {
   const overdue = useOverdue(task);
   const facts = [
     under !== 'source' && task.sourceId && task.sourceName,
-    mine ? task.creatorId !== member.id && `From ${nameOf(task.creatorId)}` : nameOf(task.assigneeId),
+    mine
+      ? task.creatorId !== member.id && `From ${nameOf(task.creatorId)}`
+      : under !== 'assignee' && nameOf(task.assigneeId),
     under !== 'dueDate' &&
       isOpen(task) &&
-      (under === 'source' ? !overdue : task.dueDate > today) &&
+      (under === 'source' || under === 'assignee' ? !overdue : task.dueDate > today) &&
       dateInWords(task.dueDate, today),
   ].filter(Boolean);
 

@@ -30,7 +30,7 @@ export function PersonTasks({ memberId, canAssign }: { memberId: string; canAssi
       <Loaded reading={reading}>
         {(tasks) =>
           tasks.length > 0 ? (
-            tasks.slice(0, shown).map((task) => <TaskRow key={task.id} task={task} />)
+            tasks.slice(0, shown).map((task) => <TaskRow key={task.id} task={task} under="assignee" />)
           ) : (
             <Row title="No open tasks" />
           )
