@@ -13,6 +13,8 @@ await build({
   platform: 'node',
   target: 'node20',
   format: 'esm',
+  // In Node 20, `{ ...row, more }` gives each object a shape of its own, which slows all the code that reads it.
+  supported: { 'object-rest-spread': false },
   // Core is TypeScript source, so it is the one dependency that goes into the bundle.
   external: Object.keys(manifest.dependencies).filter((name) => name !== '@tam/core'),
 });

@@ -15,18 +15,36 @@ export interface DateRange {
 
 const toLocalDate = (day: dayjs.Dayjs): LocalDate => day.toISOString().slice(0, 10);
 
-export const addDays = (date: LocalDate, days: number): LocalDate =>
-  toLocalDate(dayjs.utc(date).add(days, 'day'));
+const EPOCH = dayjs.utc(0);
+const MOST_REMEMBERED = 5_000;
+
+function remembered<Key, Value>(workOut: (key: Key) => Value): (key: Key) => Value {
+  const known = new Map<Key, Value>();
+  return (key) => {
+    let value = known.get(key);
+    if (value === undefined) {
+      if (known.size > MOST_REMEMBERED) known.clear();
+      value = workOut(key);
+      known.set(key, value);
+    }
+    return value;
+  };
+}
+
+// Settlement steps through the same few dates for every member, so each is parsed and spelled only once.
+const dayNumberOf = remembered((date: LocalDate) => dayjs.utc(date).diff(EPOCH, 'day'));
+const dateOfDay = remembered((dayNumber: number) => toLocalDate(EPOCH.add(dayNumber, 'day')));
+
+export const addDays = (date: LocalDate, days: number): LocalDate => dateOfDay(dayNumberOf(date) + days);
 
 /** The 31st becomes the last day of a shorter month. */
 export const addMonths = (date: LocalDate, months: number): LocalDate =>
   toLocalDate(dayjs.utc(date).add(months, 'month'));
 
-export const daysBetween = (from: LocalDate, to: LocalDate): number =>
-  dayjs.utc(to).diff(dayjs.utc(from), 'day');
+export const daysBetween = (from: LocalDate, to: LocalDate): number => dayNumberOf(to) - dayNumberOf(from);
 
 /** 1 is Monday and 7 is Sunday. */
-export const weekdayOf = (date: LocalDate): number => dayjs.utc(date).day() || 7;
+export const weekdayOf = remembered((date: LocalDate): number => dayjs.utc(date).day() || 7);
 
 export const mondayOf = (date: LocalDate): LocalDate => addDays(date, 1 - weekdayOf(date));
 

@@ -19,9 +19,26 @@ async function flushFolder(path: string): Promise<void> {
   await folder.sync().finally(() => folder.close());
 }
 
+let lastFlush: Promise<unknown> = Promise.resolve();
+const nextFlushes = new Map<string, Promise<void>>();
+
+/** Files that are written while a flush is under way share the next one. */
+function sharedFlush(folder: string): Promise<void> {
+  let flush = nextFlushes.get(folder);
+  if (!flush) {
+    flush = lastFlush.then(() => {
+      nextFlushes.delete(folder);
+      return flushFolder(folder);
+    });
+    nextFlushes.set(folder, flush);
+    lastFlush = Promise.allSettled([flush]);
+  }
+  return flush;
+}
+
 async function writeDurably(file: string, content: Buffer): Promise<void> {
   await writeFile(file, content, { flush: true, mode: 0o640 });
-  await flushFolder(dirname(file));
+  await sharedFlush(dirname(file));
 }
 
 export function diskPhotos(dataDir: string): PhotoStore {

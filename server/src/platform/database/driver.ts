@@ -59,6 +59,7 @@ class PreparingDriver extends DummyDriver implements DatabaseConnection {
 
 const kyselyOn = (driver: Driver): Kysely<Tables> =>
   new Kysely<Tables>({
+    log: [],
     dialect: {
       createAdapter: () => new PostgresAdapter(),
       createDriver: () => driver,
