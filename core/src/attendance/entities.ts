@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { checkIn } from '../check-ins/entities';
 import * as output from '../contract/output';
-import { leaveType } from '../leave/halves';
+import { leaveByHalf } from '../leave/halves';
 import { disciplineRecord } from '../rewards/entities';
 
 const dayStatus = z.enum(['present', 'late', 'absent', 'leave', 'holiday', 'weekend']);
@@ -67,7 +67,7 @@ export const dayDetail = attendanceDay.extend({
     lateCheckinPoints: z.number(),
     overtimeWeeklyMin: z.number().nullable(),
     holidayName: z.string().nullable(),
-    leave: z.object({ morning: leaveType.nullable(), afternoon: leaveType.nullable() }),
+    leave: leaveByHalf,
   }),
   weekPaidMin: z.number(),
   checkIns: z.array(

@@ -5,6 +5,8 @@ import type { LocalDate } from '../time/dates';
 export const leaveType = z.enum(['annual', 'sick', 'unpaid']);
 export type LeaveType = z.infer<typeof leaveType>;
 
+export const leaveByHalf = z.object({ morning: leaveType.nullable(), afternoon: leaveType.nullable() });
+
 export const leaveSpan = z.object({
   start: output.date,
   end: output.date,

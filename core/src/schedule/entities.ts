@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import * as output from '../contract/output';
-import { leaveType } from '../leave/halves';
+import { leaveByHalf } from '../leave/halves';
 import { shiftTerms } from './schedule';
 
 export const shift = z.object({ id: output.id, companyId: output.id, ...shiftTerms.shape });
@@ -49,7 +49,7 @@ export const dayOutline = z.object({
   kind: z.enum(['working', 'holiday', 'weekend']),
   holidayName: z.string().nullable(),
   shift: shift.pick({ id: true, name: true, start: true, end: true }).nullable(),
-  leave: z.object({ morning: leaveType.nullable(), afternoon: leaveType.nullable() }),
+  leave: leaveByHalf,
 });
 export type DayOutline = z.infer<typeof dayOutline>;
 

@@ -51,3 +51,12 @@ export async function lockPeople(tx: Tx, ids: readonly string[]): Promise<People
 }
 
 export const lockPerson = async (tx: Tx, id: string): Promise<Person> => (await lockPeople(tx, [id]))(id);
+
+/** Locks the member in the row's `memberId`. Calls `findRow` again after the lock, since the row may have changed. */
+export async function lockRowOwner<Row extends { memberId: string }>(
+  tx: Tx,
+  findRow: () => Promise<Row>,
+): Promise<[Person, Row]> {
+  const { memberId } = await findRow();
+  return Promise.all([lockPerson(tx, memberId), findRow()]);
+}

@@ -1,7 +1,7 @@
 import type { Correction } from '@tam/core/attendance/entities';
 import { notFound } from '@tam/core/contract/problem';
 import { sql } from 'kysely';
-import { lockPerson, type Person } from '../../access/people';
+import { lockRowOwner, type Person } from '../../access/people';
 import { assertCanReview, circleOf } from '../../access/review';
 import type { Write } from '../../platform/context';
 
@@ -13,9 +13,9 @@ export async function lockForReview(write: Write, id: string): Promise<[Person, 
       .selectAll()
       .where((row) => row.and({ id, companyId: write.companyId }))
       .executeTakeFirstOrThrow(() => notFound('correction'));
-  const person = await lockPerson(write, (await load()).memberId);
+  const [person, correction] = await lockRowOwner(write, load);
   assertCanReview(write.actor, person);
-  return [person, await load()];
+  return [person, correction];
 }
 
 /** A new `seq` puts the correction on top of those that were approved before it. */

@@ -56,7 +56,7 @@ async function record(
 }
 
 export async function decideCheckIn(write: Write, decision: Decision): Promise<CheckIn> {
-  const { checkIn, person } = await lockForReview(write, decision.id);
+  const [person, checkIn] = await lockForReview(write, decision.id);
   if (checkIn.decidedAt) throw refused('already_decided', `This check-in was already ${checkIn.status}.`);
 
   const [decided] = await record(write, () => person, [checkIn], decision);
@@ -88,7 +88,7 @@ export async function approveCheckIns(
 }
 
 export async function dismissWarnings(write: Write, { id }: { id: string }): Promise<CheckIn> {
-  const { checkIn, person } = await lockForReview(write, id);
+  const [person, checkIn] = await lockForReview(write, id);
   if (!checkIn.worthALook) return checkIn;
 
   await write.db.updateTable('check_ins').set({ worthALook: false }).where('id', '=', id).execute();

@@ -1,6 +1,6 @@
 import { notFound } from '@tam/core/contract/problem';
 import type { Selectable } from 'kysely';
-import { lockPerson, type Person } from '../../access/people';
+import { lockRowOwner, type Person } from '../../access/people';
 import { assertCanReview } from '../../access/review';
 import type { Scope, Write } from '../../platform/context';
 import { inCompany } from '../../platform/database/sql';
@@ -17,12 +17,8 @@ export const findCheckIn = ({ db, companyId }: Scope, id: string): Promise<Check
     .executeTakeFirstOrThrow(() => notFound('check-in'));
 
 /** Opens a reviewer's command: gives the check-in as it stands under its member's lock. */
-export async function lockForReview(
-  write: Write,
-  id: string,
-): Promise<{ checkIn: CheckInRow; person: Person }> {
-  const { memberId } = await findCheckIn(write, id);
-  const [person, checkIn] = await Promise.all([lockPerson(write, memberId), findCheckIn(write, id)]);
+export async function lockForReview(write: Write, id: string): Promise<[Person, CheckInRow]> {
+  const [person, checkIn] = await lockRowOwner(write, () => findCheckIn(write, id));
   assertCanReview(write.actor, person);
-  return { checkIn, person };
+  return [person, checkIn];
 }

@@ -28,7 +28,7 @@ export async function getThumbnail(read: Read, { id }: { id: string }): Promise<
 }
 
 export async function pickReferencePhoto(write: Write, { id }: { id: string }): Promise<void> {
-  const { checkIn, person } = await lockForReview(write, id);
+  const [person, checkIn] = await lockForReview(write, id);
   if (!checkIn.photoPath) throw notFound('photo');
   if (checkIn.status === 'rejected') {
     throw refused('rejected_photo', 'This check-in was rejected. Pick the photo of another one.');

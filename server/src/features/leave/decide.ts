@@ -7,7 +7,7 @@ import { BOOKED, type LeaveRequest } from '@tam/core/leave/entities';
 import { spanInWords } from '@tam/core/leave/words';
 import type { NotificationKind } from '@tam/core/notifications/kinds';
 import { assertMonthOpen } from '../../access/month-lock';
-import { lockPerson, type Person } from '../../access/people';
+import { lockRowOwner, type Person } from '../../access/people';
 import { assertCanReview, assertCanSee, canReview, circleOf } from '../../access/review';
 import { audit } from '../../platform/audit';
 import type { Write } from '../../platform/context';
@@ -17,15 +17,15 @@ import { loadLedger } from './ledger';
 
 type Stored = LeaveRequest & { charges: YearDays[] };
 
-async function lockRequest(write: Write, id: string): Promise<[Person, Stored]> {
-  const row = write.db
-    .selectFrom('leave_requests')
-    .where('companyId', '=', write.companyId)
-    .where('id', '=', id);
-  const found = await row.select('memberId').executeTakeFirst();
-  if (!found) throw notFound('leave request');
-  return Promise.all([lockPerson(write, found.memberId), row.selectAll().executeTakeFirstOrThrow()]);
-}
+const lockRequest = (write: Write, id: string): Promise<[Person, Stored]> =>
+  lockRowOwner(write, () =>
+    write.db
+      .selectFrom('leave_requests')
+      .selectAll()
+      .where('companyId', '=', write.companyId)
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow(() => notFound('leave request')),
+  );
 
 function save(write: Write, person: Person, id: string, changes: Partial<LeaveRequest>): Promise<Stored> {
   write.hint('leave', id, circleOf(person));

@@ -15,7 +15,7 @@ export async function createDispute(
   { id, recordId, reason }: InputOf<typeof rewardRoutes.createDispute>,
 ): Promise<Dispute> {
   const { db, companyId, actor, actedAt } = write;
-  const { person, record } = await lockRecord(write, recordId);
+  const [person, record] = await lockRecord(write, recordId);
   if (person.id !== actor.id) throw notAllowed();
   if (record.voidedAt) throw refused('record_void', 'This record is already void, and costs you nothing.');
   if (record.dispute) throw refused('already_disputed', 'You have already disputed this record.');
@@ -52,7 +52,7 @@ export async function decideDispute(
     .where('id', '=', id)
     .where('companyId', '=', companyId)
     .executeTakeFirstOrThrow(() => notFound('dispute'));
-  const { person, record } = await lockRecord(write, recordId);
+  const [person, record] = await lockRecord(write, recordId);
   assertCanReview(actor, person);
 
   const dispute = await db

@@ -5,7 +5,7 @@ import type { rewardRoutes } from '@tam/core/rewards/contract';
 import type { DisciplineRecord } from '@tam/core/rewards/entities';
 import { recordInWords } from '@tam/core/rewards/words';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { lockPerson, type Person } from '../../access/people';
+import { lockRowOwner, type Person } from '../../access/people';
 import { assertCanReview, visibleMemberId } from '../../access/review';
 import type { Read, Scope, Write } from '../../platform/context';
 import { paged } from '../../platform/database/paging';
@@ -32,14 +32,8 @@ const findRecord = (scope: Scope, id: string): Promise<DisciplineRecord> =>
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('record'));
 
-/** A record as it is under its member's lock. */
-export async function lockRecord(
-  write: Write,
-  id: string,
-): Promise<{ person: Person; record: DisciplineRecord }> {
-  const person = await lockPerson(write, (await findRecord(write, id)).memberId);
-  return { person, record: await findRecord(write, id) };
-}
+export const lockRecord = (write: Write, id: string): Promise<[Person, DisciplineRecord]> =>
+  lockRowOwner(write, () => findRecord(write, id));
 
 export async function listDisciplineRecords(
   read: Read,
@@ -54,7 +48,7 @@ export async function voidDisciplineRecord(
   write: Write,
   { id, reason }: InputOf<typeof rewardRoutes.voidDisciplineRecord>,
 ): Promise<DisciplineRecord> {
-  const { person, record } = await lockRecord(write, id);
+  const [person, record] = await lockRecord(write, id);
   assertCanReview(write.actor, person);
   if (record.voidedBy) return record;
 

@@ -9,7 +9,7 @@ import { periodInWords } from '@tam/core/schedule/words';
 import { addDays } from '@tam/core/time/dates';
 import type { SelectQueryBuilder } from 'kysely';
 import { assertMonthOpen } from '../../access/month-lock';
-import { lockPerson, type Person } from '../../access/people';
+import { lockRowOwner, lockPerson, type Person } from '../../access/people';
 import { seenBy, visibleMemberId } from '../../access/review';
 import { audit } from '../../platform/audit';
 import type { Read, Scope, Write } from '../../platform/context';
@@ -42,14 +42,12 @@ export async function listShiftAssignments(
   return paged(query, paging, ['shift_assignments.seq'], 'desc');
 }
 
-async function lockAssignment(write: Write, id: string): Promise<[Person, ShiftAssignment]> {
-  const load = (): Promise<ShiftAssignment> =>
+const lockAssignment = (write: Write, id: string): Promise<[Person, ShiftAssignment]> =>
+  lockRowOwner(write, () =>
     assignments(write)
       .where('shift_assignments.id', '=', id)
-      .executeTakeFirstOrThrow(() => notFound('assignment'));
-  const person = await lockPerson(write, (await load()).memberId);
-  return [person, await load()];
-}
+      .executeTakeFirstOrThrow(() => notFound('assignment')),
+  );
 
 /** What follows when an assignment is made, moved or removed. Null stands for no assignment. */
 async function assignmentChanged(
