@@ -51,7 +51,7 @@ export const checkInRoutes = routes({
     path: '/check-ins/:id',
     summary: 'One check-in',
     role: 'employee',
-    topics: ['check-ins'],
+    topics: ['check-ins', 'company'],
     output: checkInToReview,
   },
   getCheckInPhoto: {
@@ -108,7 +108,7 @@ export const checkInRoutes = routes({
     path: '/contact-sheet',
     summary: "One calendar date's check-ins of everyone whom the caller reviews, by name",
     role: 'manager',
-    topics: ['check-ins'],
+    topics: ['check-ins', 'company'],
     query: z.object({ date: input.date.optional(), ...input.paging }),
     output: output.page(checkInToReview),
   },

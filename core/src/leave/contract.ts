@@ -95,7 +95,7 @@ export const leaveRoutes = routes({
     path: '/leave-calendar',
     summary: 'Who is away in a month. Types and pending requests show to the member and their reviewers only',
     role: 'employee',
-    topics: ['leave'],
+    topics: ['leave', 'company'],
     query: z.object({ month: input.month }),
     output: z.object({ items: z.array(calendarLeave) }),
   },

@@ -19,4 +19,5 @@ export const removeSource =
       .where('sourceId', '=', id)
       .execute();
     write.hint('sources', id, 'everyone');
+    write.hint('tasks', null, 'everyone');
   };
