@@ -60,6 +60,36 @@ test('two tabs share one outbox and one sign-in', async ({ server, open }) => {
   await expect(button(second, 'Sign in')).toBeVisible();
 });
 
+test('a reload requires confirmation while a form has unsaved input', async ({ server, open }) => {
+  const { employee } = await createTeam(server);
+  const page = await open(employee);
+  await button(page, 'Add task').click();
+  await field(page, 'Title').fill('Sweep');
+
+  const unloadDialog = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await unloadDialog).dismiss();
+
+  await expect(field(page, 'Title')).toHaveValue('Sweep');
+});
+
+test('a double tap on a submit button queues one write', async ({ server, open }) => {
+  const { employee } = await createTeam(server);
+  const page = await open(employee);
+  await button(page, 'Add task').click();
+  await field(page, 'Title').fill('Sweep');
+  await page.context().setOffline(true);
+
+  // Both clicks are dispatched before React re-renders, as on a slow phone.
+  await button(page, 'Add').evaluate((addButton: HTMLElement) => {
+    addButton.click();
+    addButton.click();
+  });
+
+  await expect(button(page, 'Outbox, 1 not sent')).toBeVisible();
+  await expect(checkbox(page, 'Sweep')).toHaveCount(1);
+});
+
 test('the app has a manifest, and opens a screen that it never showed before with no network', async ({
   server,
   open,

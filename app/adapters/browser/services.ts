@@ -7,6 +7,12 @@ import { holdFocus, onKeyDown } from './keyboard';
 import { browserLocation } from './location';
 import { browserStorage } from './storage';
 
+function addUnloadGuard(): () => void {
+  const preventUnload = (event: BeforeUnloadEvent): void => event.preventDefault();
+  window.addEventListener('beforeunload', preventUnload);
+  return () => window.removeEventListener('beforeunload', preventUnload);
+}
+
 export function browserServices(serverUrl: string): Services {
   const server = { get: () => serverUrl };
   document.addEventListener('keydown', onKeyDown, { capture: true });
@@ -17,6 +23,6 @@ export function browserServices(serverUrl: string): Services {
     location: browserLocation,
     storage: browserStorage,
     files: browserFiles,
-    device: { ...anyDevice, kind: 'browser', holdFocus },
+    device: { ...anyDevice, kind: 'browser', addUnloadGuard, holdFocus },
   };
 }

@@ -9,6 +9,8 @@ export interface Device {
   /** Absent in a browser, where the app lists the steps instead. */
   openSettings?: () => Promise<void>;
   buzz?: () => void;
+  /** Browser only: requires confirmation before the page unloads. Returns a function that removes the guard. */
+  addUnloadGuard?: () => () => void;
   /**
    * In a browser: takes the keyboard's focus into a screen that came into view, to where it last was there.
    * Gives the function to call when the screen leaves.

@@ -1,4 +1,5 @@
 import { CLOSED_SIGNED_OUT, hint, LIVE_PATH, type Topic } from '@tam/core/contract/live';
+import { getBackoffDelayMs } from './backoff';
 
 interface LiveParts {
   url: string;
@@ -13,9 +14,6 @@ export interface Live {
   reconnect(): void;
   close(): void;
 }
-
-const FIRST_RETRY_MS = 1000;
-const LONGEST_RETRY_MS = 30_000;
 
 /** Listens for hints, and connects again whenever the socket closes. */
 export function openLive({ url, token, onHint, onGap }: LiveParts): Live {
@@ -43,8 +41,7 @@ export function openLive({ url, token, onHint, onGap }: LiveParts): Live {
     opened.onclose = ({ code }): void => {
       // A request finds out whether the token has really ended.
       if (code === CLOSED_SIGNED_OUT) onGap();
-      const delay = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures++);
-      retry = setTimeout(reconnect, delay * (0.5 + Math.random()));
+      retry = setTimeout(reconnect, getBackoffDelayMs(failures++) * (0.5 + Math.random()));
     };
   }
 

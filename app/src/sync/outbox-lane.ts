@@ -5,6 +5,7 @@ import { toInstant } from '@tam/core/time/instants';
 import type { Device } from '../ports/device';
 import type { Storage } from '../ports/storage';
 import { isPassing, type Api } from './api';
+import { getBackoffDelayMs } from './backoff';
 import { isPending, type Entries, type Entry } from './outbox-entries';
 
 export interface LaneParts {
@@ -28,8 +29,6 @@ export interface Lane {
 }
 
 const UPLOAD_TIMEOUT_MS = 240_000;
-const FIRST_RETRY_MS = 1000;
-const LONGEST_RETRY_MS = 30_000;
 const MOST_SERVER_ERRORS = 3;
 
 export const routeOf = (entry: Pick<Entry, 'route'>): Route => contract[entry.route as keyof Contract];
@@ -99,8 +98,7 @@ export function createLane(name: 'writes' | 'uploads', parts: LaneParts, events:
       clearTimeout(retry);
       await (storage.tabs?.takeTurn(name, drain) ?? drain()).catch(() => {
         events.onStalled(queued());
-        const delay = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures++);
-        if (!stopped) retry = setTimeout(() => void flush(), delay);
+        if (!stopped) retry = setTimeout(() => void flush(), getBackoffDelayMs(failures++));
       });
     } while (askedAgain && !stopped);
     running = undefined;

@@ -7,6 +7,7 @@ import { Layer } from './layer';
 import { Inline, Stack } from './layout';
 import { Text } from './text';
 import { RADIUS, space, useColors, useWide } from './theme';
+import { useUnloadGuard } from './use-unload-guard';
 
 interface Props {
   title: string;
@@ -24,6 +25,7 @@ export function Dialog({ title, onClose, dirty, footer, children }: Props): Reac
   const { top, bottom } = useSafeAreaInsets();
   const wide = useWide();
   const [asking, setAsking] = useState(false);
+  useUnloadGuard(dirty);
   const close = (): void => (dirty ? setAsking(true) : onClose());
   const panel = {
     width: '100%',

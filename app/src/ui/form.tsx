@@ -5,6 +5,7 @@ import { Dialog, DiscardDialog } from './dialog';
 import { Notice } from './notice';
 import { Screen, type ScreenProps } from './screen';
 import { Text } from './text';
+import { useUnloadGuard } from './use-unload-guard';
 import type { FormState } from './use-form';
 
 interface Props {
@@ -35,6 +36,7 @@ export function FormScreen({
 }: Props & Omit<ScreenProps, 'footer'>): ReactNode {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
+  useUnloadGuard(form.dirty && !form.isSubmitted());
   usePreventRemove(form.dirty, ({ data }) =>
     form.isSubmitted() ? navigation.dispatch(data.action) : setLeaving(data.action),
   );

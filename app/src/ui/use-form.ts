@@ -11,6 +11,7 @@ import {
   type PathValue,
 } from 'react-hook-form';
 import type { z } from 'zod';
+import { useSingleFlight } from './use-single-flight';
 import { messageOf } from './use-write';
 
 /** What a FormScreen or a FormDialog needs to know of a form. */
@@ -53,6 +54,7 @@ export function useForm<Values extends FieldValues, Checked extends FieldValues>
   const values = form.watch();
   const shownFields = useRef(new Set<string>());
   const submitted = useRef(false);
+  const runSingleFlight = useSingleFlight();
 
   const submit = form.handleSubmit(
     async (checked) => {
@@ -86,10 +88,10 @@ export function useForm<Values extends FieldValues, Checked extends FieldValues>
     set,
     field(name) {
       shownFields.current.add(name);
-      const error = (get(errors, name) as FieldError | undefined)?.message;
-      return { value: get(values, name) as never, onChange: (value) => set(name, value), error };
+      const error = get<typeof errors, FieldError | undefined>(errors, name)?.message;
+      return { value: get(values, name), onChange: (value) => set(name, value), error };
     },
-    submit: () => void (isSubmitting || submit()),
+    submit: () => runSingleFlight(submit),
     busy: isSubmitting,
     dirty: isDirty,
     isSubmitted: () => submitted.current,

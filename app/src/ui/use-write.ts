@@ -3,6 +3,7 @@ import type { OutputOf, RequestOf, Route } from '@tam/core/contract/route';
 import { useEffect, useRef, useState } from 'react';
 import { useAccount, useServices } from '../sync/context';
 import { toast } from './toast';
+import { useSingleFlight } from './use-single-flight';
 
 /** "Saved on this phone", or what is true of a browser. */
 export const useSavedHere = (): string =>
@@ -47,11 +48,12 @@ export function useAction<Args extends unknown[]>(
   act: (...args: Args) => Promise<unknown>,
 ): { busy: boolean; onPress: (...args: Args) => void } {
   const [busy, setBusy] = useState(false);
-  function onPress(...args: Args): void {
+  const runSingleFlight = useSingleFlight();
+  function runAction(args: Args): Promise<unknown> {
     setBusy(true);
-    void act(...args)
+    return act(...args)
       .catch((error: unknown) => toast(messageOf(error), { durationMs: 8000 }))
       .finally(() => setBusy(false));
   }
-  return { busy, onPress };
+  return { busy, onPress: (...args) => runSingleFlight(() => runAction(args), args[0]) };
 }

@@ -7,6 +7,7 @@ import type { Position } from '../../ports/location';
 import { useAccount, useServices } from '../../sync/context';
 import { useDraft } from '../../sync/use-draft';
 import { toast } from '../../ui/toast';
+import { useSingleFlight } from '../../ui/use-single-flight';
 import { messageOf } from '../../ui/use-write';
 import { TITLES } from './words';
 
@@ -39,6 +40,7 @@ export function useShutter(type: CheckInType): Shutter {
   const [made, setMade] = useState<Shutter['made']>();
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<string>();
+  const runSingleFlight = useSingleFlight();
 
   async function send(photo: string, position: Position): Promise<void> {
     const id = device.newId();
@@ -56,13 +58,14 @@ export function useShutter(type: CheckInType): Shutter {
     throw outcome.problem;
   }
 
-  const press: Shutter['press'] = (takePhoto, position) => {
-    setBusy(true);
-    takePhoto()
-      .then((photo) => send(photo, position))
-      .catch((error: unknown) => setFailure(messageOf(error)))
-      .finally(() => setBusy(false));
-  };
+  const press: Shutter['press'] = (takePhoto, position) =>
+    runSingleFlight(() => {
+      setBusy(true);
+      return takePhoto()
+        .then((photo) => send(photo, position))
+        .catch((error: unknown) => setFailure(messageOf(error)))
+        .finally(() => setBusy(false));
+    });
 
   return { press, busy, failure, made, note, setNote, isFirstOnDevice: !hasCheckedIn };
 }

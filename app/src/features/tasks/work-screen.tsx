@@ -1,4 +1,3 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
 import { addDays } from '@tam/core/time/dates';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Forward from 'lucide-react-native/icons/forward';
@@ -6,6 +5,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useParams } from '../../navigation/screens';
+import { useSetParams } from '../../navigation/use-set-params';
 import { useDate } from '../../sync/use-now';
 import { Empty } from '../../ui/empty';
 import { Choices } from '../../ui/fields/choice-field';
@@ -46,7 +46,7 @@ const VIEWS = [
 ] as const;
 
 export function WorkScreen(): ReactNode {
-  const navigation = useNavigation();
+  const setParams = useSetParams();
   const params = useParams();
   const today = useDate();
   const [q, setQ] = useState('');
@@ -62,11 +62,7 @@ export function WorkScreen(): ReactNode {
             <SearchBox onSearch={setQ} />
             {!q && <SourceLinks />}
             {!q && (
-              <Choices
-                options={VIEWS}
-                value={view.value}
-                onChange={(value) => navigation.dispatch(CommonActions.setParams({ view: value }))}
-              />
+              <Choices options={VIEWS} value={view.value} onChange={(value) => setParams({ view: value })} />
             )}
           </>
         }
