@@ -8,9 +8,9 @@ runEntry(async () => {
   await assertAppPortFree();
   const server = await createDevServer({ rewinds: true });
   // Invite links carry the server's address, which is where the app is in production.
-  for (const path of ['/', '/app/*']) {
+  for (const path of ['/', '/app', '/app/*']) {
     server.http.get(path, { schema: { hide: true } }, ({ url }, reply) =>
-      reply.redirect(APP_ORIGIN + (path === '/' ? '/app/' : url)),
+      reply.redirect(APP_ORIGIN + (path === '/app/*' ? url : '/app/')),
     );
   }
   console.log('Getting the demo company and the app ready…');

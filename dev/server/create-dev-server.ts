@@ -13,6 +13,13 @@ export interface DevServer extends Server {
   clock: SettableClock;
 }
 
+interface DevOptions {
+  /** If true, setting the clock back deletes the days that were settled after the new time. */
+  rewinds?: boolean;
+  /** The directory of the browser build. If set, the server serves it under `/app/`. */
+  webRoot?: string;
+}
+
 const terminalMailer: Mailer = {
   send: ({ to, subject, text }) => Promise.resolve(console.log(`\nMail to ${to}: ${subject}\n\n${text}\n`)),
 };
@@ -20,7 +27,7 @@ const terminalMailer: Mailer = {
 const clockSetting = z.object({ now: input.instant.nullable() });
 
 /** The real server with a clock that can be set, mail in the terminal, and no push. */
-export async function createDevServer({ rewinds = false } = {}): Promise<DevServer> {
+export async function createDevServer({ rewinds = false, webRoot }: DevOptions): Promise<DevServer> {
   const settings = readSettings({
     LOG_LEVEL: 'warn',
     ...process.env,
@@ -35,6 +42,7 @@ export async function createDevServer({ rewinds = false } = {}): Promise<DevServ
     mail,
     photos: diskPhotos(settings.DATA_DIR),
     push: null,
+    webRoot,
   });
 
   // The bundler serves the dev app from a port of its own.
