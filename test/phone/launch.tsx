@@ -18,14 +18,9 @@ globalThis.WebSocket = class extends NodeWebSocket {
 
 const complaints = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
 
-// An app that is closed takes its timers with it, where here they would outlive the tests.
-const timers = [];
+// An app that is closed takes its timers with it, where here they would keep Jest from ending.
 const startTimer = setTimeout;
-globalThis.setTimeout = (...timer) => {
-  timers.push(startTimer(...timer));
-  return timers.at(-1);
-};
-afterAll(() => timers.forEach(clearTimeout));
+globalThis.setTimeout = (...timer) => startTimer(...timer).unref();
 
 beforeEach(() => {
   // Answers and hints arrive when the server sends them, so they cannot be wrapped in `act`.

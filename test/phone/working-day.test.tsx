@@ -5,7 +5,7 @@ import { shareAsync } from 'expo-sharing';
 import { BackHandler, Linking, Modal, Platform } from 'react-native';
 import { createOffice, newPhoto, PASSWORD } from '../api/company';
 import { fill, launch, launchAs, server, tap } from './launch';
-import { nativeFaults } from './native-faults';
+import { findNativeViolations } from './native-views';
 import { camera } from './native/camera';
 import { emit, moveApp, system } from './native/system';
 
@@ -32,7 +32,7 @@ test('a member signs in, adds and ticks a task, and still has Today after a rest
   await tap('Call supplier', 'checkbox');
   await tap('Add task');
   await fill('Title', 'Order flour');
-  expect(nativeFaults()).toEqual([]);
+  expect(findNativeViolations()).toEqual([]);
   await tap('Add');
   moveApp('background');
   await waitFor(async () =>
@@ -65,7 +65,7 @@ test('Acceptance 7: clocking in asks for both permissions, sends a live photo an
   expect(system.prompts.sort()).toEqual(['camera', 'location', 'notifications']);
   expect(await checkIns()).toMatchObject([{ type: 'in', status: 'accepted', client: 'phone' }]);
   expect(camera.running).toBe(false);
-  expect(nativeFaults()).toEqual([]);
+  expect(findNativeViolations()).toEqual([]);
 });
 
 test.each([

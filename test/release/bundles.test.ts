@@ -22,7 +22,15 @@ async function scratchFolder() {
 const expo = (cwd: string, ...args: string[]) =>
   promisify(execFile)(process.execPath, [resolve('node_modules/expo/bin/cli'), ...args], {
     cwd,
-    env: { ...process.env, NODE_ENV: 'production', CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      ...process.env,
+      NODE_ENV: 'production',
+      CI: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      // Metro caches the map component's absolute path under TMPDIR, so each clone needs its own.
+      TMPDIR: resolve('.cache'),
+    },
   });
 
 async function scriptsIn(folder: string) {
