@@ -46,7 +46,7 @@ test('from Today, the first approval takes three taps and the next takes one', a
     await expect(seen(page, 'Nothing waits for you')).toBeVisible();
   });
   expect(taps).toBe(4);
-  expect(await employee.get('/leave-balance?year=2027')).toMatchObject({ taken: 2 });
+  await expect.poll(() => employee.get('/leave-balance?year=2027')).toMatchObject({ taken: 2 });
 });
 
 test('a decided card keeps its place, so a double tap decides nothing else', async ({ server, open }) => {

@@ -26,7 +26,7 @@ test('one port serves the API and the compressed app, with security headers and 
   expect(page.status).toBe(200);
   expect(page.headers.get('content-security-policy')).toContain("default-src 'self'");
   expect(page.headers.get('x-content-type-options')).toBe('nosniff');
-  const script = await fetch(url + /<script src="(.+?)"/.exec(await page.text())[1]);
+  const script = await fetch(url + /<script [^>]*src="(.+?)"/.exec(await page.text())[1]);
   expect(script.headers.get('content-encoding')).toBe('gzip');
   expect(script.headers.get('cache-control')).toContain('immutable');
 });

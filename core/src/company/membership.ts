@@ -9,7 +9,7 @@ export const canManage = (member: Colleague): boolean => member.active && hasRol
 
 export const isActiveAdmin = (member: Colleague): boolean => member.active && member.role === 'admin';
 
-export const isLastAdmin = (everyone: Colleague[], member: Colleague): boolean =>
+const isLastAdmin = (everyone: Colleague[], member: Colleague): boolean =>
   isActiveAdmin(member) && !everyone.some((other) => other.id !== member.id && isActiveAdmin(other));
 
 /** The active managers and admins, but for the member and anyone below them. */

@@ -45,7 +45,7 @@ export interface SourceTables {
     attendeeIds: string[];
     deletedAt: Instant | null;
   };
-  repeats: Omit<Repeat, 'title' | 'nextDate'> & {
+  repeats: Omit<Repeat, 'title' | 'nextDate' | 'isRun' | 'latestId'> & {
     seq: Generated<number>;
     companyId: string;
     task: ColumnType<Pick<Task, 'title' | 'description' | 'priority'> | null, string | null, string | null>;
