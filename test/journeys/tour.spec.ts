@@ -1,5 +1,5 @@
 import { expect, seen, test } from './fixtures';
-import { demoTour, SCREENS, seriousViolations, settled, visit } from './tour';
+import { demoTour, doubleText, findOverflows, SCREENS, seriousViolations, settled, visit } from './tour';
 
 const LOOKS = {
   'a small phone in the light': { viewport: { width: 360, height: 640 }, colorScheme: 'light' },
@@ -7,7 +7,7 @@ const LOOKS = {
 } as const;
 
 for (const [name, look] of Object.entries(LOOKS)) {
-  test(`every screen opens by its address on ${name}, with no serious fault of access`, async ({
+  test(`every screen opens by its address on ${name}, passes axe-core and fits 200% text`, async ({
     server,
     open,
   }) => {
@@ -21,6 +21,10 @@ for (const [name, look] of Object.entries(LOOKS)) {
         await expect.soft(page).toHaveURL(`/app${addressOf(path)}`);
         expect.soft(await seen(page, /Not allowed|can't be shown|could not open/).count(), path).toBe(0);
         expect.soft(await seriousViolations(page), path).toEqual([]);
+
+        const restoreText = await doubleText(page);
+        expect.soft(await findOverflows(page), `${path} at 200% text`).toEqual([]);
+        await restoreText();
       }
       await page.close();
     }

@@ -53,12 +53,42 @@ export async function visit(page: Page, address: string) {
   await settled(page);
 }
 
-/** Doubles all text, as a phone's largest text setting does. */
-export const doubleText = (page: Page) =>
+/** Doubles every font size, as a phone's largest text setting does. Returns a function that restores them. */
+export async function doubleText(page: Page) {
+  const restoreHandle = await page.evaluateHandle(() => {
+    const elements = [...document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea')];
+    const inlineSizes = elements.map((element) => element.style.fontSize);
+    const computedSizes = elements.map((element) => parseFloat(getComputedStyle(element).fontSize));
+    elements.forEach((element, index) => (element.style.fontSize = `${computedSizes[index] * 2}px`));
+    return () => elements.forEach((element, index) => (element.style.fontSize = inlineSizes[index]));
+  });
+  return () => restoreHandle.evaluate((restoreSizes) => restoreSizes());
+}
+
+/**
+ * Describes each visible text or control that crosses a side of the viewport, and each control that is smaller than
+ * its content. The content of a horizontal ScrollView may cross the viewport.
+ */
+export const findOverflows = (page: Page) =>
   page.evaluate(() => {
-    const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea')];
-    const sizes = texts.map((text) => parseFloat(getComputedStyle(text).fontSize));
-    texts.forEach((text, index) => (text.style.fontSize = `${sizes[index] * 2}px`));
+    const CONTROLS = 'button, [role=tab], [role=checkbox], [role=radio], [role=switch]';
+    const TOLERANCE_PX = 1;
+
+    const isInHorizontalScroller = ({ parentElement: parent }: Element) =>
+      parent !== null && (getComputedStyle(parent).overflowX === 'auto' || isInHorizontalScroller(parent));
+
+    function crossesViewport(element: Element) {
+      const { left, right } = element.getBoundingClientRect();
+      return (left < -TOLERANCE_PX || right > innerWidth + TOLERANCE_PX) && !isInHorizontalScroller(element);
+    }
+
+    const clipsContent = ({ scrollWidth, clientWidth, scrollHeight, clientHeight }: Element) =>
+      scrollWidth > clientWidth + TOLERANCE_PX || scrollHeight > clientHeight + TOLERANCE_PX;
+
+    return [...document.querySelectorAll(`${CONTROLS}, [dir=auto], input, textarea`)]
+      .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'))
+      .filter((element) => crossesViewport(element) || (element.matches(CONTROLS) && clipsContent(element)))
+      .map((element) => element.ariaLabel ?? element.textContent);
   });
 
 export async function seriousViolations(page: Page) {
