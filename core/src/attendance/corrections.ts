@@ -12,7 +12,11 @@ type DayPeriods = Pick<Correction, 'date' | 'periods'>;
 export const MOST_PERIODS = 10;
 
 /** What confirming a day answers. An undecided check-in needs a decision of its own. */
-export const CONFIRMABLE_CAUSES: readonly ReviewCause[] = ['missing_clock_out', 'stray_clock_out'];
+export const CONFIRMABLE_CAUSES: readonly ReviewCause[] = [
+  'missing_clock_out',
+  'stray_clock_out',
+  'rejected_break',
+];
 
 export const confirmable = (causes: ReviewCause[]): ReviewCause[] =>
   causes.filter((cause) => CONFIRMABLE_CAUSES.includes(cause));

@@ -7,7 +7,7 @@ import { disciplineRecord } from '../rewards/entities';
 const dayStatus = z.enum(['present', 'late', 'absent', 'leave', 'holiday', 'weekend']);
 export type DayStatus = z.infer<typeof dayStatus>;
 
-const reviewCause = z.enum(['undecided_check_in', 'missing_clock_out', 'stray_clock_out']);
+const reviewCause = z.enum(['undecided_check_in', 'missing_clock_out', 'stray_clock_out', 'rejected_break']);
 export type ReviewCause = z.infer<typeof reviewCause>;
 export const REVIEW_CAUSES = reviewCause.options;
 

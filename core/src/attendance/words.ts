@@ -17,6 +17,7 @@ const REVIEW_CAUSE_WORDS: Record<ReviewCause, string> = {
   undecided_check_in: 'A check-in is waiting for a decision',
   missing_clock_out: 'No clock-out',
   stray_clock_out: 'A clock-out has no clock-in',
+  rejected_break: 'A break counts as work, since a check-in was rejected',
 };
 
 /** "09:00–12:00, 12:30–17:00". */

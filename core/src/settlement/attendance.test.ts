@@ -127,6 +127,34 @@ describe('minutes', () => {
   ]);
 });
 
+describe('a rejected check-in at a break', () =>
+  cases([
+    [
+      'a rejected clock-out makes the break paid, so the day needs review',
+      {},
+      'in 09:00, rejected out 11:00, in 15:00, out 17:00',
+      { paidMin: 480, reviewCauses: ['rejected_break'] },
+    ],
+    [
+      'a rejected clock-in makes the break paid, so the day needs review',
+      {},
+      'in 09:00, out 11:00, rejected in 15:00, out 17:00',
+      { paidMin: 480, reviewCauses: ['rejected_break'] },
+    ],
+    [
+      'an accepted retry keeps the break unpaid, with no review',
+      {},
+      'in 09:00, out 11:00, rejected in 14:58, in 15:00, out 17:00',
+      { paidMin: 240, needsReview: false },
+    ],
+    [
+      'a rejected clock-out with no later clock-in is not a break',
+      {},
+      'in 09:00, rejected out 16:00, out 17:00',
+      { paidMin: 480, needsReview: false },
+    ],
+  ]));
+
 describe('a review', () => {
   const correction = (from: string, to: string, madeAt: string) => ({
     correction: { periods: [{ in: moment(from), out: moment(to) }], createdAt: moment(madeAt) },

@@ -6,7 +6,7 @@ import { calendarDateAt, couldActAt, couldStartOn } from '../schedule/employment
 import type { ScheduledDay } from '../schedule/scheduled-day';
 import { minutesBetween, type Instant } from '../time/instants';
 import type { DayFacts } from './facts';
-import { minutesOf, pairUp } from './periods';
+import { minutesOf, pairUp, spansRejectedBreak } from './periods';
 
 export type Attendance = Omit<AttendanceDay, 'memberId' | 'overtimeMin'> &
   Record<`${LeaveType}LeaveDays`, number>;
@@ -78,6 +78,7 @@ export function attendanceOf(facts: DayFacts): Attendance {
     undecided_check_in: undecided.length > 0,
     missing_clock_out: leftOpen && !undecided.some(({ type, at }) => type === 'out' && at >= openSince),
     stray_clock_out: checkIns.some(({ stray, status }) => stray && status !== 'rejected'),
+    rejected_break: spansRejectedBreak(periods, checkIns),
   };
   const reviewCauses = REVIEW_CAUSES.filter((cause) => holds[cause] && !confirmed.includes(cause));
   const daysOf = (type: LeaveType): number =>

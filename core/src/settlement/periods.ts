@@ -21,6 +21,19 @@ export function pairUp(clockings: Pick<Clocking, 'type' | 'at'>[]): {
   return { pairs, openSince };
 }
 
+/**
+ * Whether one of `periods` spans a break (a clock-out followed by a clock-in) that has a rejected check-in.
+ * Without that check-in `pairUp` merges the periods on both sides, which raises `paidMin` by the break.
+ */
+export function spansRejectedBreak(periods: readonly Period[], checkIns: readonly Clocking[]): boolean {
+  return checkIns.some((start, index) => {
+    const end = checkIns[index + 1];
+    if (start.type !== 'out' || end?.type !== 'in') return false;
+    const isRejected = start.status === 'rejected' || end.status === 'rejected';
+    return isRejected && periods.some((period) => period.in < start.at && end.at < period.out);
+  });
+}
+
 export interface Minutes {
   /** From the first in to the last out. */
   workedMin: number;
