@@ -14,6 +14,16 @@ const BEFORE_DEADLINE_MIN = 30;
 const TASKS_DUE_AT = '09:00';
 const CLOCK_OUT = { afterEndMin: 15, forMin: 4 * 60 };
 
+/** Minutes after its creation at which an undelivered push expires. Other kinds have no expiry of their own. */
+export const PUSH_TTL_MIN: Partial<Record<NotificationKind, number>> = {
+  'plan-reminder': BEFORE_DEADLINE_MIN,
+  'report-reminder': BEFORE_DEADLINE_MIN,
+  'shift-started': 60,
+  'clock-out-reminder': CLOCK_OUT.forMin,
+  'task-due': 8 * 60,
+  encouragement: 60,
+};
+
 /** A reminder goes out at `at`. From `until` on its moment is over, and it is dropped. */
 export interface Moment {
   at: Instant;

@@ -80,6 +80,26 @@ test.each([429, 500, 503, 'hang', 'MessageRateExceeded'])(
   },
 );
 
+test('the push of a plan reminder expires at the plan deadline', async () => {
+  await phoneOwner();
+  await server.goTo('2027-02-01 09:00');
+  await server.jobs.drain();
+  expect(expo.delivered).toMatchObject([{ expiration: Date.parse('2027-02-01T09:30:00+01:00') / 1000 }]);
+});
+
+test('a retry after the plan deadline drops the reminder and still sends the assignment', async () => {
+  const { assign } = await phoneOwner();
+  expo.faults.push(500, 500);
+  await server.goTo('2027-02-01 09:00');
+  await assign();
+  await server.jobs.drain();
+  expect(expo.delivered).toEqual([]);
+
+  server.setClock('2027-02-01 09:30');
+  await runWaitingJobs();
+  expect(expo.delivered).toMatchObject([{ data: { kind: 'task-assigned' } }]);
+});
+
 test('messages go in chunks of 100, and only the chunk that failed is sent again', async () => {
   const { assign } = await phoneOwner();
   await sql`insert into push_tokens select token || copy, "memberId", "sessionId" from push_tokens, generate_series(1, 129) as copy`.execute(

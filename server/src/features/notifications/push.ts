@@ -1,6 +1,8 @@
 import type { InputOf } from '@tam/core/contract/route';
 import type { Notification, notificationRoutes } from '@tam/core/notifications/contract';
 import { PUSH_CHANNEL } from '@tam/core/notifications/push';
+import { PUSH_TTL_MIN } from '@tam/core/notifications/reminders';
+import { addMinutes, type Instant } from '@tam/core/time/instants';
 import type { ExpoPushMessage, ExpoPushReceipt } from 'expo-server-sdk';
 import type { Job, Runtime, Write } from '../../platform/context';
 import { anyOf } from '../../platform/database/sql';
@@ -15,12 +17,23 @@ const MOST_CHARACTERS = 200;
 
 const clipped = (text: string): string => [...text].slice(0, MOST_CHARACTERS).join('');
 
+const toUnixSeconds = (instant: Instant): number => Math.floor(Date.parse(instant) / 1000);
+
 type Message = ExpoPushMessage & { to: string };
 
 function nameOfRef({ kind }: Notification): string {
   if (kind.startsWith('task-') || kind === 'encouragement') return 'taskId';
   return kind.startsWith('leave-') ? 'leaveId' : 'refId';
 }
+
+/** Expo's `expiration`, in Unix seconds. Without it, a push to an offline phone can be delivered weeks later. */
+function getExpiration({ kind, at }: Notification): number | undefined {
+  const ttlMin = PUSH_TTL_MIN[kind];
+  return ttlMin === undefined ? undefined : toUnixSeconds(addMinutes(at, ttlMin));
+}
+
+const isExpired = ({ expiration }: Message, now: Instant): boolean =>
+  expiration !== undefined && expiration <= toUnixSeconds(now);
 
 function messageOf(row: Notification & { token: string; key: string | null }): Message {
   const { kind, link } = row;
@@ -34,6 +47,7 @@ function messageOf(row: Notification & { token: string; key: string | null }): M
     tag: key,
     sound: 'default',
     priority: 'high',
+    expiration: getExpiration(row),
     channelId: PUSH_CHANNEL,
   };
 }
@@ -84,7 +98,10 @@ const checkReceipts: Job<{ tokenByTicket: Record<string, string> }> = {
 const sendChunk: Job<{ messages: Message[] }> = {
   name: 'send-push-chunk',
   maxAttempts: PUSH_JOB.maxAttempts,
-  async run(runtime, { messages }) {
+  async run(runtime, payload) {
+    const messages = payload.messages.filter((message) => !isExpired(message, runtime.clock.now()));
+    if (messages.length === 0) return;
+
     const tickets = (await runtime.push?.send(messages)) ?? [];
     const slowed = messages.filter((_, index) => errorOf(tickets[index]) === 'MessageRateExceeded');
     if (slowed.length === messages.length)
