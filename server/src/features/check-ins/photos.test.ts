@@ -36,7 +36,9 @@ describe('receiving a photo', () => {
     for (const bytes of [
       firstHalf,
       Buffer.concat([firstHalf, jpeg.subarray(-2)]),
+      Buffer.concat([jpeg.subarray(0, -100), jpeg.subarray(-2)]),
       Buffer.from([0xff, 0xd8, 0xff, 0xd9]),
+      Buffer.from([0xff, 0xd8, 0xff, 0xc0, 0x00, 0x02]),
       Buffer.from('<svg width="9" height="9"/>'),
       await noise().png().toBuffer(),
       await vast.jpeg().toBuffer(),

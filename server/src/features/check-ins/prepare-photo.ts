@@ -2,32 +2,35 @@ import { createHash } from 'node:crypto';
 import { MOST_PHOTO_BYTES } from '@tam/core/check-ins/contract';
 import { badInput, Problem } from '@tam/core/contract/problem';
 import sharp from 'sharp';
-import { stripJpeg } from './strip-jpeg';
+import { stripJpeg, type StrippedJpeg } from './strip-jpeg';
 
-const STRICTLY = { limitInputPixels: 25_000_000, failOn: 'warning' } as const;
+const DECODE_OPTIONS = { limitInputPixels: 25_000_000, failOn: 'warning' } as const;
 const TOO_LARGE = 'The photo is larger than 4 MiB. Take a smaller one.';
 
 // No photo is opened twice, so libvips's cache would only hold on to memory.
 sharp.cache(false);
 
-const unreadable = (): Problem =>
+const createInvalidPhotoError = (): Problem =>
   badInput('photo', 'The photo must be a whole JPEG of at most 25 megapixels. Take it again.');
 
-/** Throws unless the whole picture decodes. Only one that lies on its side is encoded again. */
-async function upright(sent: Buffer, bare: Buffer): Promise<Buffer> {
-  const { orientation = 1 } = sent.length === bare.length ? {} : await sharp(sent, STRICTLY).metadata();
-  if (orientation !== 1) return sharp(sent, STRICTLY).autoOrient().jpeg({ quality: 85 }).toBuffer();
-  // Asking for a few pixels still reads every byte, and lets the decoder work at an eighth of the size.
-  await sharp(bare, STRICTLY).resize(16, 16, { fit: 'fill', kernel: 'linear' }).raw().toBuffer();
-  return bare;
+/** Rejects unless the whole image decodes. Re-encodes it only if its EXIF orientation requires a rotation. */
+async function validateAndOrient(original: Buffer, { bytes, heightPx }: StrippedJpeg): Promise<Buffer> {
+  const hasMetadata = original.length !== bytes.length;
+  const { orientation = 1 } = hasMetadata ? await sharp(original, DECODE_OPTIONS).metadata() : {};
+  if (orientation !== 1) return sharp(original, DECODE_OPTIONS).autoOrient().jpeg({ quality: 85 }).toBuffer();
+  // Reading the last row decodes all rows before it. A downscaled decode misses errors in the last 64 rows.
+  const lastRowPixel = { left: 0, top: heightPx - 1, width: 1, height: 1 };
+  await sharp(bytes, DECODE_OPTIONS).extract(lastRowPixel).raw().toBuffer();
+  return bytes;
 }
 
 /** The JPEG to store, upright and without metadata, and a hash that changing only metadata cannot change. */
 export async function preparePhoto(base64: string): Promise<{ jpeg: Buffer; hash: string }> {
-  const sent = Buffer.from(base64, 'base64');
-  if (sent.length > MOST_PHOTO_BYTES) throw new Problem(413, 'too_large', TOO_LARGE, { photo: TOO_LARGE });
-  const bare = stripJpeg(sent);
-  const jpeg = bare && (await upright(sent, bare).catch(() => null));
-  if (!jpeg) throw unreadable();
-  return { jpeg, hash: createHash('sha256').update(bare).digest('base64url') };
+  const original = Buffer.from(base64, 'base64');
+  if (original.length > MOST_PHOTO_BYTES)
+    throw new Problem(413, 'too_large', TOO_LARGE, { photo: TOO_LARGE });
+  const stripped = stripJpeg(original);
+  const jpeg = stripped && (await validateAndOrient(original, stripped).catch(() => null));
+  if (!jpeg) throw createInvalidPhotoError();
+  return { jpeg, hash: createHash('sha256').update(stripped.bytes).digest('base64url') };
 }

@@ -4,6 +4,9 @@ const MARKER = 0xff;
 const START_OF_IMAGE = Buffer.from([MARKER, 0xd8]);
 const END_OF_IMAGE = 0xd9;
 const START_OF_SCAN = 0xda;
+/** The start-of-frame markers of baseline, extended and progressive JPEG. */
+const START_OF_FRAME = [0xc0, 0xc1, 0xc2];
+const FRAME_HEIGHT_OFFSET = 5;
 const COMMENT = 0xfe;
 const MOST_SEGMENTS = 1000;
 
@@ -24,19 +27,29 @@ function endOfScan(jpeg: Buffer, from: number): number {
   return jpeg.length;
 }
 
-/** The same picture without metadata or trailing bytes. Null unless it is laid out as a JPEG, to its end. */
-export function stripJpeg(jpeg: Buffer): Buffer | null {
+export interface StrippedJpeg {
+  bytes: Buffer;
+  heightPx: number;
+}
+
+/** Removes metadata segments and trailing bytes. Returns null if the segment structure of `jpeg` is invalid. */
+export function stripJpeg(jpeg: Buffer): StrippedJpeg | null {
   if (!jpeg.subarray(0, 2).equals(START_OF_IMAGE)) return null;
   const kept: Buffer[] = [START_OF_IMAGE];
+  let heightPx = 0;
   let at = 2;
   for (let segments = 0; segments < MOST_SEGMENTS && jpeg[at] === MARKER; segments++) {
     while (jpeg[at + 1] === MARKER) at++;
     const kind = jpeg[at + 1];
-    if (kind === END_OF_IMAGE) return Buffer.concat([...kept, jpeg.subarray(at, at + 2)]);
+    if (kind === END_OF_IMAGE)
+      return { bytes: Buffer.concat([...kept, jpeg.subarray(at, at + 2)]), heightPx };
     if (kind === undefined || at + 4 > jpeg.length) return null;
 
     const length = jpeg.readUInt16BE(at + 2);
     const end = kind === START_OF_SCAN ? endOfScan(jpeg, at + 2 + length) : at + 2 + length;
+    if (START_OF_FRAME.includes(kind) && at + FRAME_HEIGHT_OFFSET + 2 <= jpeg.length) {
+      heightPx = jpeg.readUInt16BE(at + FRAME_HEIGHT_OFFSET);
+    }
     if (!isMetadata(kind, length)) kept.push(jpeg.subarray(at, end));
     at = end;
   }
