@@ -12,7 +12,7 @@ import { serveWebApp } from './platform/http/web-app';
 import { createJobQueue, tidyJobs, type JobQueue } from './platform/jobs';
 import { openChannel } from './platform/live/channel';
 import { createSockets } from './platform/live/sockets';
-import { authenticate, sessionFinder } from './platform/sessions';
+import { authenticate } from './platform/sessions';
 
 export interface Server {
   /** Not yet listening. Closing it stops everything else. */
@@ -47,7 +47,6 @@ export async function createServer(parts: Parts): Promise<Server> {
     ...parts,
     ...database,
     log: http.log,
-    findSession: sessionFinder(database.db),
     publish(signals) {
       signals.forEach(sockets.deliver);
       channel.send(signals);

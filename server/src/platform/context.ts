@@ -37,8 +37,6 @@ export interface Signal {
 export interface Runtime extends Parts, Database {
   log: FastifyBaseLogger;
   publish(signals: Signal[]): void;
-  /** The active member who holds a session, read afresh. */
-  findSession(id: string): Promise<(Actor & { authUid: string; lastUsedAt: Instant }) | undefined>;
 }
 
 export interface Job<Payload = never> {

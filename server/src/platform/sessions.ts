@@ -4,8 +4,7 @@ import { DAY_MIN, minutesBetween } from '@tam/core/time/instants';
 import { jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import type { Actor, Runtime, Scope, Tx } from './context';
-import { batched } from './database/batch';
-import type { Db } from './database/connect';
+import { createBatchLoader } from './database/batch';
 import { anyOf } from './database/sql';
 import { statement } from './database/statement';
 
@@ -44,7 +43,7 @@ async function claimsOf(token: string, secret: string): Promise<Claims> {
   return payload;
 }
 
-const selectActors = statement(({ sessionIds }: { sessionIds: string[] }, db) =>
+const selectActors = statement(({ sessionIds }: { sessionIds: readonly string[] }, db) =>
   db
     .selectFrom('sessions')
     .innerJoin('members', 'members.id', 'sessions.memberId')
@@ -55,19 +54,20 @@ const selectActors = statement(({ sessionIds }: { sessionIds: string[] }, db) =>
     .where('active', '=', true),
 );
 
-/** Requests that arrive together are looked up together. */
-export function sessionFinder(db: Db): Runtime['findSession'] {
-  const load = batched((sessionIds: string[]) => db.executeQuery(selectActors({ sessionIds })));
-  return async (id) => (await load(id)).rows.find(({ sessionId }) => sessionId === id);
-}
+/** `setImmediate` batches the requests of all sockets that are read in one event loop iteration. */
+const findActor = createBatchLoader(
+  async (db, sessionIds: readonly string[]) => {
+    const { rows } = await db.executeQuery(selectActors({ sessionIds }));
+    const actorsBySessionId = new Map(rows.map((actor) => [actor.sessionId, actor]));
+    return sessionIds.map((sessionId) => actorsBySessionId.get(sessionId));
+  },
+  { batchScheduleFn: (dispatchBatch) => setImmediate(dispatchBatch) },
+);
 
 /** The active member whom a token stands for, as they are now. */
-export async function authenticate(
-  { db, settings, clock, findSession }: Runtime,
-  token: string,
-): Promise<Actor> {
+export async function authenticate({ db, settings, clock }: Runtime, token: string): Promise<Actor> {
   const { sub, sid } = await claimsOf(token, settings.SESSION_SECRET);
-  const actor = await findSession(sid);
+  const actor = await findActor(db, sid);
   if (!actor || actor.authUid !== sub) throw notSignedIn();
 
   const now = clock.now();

@@ -42,3 +42,13 @@ test('of more than 500 tasks, Today keeps the 500 that come first', async () => 
   await admin.post('/tasks', { title: 'Urgent', priority: 'urgent' });
   expect(titlesOf((await admin.get('/today')).tasks)).toEqual(['Urgent', ...titlesOf(drafts.slice(0, 499))]);
 });
+
+test('concurrent requests from several companies each return the tasks of their own member', async () => {
+  const teams = [await createTeam(server), await createTeam(server)];
+  const members = teams.flatMap(({ admin, manager, employee }) => [admin, manager, employee]);
+  for (const member of members) await member.post('/tasks', { title: member.id });
+
+  const responses = await Promise.all(members.map((member) => member.get('/today')));
+
+  expect(responses.map(({ tasks }) => titlesOf(tasks))).toEqual(members.map(({ id }) => [id]));
+});

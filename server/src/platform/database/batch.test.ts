@@ -1,23 +1,28 @@
-import { expect, test } from 'vitest';
-import { batched } from './batch';
+import { expect, test, vi } from 'vitest';
+import { createBatchLoader } from './batch';
 
-test('look-ups made together share a load, and a later one never joins a load that has begun', async () => {
-  let later;
-  const load = batched(async (keys: string[]) => {
-    later ??= load('c');
-    return keys;
-  });
+const firstDb = { name: 'first' };
+const secondDb = { name: 'second' };
 
-  expect(await Promise.all([load('a'), load('b')])).toEqual([
-    ['a', 'b'],
-    ['a', 'b'],
-  ]);
-  expect(await later).toEqual(['c']);
+function createLoaderWithSpy() {
+  const loadBatch = vi.fn(async (db, keys) => keys.map((key) => `${db.name}:${key}`));
+  return { loadBatch, loadKey: createBatchLoader(loadBatch, {}) };
+}
+
+test('concurrent calls share one batch', async () => {
+  const { loadBatch, loadKey } = createLoaderWithSpy();
+  await Promise.all([loadKey(firstDb, 'a'), loadKey(firstDb, 'b')]);
+  expect(loadBatch.mock.calls).toEqual([[firstDb, ['a', 'b']]]);
 });
 
-test('a failed load fails its own callers only', async () => {
-  const load = batched(async ([key]: string[]) => (key === 'bad' ? Promise.reject(new Error('down')) : key));
+test('each call reads from its own db', async () => {
+  const { loadKey } = createLoaderWithSpy();
+  expect(await Promise.all([loadKey(firstDb, 'a'), loadKey(secondDb, 'a')])).toEqual(['first:a', 'second:a']);
+});
 
-  await expect(load('bad')).rejects.toThrow('down');
-  expect(await load('good')).toBe('good');
+test('a repeated key is loaded again', async () => {
+  const { loadBatch, loadKey } = createLoaderWithSpy();
+  await loadKey(firstDb, 'a');
+  await loadKey(firstDb, 'a');
+  expect(loadBatch).toHaveBeenCalledTimes(2);
 });

@@ -1,22 +1,21 @@
-import { setImmediate as endOfTurn } from 'node:timers/promises';
+import DataLoader from 'dataloader';
+import type { Db } from './connect';
 
 /**
- * Lets the look-ups made in one turn of the event loop share a query, and gives each caller all that it found.
- * Nothing is kept: a caller's query always starts after the call.
+ * Returns a function that loads one key. Concurrent calls on the same `db` share one call of `loadBatch`,
+ * which must return one value per key, in key order. Nothing is cached, so a result is never stale.
  */
-export function batched<Key, Found>(load: (keys: Key[]) => Promise<Found>): (key: Key) => Promise<Found> {
-  let waiting: Key[] = [];
-  let found: Promise<Found> | undefined;
-
-  async function loadWaiting(): Promise<Found> {
-    await endOfTurn();
-    const keys = waiting;
-    [waiting, found] = [[], undefined];
-    return load(keys);
-  }
-
-  return (key) => {
-    waiting.push(key);
-    return (found ??= loadWaiting());
+export function createBatchLoader<Key, Value>(
+  loadBatch: (db: Db, keys: readonly Key[]) => Promise<Value[]>,
+  options: Pick<DataLoader.Options<Key, Value>, 'maxBatchSize' | 'batchScheduleFn'>,
+): (db: Db, key: Key) => Promise<Value> {
+  const loaders = new WeakMap<Db, DataLoader<Key, Value>>();
+  return (db, key) => {
+    let loader = loaders.get(db);
+    if (!loader) {
+      loader = new DataLoader((keys) => loadBatch(db, keys), { ...options, cache: false });
+      loaders.set(db, loader);
+    }
+    return loader.load(key);
   };
 }
