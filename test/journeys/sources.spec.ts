@@ -143,3 +143,17 @@ test('a task repeats on chosen weekdays, takes an edit along, and is stopped', a
     ['2027-02-01', '2027-02-02', '2027-02-04'].map((dueDate) => ({ title: 'Scrub the ovens', dueDate })),
   );
 });
+
+test('a toast that is raised from a sheet shows above it', async ({ server, open }) => {
+  const { employee } = await createTeam(server);
+  const project = await employee.post('/projects', { name: 'Spring menu' });
+  const page = await open(employee, `/projects/${project.id}`);
+  await tap(page, 'Edit project');
+  await field(page, 'Name').fill('Summer menu');
+  await page.context().setOffline(true);
+
+  await tap(page, 'Archive');
+  await expect(page.getByRole('dialog').getByRole('status')).toHaveText(
+    'Not sent yet. Saved on this device.',
+  );
+});

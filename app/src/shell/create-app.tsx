@@ -7,7 +7,7 @@ import type { Services } from '../ports';
 import { ServicesContext, SessionContext } from '../sync/context';
 import { createSession } from '../sync/session';
 import { ColorsContext, palettes } from '../ui/theme';
-import { toast, Toasts } from '../ui/toast';
+import { toast } from '../ui/toast';
 import { SignedOutNavigator } from './navigators';
 import { SignedIn } from './signed-in';
 
@@ -31,7 +31,6 @@ export function createApp(services: Services, overlay?: ReactNode): ComponentTyp
             >
               <StatusBar style="light" />
               {account ? <SignedIn key={account.token} account={account} /> : <SignedOutNavigator />}
-              <Toasts />
               {overlay}
             </SafeAreaProvider>
           </ColorsContext>

@@ -83,10 +83,17 @@ export function Sidebar(): ReactNode {
     (bottom && getFocusedRouteNameFromRoute(bottom)) ??
     'Today';
   const open = (name: string, params?: object): void => root?.navigate(name, params, { pop: true });
-  const frame = { width: WIDTH, borderRightWidth: 1, borderColor: bandPressed, backgroundColor: band };
+  const frame = { borderRightWidth: 1, borderColor: bandPressed, backgroundColor: band };
+  const insets = useSafeAreaInsets();
+  const safeArea = {
+    width: WIDTH + insets.left,
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+  };
 
   return (
-    <View role="navigation" style={[frame, { paddingTop: useSafeAreaInsets().top }]}>
+    <View role="navigation" style={[frame, safeArea]}>
       <Text variant="label" tone="onBandMuted" numberOfLines={3} style={{ margin: 20, flexShrink: 0 }}>
         {useMe().company.name}
       </Text>

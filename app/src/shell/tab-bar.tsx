@@ -25,11 +25,13 @@ export function TabBar({ current, onPick }: Props): ReactNode {
       <View role="tablist" style={{ flexDirection: 'row' }}>
         {useTabs().map(({ name, glyph }) => {
           const selected = name === current;
+          const count = name === 'Team' ? waiting : 0;
           return (
             <Tap
               key={name}
               role="tab"
               label={name}
+              accessibilityHint={count > 0 ? `${count} waiting for you` : undefined}
               aria-selected={selected}
               onPress={() => onPick(name)}
               style={[TAB, { borderColor: selected ? fill : 'transparent' }]}
@@ -38,9 +40,7 @@ export function TabBar({ current, onPick }: Props): ReactNode {
               <Text variant="tag" tone={selected ? 'onBand' : 'onBandMuted'} maxFontSizeMultiplier={1.5}>
                 {name}
               </Text>
-              {name === 'Team' && (
-                <Count count={waiting} style={{ position: 'absolute', top: 2, left: '60%' }} />
-              )}
+              {count > 0 && <Count count={count} style={{ position: 'absolute', top: 2, left: '60%' }} />}
             </Tap>
           );
         })}

@@ -7,6 +7,7 @@ import { Layer } from './layer';
 import { Inline, Stack } from './layout';
 import { Text } from './text';
 import { RADIUS, space, useColors, useWide } from './theme';
+import { DialogToastHost } from './toast-host';
 import { useUnloadGuard } from './use-unload-guard';
 
 interface Props {
@@ -50,7 +51,14 @@ export function Dialog({ title, onClose, dirty, footer, children }: Props): Reac
         />
         <View style={[panel, { backgroundColor: surface }]}>
           <Inline justify="space-between" pad="xs" style={{ paddingLeft: space.lg }}>
-            <Text role="heading" aria-level={2} variant="heading">
+            <Text
+              role="heading"
+              aria-level={2}
+              variant="heading"
+              numberOfLines={3}
+              maxFontSizeMultiplier={1.5}
+              style={{ paddingVertical: space.sm }}
+            >
               {title}
             </Text>
             <IconButton label="Close" icon={X} tone="muted" onPress={close} />
@@ -67,6 +75,7 @@ export function Dialog({ title, onClose, dirty, footer, children }: Props): Reac
           ) : null}
         </View>
       </KeyboardAvoidingView>
+      <DialogToastHost topInset={top} />
       {asking && <DiscardDialog onKeep={() => setAsking(false)} onDiscard={onClose} />}
     </Layer>
   );

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import type { PagedReading } from '../sync/use-read';
 import { Stack } from './layout';
 import { Loaded } from './loaded';
@@ -20,6 +21,14 @@ interface Props<Item> {
 /** How far beyond the screen rows are drawn. FlashList takes this on a phone, and twice as much in a browser. */
 const DRAWN_AHEAD = 250;
 
+/** The trailing View adds a gap above the first row only if `children` render something. */
+const Header = ({ children }: { children: ReactNode }): ReactNode => (
+  <Stack>
+    {children}
+    <View />
+  </Stack>
+);
+
 /** A list of any length, which fetches its next page as it nears the end. Put it in a `<Screen scroll={false}>`. */
 export function List<Item>({ reading, keyOf, row, kindOf, header, footer, empty }: Props<Item>): ReactNode {
   return (
@@ -33,7 +42,7 @@ export function List<Item>({ reading, keyOf, row, kindOf, header, footer, empty 
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ padding: space.md }}
-      ListHeaderComponent={header ? <Stack style={{ paddingBottom: space.md }}>{header}</Stack> : null}
+      ListHeaderComponent={<Header>{header}</Header>}
       ListFooterComponent={footer}
       ListEmptyComponent={<Loaded reading={reading}>{() => empty}</Loaded>}
     />

@@ -30,10 +30,14 @@ export function Notice({ text, title, tone = 'info', icon, children }: Props): R
       style={{ backgroundColor, borderRadius: RADIUS }}
     >
       <Icon glyph={icon ?? GLYPHS[tone] ?? Info} tone={tone} size={18} />
-      <Stack grow gap="xs" align="flex-start">
+      <Stack grow gap="xs">
         {title ? <Text variant="strong">{title}</Text> : null}
         <Text>{text}</Text>
-        {children}
+        {children ? (
+          <Stack gap="xs" align="flex-start">
+            {children}
+          </Stack>
+        ) : null}
       </Stack>
     </Inline>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Tap } from './tap';
 import { Text } from './text';
-import { space, useColors } from './theme';
+import { space, useColors, useLargeText } from './theme';
 
 interface Props {
   title: string;
@@ -42,17 +42,19 @@ const styles = StyleSheet.create({
     rowGap: 2,
   },
   words: { flexGrow: 1, flexBasis: '45%', gap: 2 },
+  largeWords: { flexBasis: '75%' },
   value: { maxWidth: '100%' },
 });
 
 /** One line of a Section or a List. */
 export function Row({ title, detail, icon, leading, value, action, onPress }: Props): ReactNode {
   const { surface, line } = useColors();
+  const largeText = useLargeText();
   const content = (
     <>
       {icon ? <Icon glyph={icon} /> : leading}
       <View style={styles.beside}>
-        <View style={styles.words}>
+        <View style={[styles.words, largeText && styles.largeWords]}>
           <Text>{title}</Text>
           {typeof detail === 'string'
             ? detail !== '' && (

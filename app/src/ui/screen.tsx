@@ -9,6 +9,7 @@ import { Inline, Stack } from './layout';
 import { OutboxButton } from './outbox-button';
 import { Text } from './text';
 import { COLUMN, space, useColors } from './theme';
+import { ScreenToastHost } from './toast-host';
 
 export interface ScreenProps {
   title: string;
@@ -75,6 +76,7 @@ export function Screen({
         ) : (
           <View style={[column, { flex: 1 }]}>{children}</View>
         )}
+        <ScreenToastHost bottomInset={footer ? 0 : foot.paddingBottom} />
       </View>
       {footer ? (
         <View style={[sides, foot, { backgroundColor: surface, borderTopWidth: 1, borderColor: line }]}>

@@ -6,7 +6,7 @@ import { RADIUS, useColors } from './theme';
 
 export function SectionTitle({ title, action }: { title: string; action?: ReactNode }): ReactNode {
   return (
-    <Inline justify="space-between">
+    <Inline wrap justify="space-between" style={{ rowGap: 0 }}>
       <Text role="heading" aria-level={2} variant="label" tone="muted">
         {title}
       </Text>

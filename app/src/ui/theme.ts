@@ -74,6 +74,8 @@ export const TARGET = 44;
 /** The widest that a column of content grows. */
 export const COLUMN = 760;
 const WIDE = 900;
+/** A 360 px window reaches this at a font scale of about 1.4. */
+const MIN_UNSCALED_WIDTH = 260;
 
 export const type = {
   stamp: { fontSize: 56, fontWeight: '700', fontVariant: ['tabular-nums'] },
@@ -93,3 +95,9 @@ export const useColors = (): Colors => use(ColorsContext);
 
 /** True at a desk: the tabs are a sidebar, sheets are dialogs, and tables have room. */
 export const useWide = (): boolean => useWindowDimensions().width >= WIDE;
+
+/** True when the font scale leaves too little width for text and its controls to share a row. */
+export function useLargeText(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_UNSCALED_WIDTH;
+}

@@ -69,9 +69,7 @@ export function NotificationRow({
           <Icon glyph={glyph} tone={tone} size={18} />
         </Stack>
         <Stack grow style={{ gap: 2 }}>
-          <Text variant={read ? 'body' : 'strong'} numberOfLines={2}>
-            {title}
-          </Text>
+          <Text variant={read ? 'body' : 'strong'}>{title}</Text>
           {body ? (
             <Text variant="small" tone="muted">
               {body}

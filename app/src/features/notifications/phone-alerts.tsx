@@ -22,7 +22,6 @@ export function PhoneAlerts({ push }: { push: PushService }): null {
   const unsent = useUnsentFor(todayRoutes.getToday, data?.asOf);
 
   useEffect(() => push.onOpen((link) => linkTo(`/app${link}`)), [push, linkTo]);
-  useEffect(() => () => void push.clear(), [push]);
 
   // Tried again with each new answer, which covers a start with no network and a permission given in Settings.
   const registered = useRef(false);

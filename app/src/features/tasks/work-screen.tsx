@@ -2,6 +2,7 @@ import { addDays } from '@tam/core/time/dates';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Forward from 'lucide-react-native/icons/forward';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useParams } from '../../navigation/screens';
@@ -9,11 +10,19 @@ import { useSetParams } from '../../navigation/use-set-params';
 import { useDate } from '../../sync/use-now';
 import { Empty } from '../../ui/empty';
 import { Choices } from '../../ui/fields/choice-field';
+import { LinkTiles } from '../../ui/link-tiles';
 import { Screen } from '../../ui/screen';
 import { AddTaskButton, NoTasks } from './add-task-button';
 import { SearchBox } from './search-box';
-import { SourceLinks } from './source-links';
+import { SOURCE_ICONS } from './tags';
 import { TaskList } from './task-list';
+
+const LINKS = [
+  { screen: 'Projects', label: 'Projects', icon: SOURCE_ICONS.project },
+  { screen: 'Processes', label: 'Processes', icon: SOURCE_ICONS.process },
+  { screen: 'Meetings', label: 'Meetings', icon: SOURCE_ICONS.meeting },
+  { screen: 'Repeats', label: 'Repeating', icon: Repeat },
+] as const;
 
 const VIEWS = [
   {
@@ -60,7 +69,7 @@ export function WorkScreen(): ReactNode {
         header={
           <>
             <SearchBox onSearch={setQ} />
-            {!q && <SourceLinks />}
+            {!q && <LinkTiles links={LINKS} />}
             {!q && (
               <Choices options={VIEWS} value={view.value} onChange={(value) => setParams({ view: value })} />
             )}
