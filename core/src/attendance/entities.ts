@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { checkIn } from '../check-ins/entities';
+import { recentCheckIn } from '../check-ins/today';
 import * as output from '../contract/output';
 import { leaveByHalf } from '../leave/halves';
 import { disciplineRecord } from '../rewards/entities';
@@ -70,11 +70,7 @@ export const dayDetail = attendanceDay.extend({
     leave: leaveByHalf,
   }),
   weekPaidMin: z.number(),
-  checkIns: z.array(
-    checkIn
-      .pick({ id: true, type: true, at: true, status: true, reasons: true })
-      .extend({ stray: z.boolean() }),
-  ),
+  checkIns: z.array(recentCheckIn.extend({ stray: z.boolean() })),
   corrections: z.array(correction),
   confirmations: z.array(
     z.object({ reviewerId: output.id, reason: z.string().nullable(), at: output.instant }),

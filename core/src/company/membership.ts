@@ -1,5 +1,5 @@
 import { badInput, notFound, refused } from '../contract/problem';
-import { addDays, type LocalDate } from '../time/dates';
+import { addDays, latest, type LocalDate } from '../time/dates';
 import type { Colleague, Member } from './entities';
 import { hasRole } from './roles';
 
@@ -53,10 +53,9 @@ export function firstDayAffected(
   after: Employment,
   joinedOn: LocalDate,
 ): LocalDate | null {
-  const sinceJoining = (date: LocalDate): LocalDate => (date > joinedOn ? date : joinedOn);
   const edges = [
-    ({ startDate }: Employment) => sinceJoining(startDate),
-    ({ endDate }: Employment) => endDate && sinceJoining(addDays(endDate, 1)),
+    ({ startDate }: Employment) => latest(joinedOn, startDate),
+    ({ endDate }: Employment) => endDate && latest(joinedOn, addDays(endDate, 1)),
   ];
   const moved = edges.flatMap((edge) => (edge(before) === edge(after) ? [] : [edge(before), edge(after)]));
   return moved.filter((date) => date !== null).sort()[0] ?? null;

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import * as input from '../contract/input';
 import { badInput } from '../contract/problem';
-import { addDays, type LocalDate } from '../time/dates';
+import { addDays, latest, type LocalDate } from '../time/dates';
 import type { Instant } from '../time/instants';
 import { localDate } from '../time/zones';
+import { company } from './entities';
 import { rules, type Rules } from './rules';
 
 const leaveDays = input.number(0, 366).multipleOf(0.5, 'Use whole or half days.');
@@ -15,7 +16,7 @@ export const companySettings = z.object({
   leaveDaysPerYear: leaveDays,
   carryOverMaxDays: leaveDays,
   warningsFlag: z.boolean(),
-  browserCheckIns: z.enum(['allow', 'review', 'off']),
+  browserCheckIns: company.shape.browserCheckIns,
   /** Null keeps photos for ever. */
   photoKeepDays: input.integer(1, 3650).nullable(),
 });
@@ -38,9 +39,9 @@ export function assertDeadlinesInOrder(
  */
 export function rulesValidFrom(
   now: Instant,
-  latest: { validFrom: LocalDate; rules: Rules },
+  lastVersion: { validFrom: LocalDate; rules: Rules },
   timezone: string,
 ): LocalDate {
-  const tomorrows = [latest.rules.timezone, timezone].map((zone) => addDays(localDate(now, zone), 1));
-  return tomorrows.reduce((later, date) => (date > later ? date : later), latest.validFrom);
+  const tomorrows = [lastVersion.rules.timezone, timezone].map((zone) => addDays(localDate(now, zone), 1));
+  return tomorrows.reduce(latest, lastVersion.validFrom);
 }

@@ -1,4 +1,5 @@
 import { refused } from '../contract/problem';
+import { latest } from '../time/dates';
 import type { Instant } from '../time/instants';
 import { OPEN_STATUSES, type Act, type Task, type TaskChange, type TaskStatus } from './entities';
 
@@ -26,7 +27,7 @@ export const isOpen = ({ status }: Pick<Task, 'status'>): boolean =>
   OPEN_STATUSES.some((open) => open === status);
 
 /** A write that waited on a device never moves `updatedAt` back. */
-export const updatedAfter = (task: Task, { at }: Act): Instant => (at > task.updatedAt ? at : task.updatedAt);
+export const updatedAfter = (task: Task, { at }: Act): Instant => latest(at, task.updatedAt);
 
 /** The statuses that a move passes through, or none where it is not legal. A tick makes every remaining move. */
 export function stepsTo(task: Pick<Task, 'status'>, to: TaskStatus): readonly TaskStatus[] {

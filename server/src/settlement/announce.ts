@@ -1,5 +1,5 @@
 import type { Topic } from '@tam/core/contract/live';
-import { DISCIPLINE_NAMES } from '@tam/core/rewards/words';
+import { DISCIPLINE_NAMES, streakInWords } from '@tam/core/rewards/words';
 import { earliest, latest } from '@tam/core/time/dates';
 import { counted, dateInWords, rangeInWords } from '@tam/core/time/words';
 import type { People } from '../access/people';
@@ -31,7 +31,7 @@ function summed(
 const badgeNews = ({ id, date, streakLength, points }: StoredBadge): News => ({
   kind: 'reward',
   refId: id,
-  title: `${streakLength}-day streak!`,
+  title: `${streakInWords(streakLength)}!`,
   body: `You earned a badge and ${counted(points, 'point')}.`,
   key: `badge:${date}`,
 });

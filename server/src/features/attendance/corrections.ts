@@ -10,11 +10,12 @@ import { isEmployedOn } from '@tam/core/schedule/employment';
 import { dateInWords } from '@tam/core/time/words';
 import { assertMonthOpen } from '../../access/month-lock';
 import { lockPerson, type Person } from '../../access/people';
-import { askedToReview, assertCanSee, canReview, circleOf } from '../../access/review';
+import { assertCanSee, canReview, circleOf } from '../../access/review';
 import { audit } from '../../platform/audit';
 import type { Write } from '../../platform/context';
 import { loadSchedule } from '../../settlement/load-schedules';
 import { settle } from '../../settlement/settle';
+import { notifyReviewers } from '../notifications/notify-reviewers';
 import { lockForReview, saveStatus } from './correction-store';
 
 type Decision = InputOf<typeof routes.decideCorrection>;
@@ -110,16 +111,11 @@ export async function createCorrection(
   if (canReview(actor, person)) return decide(write, person, { id, status: 'approved' }, replaced);
 
   write.hint('attendance', person.id, circleOf(person));
-  for (const reviewerId of askedToReview(person)) {
-    write.notify({
-      memberId: reviewerId,
-      kind: 'approval-needed',
-      refId: id,
-      title: `${person.name} asks to fix ${dateInWords(date)}`,
-      body: `${periodsInWords(periods, actor.timezone)} · ${reason}`,
-      link: '/approvals',
-    });
-  }
+  notifyReviewers(write, person, {
+    refId: id,
+    title: `${person.name} asks to fix ${dateInWords(date)}`,
+    body: `${periodsInWords(periods, actor.timezone)} · ${reason}`,
+  });
   return correction;
 }
 

@@ -25,7 +25,16 @@ const RECORDS = {
   notifications: 'notifications',
 } as const;
 
-const INTERNAL_COLUMNS = new Set(['seq', 'key', 'photoHash', 'pickedAsReference']);
+const INTERNAL_COLUMNS = new Set([
+  'seq',
+  'key',
+  'photoHash',
+  'pickedAsReference',
+  'searchText',
+  'openFrom',
+  'settleAt',
+  'remindAt',
+]);
 
 export async function exportOwnRecords({ db, companyId, actor, now, today }: Read): Promise<FileAnswer> {
   const records: Record<string, unknown> = {

@@ -11,10 +11,11 @@ import { dateInWords, momentInWords } from '@tam/core/time/words';
 import { sql } from 'kysely';
 import { assertMonthOpen } from '../../access/month-lock';
 import { lockPerson, type Person } from '../../access/people';
-import { askedToReview, assertCanReview } from '../../access/review';
+import { assertCanReview } from '../../access/review';
 import { audit } from '../../platform/audit';
 import type { Write } from '../../platform/context';
 import { loadSchedule } from '../../settlement/load-schedules';
+import { notifyReviewers } from '../notifications/notify-reviewers';
 import { plansOf, reportRow, reportsOf, routineChanged } from './store';
 import { loadTasks } from './submission';
 
@@ -45,17 +46,12 @@ async function loadClaimedDay(write: Write, claims: OpenClaims): Promise<Claimed
 
 function askForReview(write: Write, person: Person, claims: OpenClaims): void {
   const { id, date } = claims;
-  for (const memberId of askedToReview(person)) {
-    write.notify({
-      memberId,
-      kind: 'approval-needed',
-      refId: id,
-      title: `${person.name}’s ${waitedInWords(claims)} arrived late`,
-      body: `For ${dateInWords(date)}. You can accept the time that their phone gives.`,
-      link: '/approvals',
-      key: `late-sync:${id}`,
-    });
-  }
+  notifyReviewers(write, person, {
+    refId: id,
+    title: `${person.name}’s ${waitedInWords(claims)} arrived late`,
+    body: `For ${dateInWords(date)}. You can accept the time that their phone gives.`,
+    key: `late-sync:${id}`,
+  });
   if (!claims.plan?.held) return;
   // Otherwise the change would just seem to vanish from their screen.
   write.notify({

@@ -6,7 +6,7 @@ import { addDays, type LocalDate } from '@tam/core/time/dates';
 import { localDate } from '@tam/core/time/zones';
 import type { DailyPlan } from '@tam/core/daily/entities';
 import { sql, type SqlBool } from 'kysely';
-import { lockedThrough } from '../../access/month-lock';
+import { isMonthLocked } from '../../access/month-lock';
 import { loadPerson } from '../../access/people';
 import type { Write } from '../../platform/context';
 import { statement } from '../../platform/database/statement';
@@ -44,12 +44,12 @@ export async function excusePlannedTask(
   if (task.assigneeId === write.actor.id || !isOpen(task)) return;
   for (const { id, date, excusedTaskIds } of await recentPlansWith(write, task.assigneeId, task.id)) {
     if (excusedTaskIds.includes(task.id) || (postponedTo && postponedTo <= date)) continue;
-    const [person, schedule, locked] = await Promise.all([
+    const [person, schedule, isLocked] = await Promise.all([
       loadPerson(write, task.assigneeId),
       loadSchedule(write, task.assigneeId, { from: date, to: date }),
-      lockedThrough(write),
+      isMonthLocked(write, date),
     ]);
-    if (write.actedAt >= scheduledDay(schedule, date).closesAt || (locked && date <= locked)) continue;
+    if (write.actedAt >= scheduledDay(schedule, date).closesAt || isLocked) continue;
     await write.db
       .updateTable('daily_plans')
       .set({ excusedTaskIds: [...excusedTaskIds, task.id] })

@@ -9,10 +9,11 @@ import { spanInWords } from '@tam/core/leave/words';
 import { counted } from '@tam/core/time/words';
 import { assertMonthOpen } from '../../access/month-lock';
 import { lockPerson, type Person } from '../../access/people';
-import { askedToReview, assertCanSee, circleOf } from '../../access/review';
+import { assertCanSee, circleOf } from '../../access/review';
 import type { Write } from '../../platform/context';
 import { insertOf } from '../../platform/database/statement';
 import { loadSchedule } from '../../settlement/load-schedules';
+import { notifyReviewers } from '../notifications/notify-reviewers';
 import { loadBooked } from './booked';
 import { loadLedger } from './ledger';
 
@@ -30,9 +31,7 @@ const UNDECIDED = {
 function announce(write: Write, person: Person, request: LeaveRequest): void {
   const about = { refId: request.id, body: `${spanInWords(request)}, ${counted(request.days, 'day')}` };
   const title = `${person.name} asks for leave`;
-  for (const memberId of askedToReview(person)) {
-    write.notify({ ...about, memberId, kind: 'approval-needed', title, link: '/approvals' });
-  }
+  notifyReviewers(write, person, { ...about, title });
   if (person.id !== write.actor.id) {
     const entered = `${write.actor.name} entered leave for you`;
     write.notify({ ...about, memberId: person.id, kind: 'leave-changed', title: entered, link: '/leave' });

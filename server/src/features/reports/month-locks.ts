@@ -107,7 +107,7 @@ export async function reopenMonth(
   if (!lock.locked) return lock;
   const { from } = monthRange(month);
   const reopened = await moveLock(write, lock, addDays(from, -1), reason);
-  // Check-ins that arrived while it was locked count from now on.
+  // Settlement skipped the check-ins, plans and reports that arrived while the month was locked.
   await settle(write, 'everyone', { from });
   return reopened;
 }

@@ -5,8 +5,9 @@ import type { rewardRoutes } from '@tam/core/rewards/contract';
 import type { Dispute } from '@tam/core/rewards/entities';
 import { recordInWords } from '@tam/core/rewards/words';
 import { assertMonthOpen } from '../../access/month-lock';
-import { askedToReview, assertCanReview, circleOf } from '../../access/review';
+import { assertCanReview, circleOf } from '../../access/review';
 import type { Write } from '../../platform/context';
+import { notifyReviewers } from '../notifications/notify-reviewers';
 import { lockRecord } from './records';
 import { voidRecords } from './void';
 
@@ -28,16 +29,11 @@ export async function createDispute(
     .returningAll()
     .executeTakeFirstOrThrow();
   write.hint('rewards', recordId, circleOf(person));
-  for (const memberId of askedToReview(person)) {
-    write.notify({
-      memberId,
-      kind: 'approval-needed',
-      refId: dispute.id,
-      title: `${person.name} disputes a record`,
-      body: `${recordInWords(record)}: ${reason}`,
-      link: '/approvals',
-    });
-  }
+  notifyReviewers(write, person, {
+    refId: dispute.id,
+    title: `${person.name} disputes a record`,
+    body: `${recordInWords(record)}: ${reason}`,
+  });
   return dispute;
 }
 
