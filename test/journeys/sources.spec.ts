@@ -79,7 +79,7 @@ test("a meeting keeps its notes, and its action item reaches the assignee's Toda
   await tap(max, /^Attendees/, 'Anna Baker', 'Done', 'Save meeting', 'Add action item');
   await field(max, 'Title').fill('Order rye');
   await tap(max, 'Anna Baker', 'Add');
-  await expect(row(anna, 'Order rye')).toContainText('Monday huddle');
+  await expect(row(anna, 'Order rye')).toContainText('From Max Manager · Monday huddle');
 
   await tap(anna, /^Order rye/, /^Meeting/);
   await expect(seen(anna, 'Rye is running short.')).toBeVisible();
@@ -142,6 +142,20 @@ test('a task repeats on chosen weekdays, takes an edit along, and is stopped', a
   expect((await employee.get('/today')).tasks).toMatchObject(
     ['2027-02-01', '2027-02-02', '2027-02-04'].map((dueDate) => ({ title: 'Scrub the ovens', dueDate })),
   );
+});
+
+test('the run sheet makes a run repeat, skipping days off', async ({ server, open }) => {
+  const { manager } = await createTeam(server);
+  const steps = [{ title: 'Count the tills', offsetDays: 0, priority: 'normal' }];
+  const { id } = await manager.post('/processes', { name: 'Closing up', steps });
+  const page = await open(manager, `/processes/${id}`);
+  await tap(page, 'Run process', 'Monthly');
+  await page.getByRole('switch', { name: 'Skip days off' }).click();
+  await tap(page, 'Create 1 task');
+
+  await expect
+    .poll(async () => (await manager.get('/repeats')).items)
+    .toMatchObject([{ isRun: true, every: 'month', skipDaysOff: true, nextDate: '2027-03-01' }]);
 });
 
 test('a toast that is raised from a sheet shows above it', async ({ server, open }) => {

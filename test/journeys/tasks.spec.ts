@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createOffice, createTeam } from '../api/company';
+import { takeLeave } from '../api/settled';
 import { noticesOf } from '../api/tasks';
 import { button, countTaps, expect, field, seen, tab, test } from './fixtures';
 
@@ -58,6 +59,7 @@ test('Acceptance 2: declining needs a reason, which reaches the creator, who rea
   await expect(row(max, 'Call supplier')).toContainText('On the ovens all day');
   await button(max, 'Reassign Call supplier').click();
   await button(max, 'Carl Cook').click();
+  await expect(seen(max, 'Sent to Carl Cook')).toBeVisible();
   await expect.poll(async () => (await colleague.get('/today')).tasks).toMatchObject([{ status: 'pending' }]);
 });
 
@@ -154,4 +156,83 @@ test('a task is found, edited, discussed, worked through and deleted', async ({ 
   await button(max.getByRole('dialog'), 'Delete').click();
   await expect(seen(max, 'No task matches')).toBeVisible();
   await expect(seen(anna, 'That task does not exist, or was removed.')).toBeVisible();
+});
+
+test('the chips of quick add set the due date and the priority', async ({ server, open }) => {
+  const { employee } = await createTeam(server);
+  const page = await open(employee);
+  await quickAdd(page, 'Order flour', 'Tomorrow', 'Urgent');
+  await quickAdd(page, 'Order rye', 'Pick a date', 'Wednesday 10 February');
+
+  await tab(page, 'Work').click();
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Tomorrow', 'Wed 10 Feb']);
+  await expect(row(page, 'Order flour')).toContainText('Urgent');
+});
+
+test("quick add shows the assignee's day off in the height that a keyboard leaves", async ({
+  server,
+  open,
+}) => {
+  const { manager, employee } = await createTeam(server);
+  await takeLeave(employee, manager, '2027-02-01');
+  const page = await open(manager, '/today', { viewport: { width: 360, height: 360 } });
+  await button(page, 'Add task').click();
+  await button(page, 'Anna Baker').click();
+
+  await expect(seen(page, 'Anna Baker is off on Mon 1 Feb.')).toBeInViewport({ ratio: 1 });
+});
+
+test('quick add keeps an assignee who was picked from the full list in view', async ({ server, open }) => {
+  const { manager, join } = await createTeam(server);
+  await join('Zoe Zimmer');
+  const page = await open(manager);
+  await button(page, 'Add task').click();
+  await button(page, 'Someone else').click();
+  await button(page.getByRole('dialog', { name: 'Assign to' }), 'Zoe Zimmer').click();
+
+  await expect(page.getByRole('button', { name: 'Zoe Zimmer', pressed: true })).toBeInViewport({ ratio: 1 });
+});
+
+test('reassigning an overdue task warns of who is off today', async ({ server, open }) => {
+  const { admin, manager, employee, colleague } = await createTeam(server);
+  const task = await manager.post('/tasks', { title: 'Call supplier', assigneeId: employee.id });
+  await employee.post(`/tasks/${task.id}/moves`, { to: 'declined', reason: 'On the ovens all day' });
+  await takeLeave(colleague, admin, '2027-02-03');
+  server.setClock('2027-02-03 07:00');
+  const page = await open(manager, `/tasks/${task.id}`);
+  await button(page, 'Reassign').click();
+
+  await expect(seen(page, 'Carl Cook is off on Wed 3 Feb.')).toBeVisible();
+});
+
+test('a task row gives up its height when the window widens', async ({ server, open }) => {
+  const { employee } = await createTeam(server);
+  await employee.post('/tasks', { title: 'Order flour' });
+  await employee.post('/tasks', {
+    title: 'Call the supplier about the delivery of rye that was late on Friday',
+  });
+  const page = await open(employee);
+  const getRowHeight = async (title: string) => (await row(page, title).locator('..').boundingBox()).height;
+  const singleLineHeight = await getRowHeight('Order flour');
+  await checkbox(page, 'Call the supplier about the delivery of rye that was late on Friday').click();
+  expect(await getRowHeight('Call the supplier')).toBeGreaterThan(singleLineHeight);
+
+  await page.setViewportSize({ width: 800, height: 640 });
+  await expect.poll(() => getRowHeight('Call the supplier')).toBe(singleLineHeight);
+});
+
+test('a long list fetches its next page as it scrolls', async ({ server, open }) => {
+  const { employee } = await createTeam(server);
+  const firstPage = Array.from({ length: 100 }, () => ({ title: 'Bake rye', dueDate: '2027-02-10' }));
+  await Promise.all(firstPage.map((fields) => employee.post('/tasks', fields)));
+  await employee.post('/tasks', { title: 'Order flour', dueDate: '2027-02-11' });
+  const page = await open(employee, '/work');
+  await row(page, 'Bake rye').first().hover();
+
+  await expect
+    .poll(async () => {
+      await page.mouse.wheel(0, 10_000);
+      return row(page, 'Order flour').count();
+    })
+    .toBe(1);
 });

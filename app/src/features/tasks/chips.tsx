@@ -5,7 +5,7 @@ import { dateInWords } from '@tam/core/time/words';
 import Calendar from 'lucide-react-native/icons/calendar';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useMe, useNames } from '../../sync/context';
 import { useDate } from '../../sync/use-now';
 import { IconButton } from '../../ui/button';
@@ -23,6 +23,8 @@ interface Props<Value> {
 
 export const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_NAMES[value] }));
 
+const MAX_NAME_CHIP_WIDTH = 180;
+
 /** One line that scrolls sideways, since the keyboard leaves a small phone no room for more. */
 export function AssigneeChips({ value, onChange }: Props<string>): ReactNode {
   const { member } = useMe();
@@ -30,18 +32,32 @@ export function AssigneeChips({ value, onChange }: Props<string>): ReactNode {
   const everyone = usePeopleOptions();
   const [picking, setPicking] = useState(false);
   const recentIds = useRecentColleagues().map(({ id }) => id);
-  const offered = new Set([member.id, ...(recentIds.includes(value) ? [] : [value]), ...recentIds]);
+  // An assignee who was preset or picked from the full list comes first, so that their chip is in view.
+  const [leadingId, setLeadingId] = useState(value);
+  const offered = new Set([member.id, leadingId, ...recentIds]);
+
+  function pickFromList(id: string): void {
+    setLeadingId(id);
+    onChange(id);
+  }
+
   return (
     <Inline gap="none">
-      <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false}>
+      <ScrollView
+        key={leadingId}
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+      >
         <Inline>
           {[...offered].map((id) => (
-            <Chip
-              key={id}
-              label={id === member.id ? 'Me' : nameOf(id)}
-              selected={id === value}
-              onPress={() => onChange(id)}
-            />
+            <View key={id} style={{ maxWidth: MAX_NAME_CHIP_WIDTH }}>
+              <Chip
+                label={id === member.id ? 'Me' : nameOf(id)}
+                selected={id === value}
+                onPress={() => onChange(id)}
+              />
+            </View>
           ))}
         </Inline>
       </ScrollView>
@@ -53,7 +69,7 @@ export function AssigneeChips({ value, onChange }: Props<string>): ReactNode {
           title="Assign to"
           options={everyone}
           chosen={[value]}
-          onPick={onChange}
+          onPick={pickFromList}
           onClose={() => setPicking(false)}
         />
       )}

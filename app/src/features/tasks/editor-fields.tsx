@@ -28,7 +28,7 @@ export function EditorFields({ form, task }: Props): ReactNode {
   return (
     <>
       <Section padded>
-        <TextField label="Title" {...form.field('title')} />
+        <TextField label="Title" autoFocus={!task && form.values.title === ''} {...form.field('title')} />
         <TextField label="Description" multiline {...form.field('description')} />
         <ChoiceField label="Priority" options={PRIORITY_OPTIONS} {...form.field('priority')} />
       </Section>

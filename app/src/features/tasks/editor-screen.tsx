@@ -10,8 +10,7 @@ import { useParams } from '../../navigation/screens';
 import { useAccount } from '../../sync/context';
 import { SwitchField } from '../../ui/fields/switch-field';
 import { FormScreen } from '../../ui/form';
-import { Loaded } from '../../ui/loaded';
-import { Screen } from '../../ui/screen';
+import { LoadedScreen } from '../../ui/loaded-screen';
 import { Section } from '../../ui/section';
 import { useForm } from '../../ui/use-form';
 import { useSend } from '../../ui/use-write';
@@ -90,12 +89,10 @@ function EditTask({ task }: { task: Task }): ReactNode {
 }
 
 function ExistingTask({ id }: { id: string }): ReactNode {
-  const reading = useTask(id);
-  if (reading.data) return <EditTask task={reading.data} />;
   return (
-    <Screen title="Edit task">
-      <Loaded reading={reading}>{() => null}</Loaded>
-    </Screen>
+    <LoadedScreen title="Edit task" reading={useTask(id)}>
+      {(task) => <EditTask task={task} />}
+    </LoadedScreen>
   );
 }
 

@@ -45,10 +45,14 @@ export function QuickAdd({ preset, onClose, onAdded }: Props): ReactNode {
       dirty={title.trim() !== ''}
       onClose={onClose}
       footer={
-        <Inline wrap>
-          <Button label="More options" onPress={openEditor} />
-          <Button grow kind="primary" label="Add" onPress={form.submit} />
-        </Inline>
+        <>
+          <TimeOffWarning assigneeId={assigneeId} dueDate={dueDate} />
+          {form.error ? <Notice tone="bad" text={form.error} /> : null}
+          <Inline wrap>
+            <Button label="More options" onPress={openEditor} />
+            <Button grow kind="primary" label="Add" onPress={form.submit} />
+          </Inline>
+        </>
       }
     >
       <TextField
@@ -64,8 +68,6 @@ export function QuickAdd({ preset, onClose, onAdded }: Props): ReactNode {
         <DueDateChips {...form.field('dueDate')} />
         <Choices options={PRIORITY_OPTIONS} {...form.field('priority')} />
       </Stack>
-      <TimeOffWarning assigneeId={assigneeId} dueDate={dueDate} />
-      {form.error ? <Notice tone="bad" text={form.error} /> : null}
     </Dialog>
   );
 }

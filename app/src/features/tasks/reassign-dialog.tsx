@@ -1,15 +1,20 @@
 import { taskRoutes } from '@tam/core/tasks/contract';
 import type { Task } from '@tam/core/tasks/entities';
+import { latest } from '@tam/core/time/dates';
 import type { ReactNode } from 'react';
-import { useAccount, useNames } from '../../sync/context';
+import { useMe, useNames } from '../../sync/context';
+import { useDate } from '../../sync/use-now';
 import { usePeopleOptions } from '../../ui/fields/person-field';
 import { SelectDialog } from '../../ui/fields/select-field';
 import { useTimeOff } from './time-off';
+import { useHandOver } from './use-hand-over';
 
 export function ReassignDialog({ task, onClose }: { task: Task; onClose: () => void }): ReactNode {
-  const { outbox } = useAccount();
+  const { member } = useMe();
+  const handOver = useHandOver();
   const nameOf = useNames();
-  const timeOffOf = useTimeOff(task.dueDate);
+  const today = useDate();
+  const timeOffOf = useTimeOff(latest(task.dueDate, today));
   const declinedBy = task.status === 'declined' ? task.assigneeId : null;
   const options = usePeopleOptions().map((option) => ({
     ...option,
@@ -18,7 +23,8 @@ export function ReassignDialog({ task, onClose }: { task: Task; onClose: () => v
 
   function reassign(assigneeId: string): void {
     const label = `Give “${task.title}” to ${nameOf(assigneeId)}`;
-    outbox.add(taskRoutes.updateTask, { id: task.id, assigneeId }, label);
+    const confirmation = assigneeId === member.id ? 'It is yours now' : `Sent to ${nameOf(assigneeId)}`;
+    handOver(taskRoutes.updateTask, { id: task.id, assigneeId }, label, confirmation);
   }
 
   return (

@@ -3,10 +3,11 @@ import Check from 'lucide-react-native/icons/check';
 import Forward from 'lucide-react-native/icons/forward';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from '../../ui/icon';
 import { Tap } from '../../ui/tap';
 import { Text } from '../../ui/text';
-import { RADIUS, space, useColors, type Tone } from '../../ui/theme';
+import { RADIUS, space, useColors, useLargeText, type Tone } from '../../ui/theme';
 import { DeclineDialog } from './decline-dialog';
 import { ReassignDialog } from './reassign-dialog';
 import { useMoves } from './use-moves';
@@ -18,6 +19,11 @@ interface ActionProps {
   tone: Tone;
   onPress: () => void;
 }
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
+  stacked: { gap: space.sm, paddingVertical: space.sm },
+});
 
 /** Narrow enough for two to stand beside a title on a small phone. */
 function RowAction({ task, label, icon, tone, onPress }: ActionProps): ReactNode {
@@ -44,12 +50,13 @@ function RowAction({ task, label, icon, tone, onPress }: ActionProps): ReactNode
 
 export function AnswerActions({ task }: { task: Task }): ReactNode {
   const [declining, setDeclining] = useState(false);
+  const largeText = useLargeText();
   return (
-    <>
+    <View style={largeText ? styles.stacked : styles.sideBySide}>
       <RowAction task={task} label="Accept" icon={Check} tone="good" onPress={useMoves(task).accept} />
       <RowAction task={task} label="Decline" icon={X} tone="muted" onPress={() => setDeclining(true)} />
       {declining && <DeclineDialog task={task} onClose={() => setDeclining(false)} />}
-    </>
+    </View>
   );
 }
 

@@ -5,7 +5,7 @@ import type { Task } from '@tam/core/tasks/entities';
 import { isOpen } from '@tam/core/tasks/moves';
 import { useState, type ReactNode } from 'react';
 import { useAccount, useMe } from '../../sync/context';
-import { Button } from '../../ui/button';
+import { Button, type ButtonProps } from '../../ui/button';
 import { ConfirmButton } from '../../ui/confirm-button';
 import { Inline } from '../../ui/layout';
 import { useRepeatOf } from '../sources/use-repeat-of';
@@ -37,12 +37,26 @@ export function AssigneeActions({ task }: { task: Task }): ReactNode {
   );
 }
 
+export function ReassignButton({
+  task,
+  ...button
+}: { task: Task } & Pick<ButtonProps, 'kind' | 'grow'>): ReactNode {
+  const [reassigning, setReassigning] = useState(false);
+  return (
+    <>
+      <Button {...button} label="Reassign" onPress={() => setReassigning(true)} />
+      {reassigning && <ReassignDialog task={task} onClose={() => setReassigning(false)} />}
+    </>
+  );
+}
+
 export function CreatorActions({ task }: { task: Task }): ReactNode {
   const navigation = useNavigation();
   const { outbox } = useAccount();
   const { cancel } = useMoves(task);
-  const [reassigning, setReassigning] = useState(false);
-  const goesOn = useRepeatOf(task) ? ' Later ones still come, until you stop them under Repeats.' : '';
+  const goesOn = useRepeatOf(task)
+    ? ' Later ones still come, until you stop them in Work, under Repeating.'
+    : '';
   if (!useCreatorRights(task)) return null;
 
   function remove(): void {
@@ -53,7 +67,7 @@ export function CreatorActions({ task }: { task: Task }): ReactNode {
   return (
     <Inline wrap gap="xs">
       <Button grow label="Edit" onPress={() => navigation.navigate('TaskEditor', { id: task.id })} />
-      {canBeReassigned(task) && <Button grow label="Reassign" onPress={() => setReassigning(true)} />}
+      {canBeReassigned(task) && task.status !== 'declined' && <ReassignButton grow task={task} />}
       {task.status !== 'cancelled' && (
         <ConfirmButton
           grow
@@ -73,7 +87,6 @@ export function CreatorActions({ task }: { task: Task }): ReactNode {
         consequence={`It disappears for everyone. Plans and reports keep its title.${goesOn}`}
         onPress={remove}
       />
-      {reassigning && <ReassignDialog task={task} onClose={() => setReassigning(false)} />}
     </Inline>
   );
 }

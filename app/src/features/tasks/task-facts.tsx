@@ -29,15 +29,16 @@ export function TaskFacts({ task, under, planned }: TaskFactsProps): ReactNode {
   const today = useDate();
   const mine = task.assigneeId === member.id;
   const overdue = useOverdue(task);
+  // The line is truncated at its end, so the parts go from the shortest to the longest.
   const facts = [
-    under !== 'source' && task.sourceId && task.sourceName,
-    mine
-      ? task.creatorId !== member.id && `From ${nameOf(task.creatorId)}`
-      : under !== 'assignee' && nameOf(task.assigneeId),
     under !== 'dueDate' &&
       isOpen(task) &&
       (under === 'source' || under === 'assignee' ? !overdue : task.dueDate > today) &&
       dateInWords(task.dueDate, today),
+    mine
+      ? task.creatorId !== member.id && `From ${nameOf(task.creatorId)}`
+      : under !== 'assignee' && nameOf(task.assigneeId),
+    under !== 'source' && task.sourceId && task.sourceName,
   ].filter(Boolean);
 
   return (

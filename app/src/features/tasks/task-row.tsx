@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { isOpen } from '@tam/core/tasks/moves';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { memo, useRef, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { useMe, useNames } from '../../sync/context';
 import { Avatar } from '../../ui/avatar';
@@ -10,13 +10,14 @@ import { Checkbox } from '../../ui/checkbox';
 import { Icon } from '../../ui/icon';
 import { Tap } from '../../ui/tap';
 import { Text } from '../../ui/text';
-import { space, TARGET, useColors } from '../../ui/theme';
+import { space, TARGET, useColors, useLargeText } from '../../ui/theme';
 import { useSavedHere } from '../../ui/use-write';
 import { AnswerActions, ReassignAction } from './row-actions';
 import { PRIORITY_TONES } from './tags';
 import { TaskFacts, type TaskFactsProps } from './task-facts';
 import { useCreatorRights } from './use-creator-rights';
 import { useMoves } from './use-moves';
+import { useSteadyHeight } from './use-steady-height';
 import { useNotSent } from './use-task';
 
 const BOX_TONES = { ...PRIORITY_TONES, normal: undefined, low: undefined };
@@ -28,15 +29,6 @@ const styles = StyleSheet.create({
   closed: { textDecorationLine: 'line-through' },
   notSent: { position: 'absolute', right: space.xs, top: space.xs },
 });
-
-/** A row that loses its buttons or a line keeps its height, so that nothing moves under the finger. */
-function useSteadyHeight(id: string): { minHeight?: number; onLayout: ViewProps['onLayout'] } {
-  const last = useRef({ id, height: 0 });
-  return {
-    minHeight: last.current.id === id ? last.current.height : undefined,
-    onLayout: ({ nativeEvent }) => (last.current = { id, height: nativeEvent.layout.height }),
-  };
-}
 
 function NotSentMark({ id }: { id: string }): ReactNode {
   const savedHere = useSavedHere();
@@ -51,6 +43,7 @@ function NotSentMark({ id }: { id: string }): ReactNode {
 
 function Row({ task, ...facts }: TaskFactsProps): ReactNode {
   const { surface, line } = useColors();
+  const largeText = useLargeText();
   const navigation = useNavigation();
   const nameOf = useNames();
   const { tick, untick } = useMoves(task);
@@ -80,7 +73,11 @@ function Row({ task, ...facts }: TaskFactsProps): ReactNode {
       </View>
       <NotSentMark id={task.id} />
       <Tap label={null} onPress={() => navigation.navigate('Task', { id: task.id })} style={styles.text}>
-        <Text tone={closed ? 'muted' : 'plain'} numberOfLines={2} style={closed && styles.closed}>
+        <Text
+          tone={closed ? 'muted' : 'plain'}
+          numberOfLines={largeText ? 4 : 2}
+          style={closed && styles.closed}
+        >
           {task.title}
         </Text>
         <TaskFacts task={task} {...facts} />

@@ -17,10 +17,12 @@ import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { Refusals } from '../outbox/refusals';
 import { useRepeatOf } from '../sources/use-repeat-of';
-import { Activity, CommentBox } from './activity';
+import { Activity } from './activity';
+import { CommentBox } from './comment-box';
 import { taskBehind } from './replay';
 import { NotSentTag, PriorityTag, SourceTag, StatusTag } from './tags';
-import { AssigneeActions, CreatorActions } from './task-actions';
+import { AssigneeActions, CreatorActions, ReassignButton } from './task-actions';
+import { useCreatorRights } from './use-creator-rights';
 import { useOverdue } from './use-overdue';
 import { useTask } from './use-task';
 
@@ -29,6 +31,7 @@ const SOURCE_SCREENS = { project: 'Project', process: 'Process', meeting: 'Meeti
 function Summary({ task }: { task: Task }): ReactNode {
   const nameOf = useNames();
   const overdue = useOverdue(task);
+  const hasCreatorRights = useCreatorRights(task);
   return (
     <Section padded>
       <Text variant="title" selectable>
@@ -49,6 +52,7 @@ function Summary({ task }: { task: Task }): ReactNode {
           text={task.declineReason ?? ''}
         />
       )}
+      {task.status === 'declined' && hasCreatorRights && <ReassignButton kind="primary" task={task} />}
       <AssigneeActions task={task} />
     </Section>
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { progressInWords } from '@tam/core/sources/words';
 import { isBehind } from '@tam/core/team/board';
 import type { BoardEntry } from '@tam/core/team/entities';
 import { clockingInWords } from '@tam/core/team/words';
@@ -17,9 +18,6 @@ import { PresenceTag, SubmissionTag } from './tags';
 interface Props {
   entry: BoardEntry;
 }
-
-const progressInWords = ({ doneTasks, plannedTasks }: BoardEntry): string =>
-  `${doneTasks} of ${plannedTasks} done`;
 
 const remarksOn = ({ plan, report, overdueTasks }: BoardEntry): ReactNode[] =>
   [
@@ -51,7 +49,10 @@ function InLines({ entry }: Props): ReactNode {
         {plannedTasks + remarks.length > 0 && (
           <Inline wrap gap="xs">
             {plannedTasks > 0 && (
-              <Tag label={progressInWords(entry)} tone={doneTasks === plannedTasks ? 'good' : 'muted'} />
+              <Tag
+                label={progressInWords({ done: doneTasks, total: plannedTasks })}
+                tone={doneTasks === plannedTasks ? 'good' : 'muted'}
+              />
             )}
             {remarks}
           </Inline>
@@ -76,7 +77,7 @@ function InColumns({ entry }: Props): ReactNode {
       <Stack gap="xs" style={{ flex: 3 }}>
         {plannedTasks > 0 && (
           <>
-            <Text variant="small">{progressInWords(entry)}</Text>
+            <Text variant="small">{progressInWords({ done: doneTasks, total: plannedTasks })}</Text>
             <Progress label="Planned tasks done" done={doneTasks} total={plannedTasks} />
           </>
         )}

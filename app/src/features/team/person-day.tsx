@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { dayInWords } from '@tam/core/schedule/words';
+import { progressInWords } from '@tam/core/sources/words';
 import type { BoardEntry } from '@tam/core/team/entities';
 import { clockingInWords } from '@tam/core/team/words';
 import { dateInWords } from '@tam/core/time/words';
@@ -25,7 +26,7 @@ export function PersonDay({ entry }: { entry: BoardEntry }): ReactNode {
       />
       <Row
         title="Plan"
-        detail={plannedTasks > 0 && `${doneTasks} of ${plannedTasks} done`}
+        detail={plannedTasks > 0 && progressInWords({ done: doneTasks, total: plannedTasks })}
         value={<SubmissionTag state={plan} />}
         onPress={openPlans}
       />
