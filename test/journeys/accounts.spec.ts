@@ -174,3 +174,10 @@ test('with no mail, an admin hands over a reset code, and the member changes the
   });
   expect(login.status).toBe(200);
 });
+
+test('the return key moves from the e-mail address to the password', async ({ open }) => {
+  const page = await open(null);
+  await field(page, 'E-mail address').press('Enter');
+
+  await expect(field(page, 'Password')).toBeFocused();
+});

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
 import { Inline, Stack } from './layout';
 import { Text } from './text';
-import { RADIUS, useColors, type Tone } from './theme';
+import { RADIUS, useColors, useWide, type Tone } from './theme';
 
 /** Totals at a glance. */
 export function Tiles({
@@ -9,7 +10,14 @@ export function Tiles({
 }: {
   tiles: { label: string; value: string | number; tone?: Tone }[];
 }): ReactNode {
-  const block = { flexGrow: 1, minWidth: 96, borderRadius: RADIUS, backgroundColor: useColors().surface };
+  // Tiles whose content fits within `minWidth` get equal widths: three per row on a phone.
+  const minWidth = useWide() ? 120 : '31%';
+  const block: ViewStyle = {
+    flexGrow: 1,
+    minWidth,
+    borderRadius: RADIUS,
+    backgroundColor: useColors().surface,
+  };
   return (
     <Inline wrap align="stretch">
       {tiles.map(({ label, value, tone }) => (

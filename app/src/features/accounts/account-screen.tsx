@@ -1,6 +1,7 @@
 import { accountRoutes } from '@tam/core/accounts/contract';
 import { companyRoutes } from '@tam/core/company/contract';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 import { useAccount, useMe } from '../../sync/context';
 import { useRead } from '../../sync/use-read';
 import { TextField } from '../../ui/fields/text-field';
@@ -37,6 +38,7 @@ function NameDialog({ onClose }: { onClose: () => void }): ReactNode {
 
 function PasswordDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { api } = useAccount();
+  const newPasswordRef = useRef<TextInput>(null);
   const form = useForm(changePassword.body, { currentPassword: '', password: '' }, async (values) => {
     // Not through the outbox, which would store the passwords on the device.
     await api(changePassword, values);
@@ -45,8 +47,19 @@ function PasswordDialog({ onClose }: { onClose: () => void }): ReactNode {
   });
   return (
     <FormDialog title="Change your password" form={form} submitLabel="Change password" onClose={onClose}>
-      <PasswordField label="Current password" autoFocus {...form.field('currentPassword')} />
-      <PasswordField isNew label="New password" onSubmitEditing={form.submit} {...form.field('password')} />
+      <PasswordField
+        label="Current password"
+        autoFocus
+        nextRef={newPasswordRef}
+        {...form.field('currentPassword')}
+      />
+      <PasswordField
+        ref={newPasswordRef}
+        isNew
+        label="New password"
+        onSubmitEditing={form.submit}
+        {...form.field('password')}
+      />
       <Text tone="muted">This signs you out on your other devices.</Text>
     </FormDialog>
   );

@@ -3,8 +3,8 @@ import { inviteCode } from '@tam/core/accounts/input';
 import { phoneAppLink, readInvite } from '@tam/core/accounts/invite';
 import * as input from '@tam/core/contract/input';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { Linking, type TextInput } from 'react-native';
 import type { z } from 'zod';
 import { useParams } from '../../navigation/screens';
 import { useServices, useSession } from '../../sync/context';
@@ -40,6 +40,9 @@ function OpenInPhoneApp({ code }: { code: string }): ReactNode {
 
 function RegisterForm({ isFounding, code }: { isFounding: boolean; code: string }): ReactNode {
   const company = isFounding ? { companyName: '', timezone: deviceZone() } : { inviteCode: code };
+  const nameRef = useRef<TextInput>(null);
+  const emailRef = useRef<TextInput>(null);
+  const passwordRef = useRef<TextInput>(null);
   const form = useForm(
     isFounding ? founding : joining,
     { name: '', email: '', password: '', ...company },
@@ -54,7 +57,12 @@ function RegisterForm({ isFounding, code }: { isFounding: boolean; code: string 
     >
       {isFounding ? (
         <>
-          <TextField label="Company name" autoCapitalize="words" {...form.field('companyName')} />
+          <TextField
+            label="Company name"
+            autoCapitalize="words"
+            nextRef={nameRef}
+            {...form.field('companyName')}
+          />
           <TimeZoneField {...form.field('timezone')} />
         </>
       ) : (
@@ -64,13 +72,27 @@ function RegisterForm({ isFounding, code }: { isFounding: boolean; code: string 
           autoCapitalize="characters"
           autoCorrect={false}
           autoComplete="off"
+          nextRef={nameRef}
           {...form.field('inviteCode')}
           onChange={(text) => form.set('inviteCode', readInvite(text)?.code ?? text)}
         />
       )}
-      <TextField label="Your name" autoCapitalize="words" autoComplete="name" {...form.field('name')} />
-      <EmailField {...form.field('email')} />
-      <PasswordField isNew label="Password" onSubmitEditing={form.submit} {...form.field('password')} />
+      <TextField
+        label="Your name"
+        autoCapitalize="words"
+        autoComplete="name"
+        ref={nameRef}
+        nextRef={emailRef}
+        {...form.field('name')}
+      />
+      <EmailField ref={emailRef} nextRef={passwordRef} {...form.field('email')} />
+      <PasswordField
+        ref={passwordRef}
+        isNew
+        label="Password"
+        onSubmitEditing={form.submit}
+        {...form.field('password')}
+      />
     </DoorScreen>
   );
 }

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { accountRoutes } from '@tam/core/accounts/contract';
 import { RESET_CODE_MIN } from '@tam/core/accounts/input';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 import { useSession } from '../../sync/context';
 import { Button } from '../../ui/button';
 import { TextField } from '../../ui/fields/text-field';
@@ -63,18 +64,28 @@ function EnterCode({
       await signIn(credentials).catch(() => navigation.goBack());
     },
   );
+  const codeRef = useRef<TextInput>(null);
+  const passwordRef = useRef<TextInput>(null);
   const again = onAskAgain && <Button kind="quiet" label="Get a new code" onPress={onAskAgain} />;
   return (
     <DoorScreen title="Choose a new password" form={form} submitLabel="Set password" below={again}>
       {note ? <Notice text={note} /> : null}
-      <EmailField {...form.field('email')} />
+      <EmailField nextRef={codeRef} {...form.field('email')} />
       <TextField
         label="Reset code"
         keyboardType="number-pad"
         autoComplete="one-time-code"
+        ref={codeRef}
+        nextRef={passwordRef}
         {...form.field('code')}
       />
-      <PasswordField isNew label="New password" onSubmitEditing={form.submit} {...form.field('password')} />
+      <PasswordField
+        ref={passwordRef}
+        isNew
+        label="New password"
+        onSubmitEditing={form.submit}
+        {...form.field('password')}
+      />
     </DoorScreen>
   );
 }

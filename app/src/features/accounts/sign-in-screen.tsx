@@ -3,7 +3,8 @@ import { accountRoutes } from '@tam/core/accounts/contract';
 import Server from 'lucide-react-native/icons/server';
 import Store from 'lucide-react-native/icons/store';
 import Ticket from 'lucide-react-native/icons/ticket';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 import { useServices, useSession } from '../../sync/context';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
@@ -50,6 +51,7 @@ function OtherWaysIn(): ReactNode {
 function SignInForm(): ReactNode {
   const { navigate } = useNavigation();
   const { signIn, ended } = useSession();
+  const passwordRef = useRef<TextInput>(null);
   const form = useForm(accountRoutes.login.body, { email: '', password: '' }, signIn);
   return (
     <DoorScreen
@@ -60,8 +62,9 @@ function SignInForm(): ReactNode {
       below={<OtherWaysIn />}
     >
       {ended && <Notice text="You were signed out. Anything not sent yet goes once you sign in again." />}
-      <EmailField onSubmitEditing={form.submit} {...form.field('email')} />
+      <EmailField nextRef={passwordRef} {...form.field('email')} />
       <PasswordField
+        ref={passwordRef}
         label="Password"
         returnKeyType="go"
         onSubmitEditing={form.submit}

@@ -61,12 +61,13 @@ export function useBox(error?: string): ViewStyle {
   };
 }
 
+const MAX_LINE_COUNT = 4;
+
 interface PickerProps extends FieldFrame {
   /** The chosen value in words. */
   text: string | null | undefined;
   placeholder?: string;
   icon?: Glyph;
-  lines?: number;
   dialog: (close: () => void) => ReactNode;
 }
 
@@ -75,7 +76,6 @@ export function PickerField({
   text,
   placeholder = 'Choose',
   icon = ChevronDown,
-  lines = 1,
   dialog,
   ...frame
 }: PickerProps): ReactNode {
@@ -87,7 +87,7 @@ export function PickerField({
         onPress={() => setOpen(true)}
         style={[useBox(frame.error), { flexDirection: 'row', alignItems: 'center', gap: space.sm }]}
       >
-        <Text tone={text ? 'plain' : 'muted'} numberOfLines={lines} style={{ flex: 1, minWidth: 0 }}>
+        <Text tone={text ? 'plain' : 'muted'} numberOfLines={MAX_LINE_COUNT} style={{ flex: 1, minWidth: 0 }}>
           {text || placeholder}
         </Text>
         <Icon glyph={icon} size={18} />

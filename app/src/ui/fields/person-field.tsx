@@ -52,7 +52,6 @@ export function PeopleField({
   return (
     <PickerField
       {...frame}
-      lines={4}
       text={chosen.map(useNames()).join(', ')}
       dialog={(close) => (
         <SelectDialog

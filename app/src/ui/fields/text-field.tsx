@@ -1,9 +1,13 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref, RefObject } from 'react';
 import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
 import { useColors } from '../theme';
 import { Field, useBox, type FieldProps } from './field';
 
-export type TextFieldProps = FieldProps<string> & Omit<TextInputProps, 'value' | 'onChange'>;
+export interface TextFieldProps extends FieldProps<string>, Omit<TextInputProps, 'value' | 'onChange'> {
+  ref?: Ref<TextInput>;
+  /** The input that the return key focuses. The keyboard stays open. */
+  nextRef?: RefObject<TextInput | null>;
+}
 
 /** The input alone, where a placeholder says enough: a search, or a line that adds an item. */
 export function TextBox({
@@ -13,6 +17,7 @@ export function TextBox({
   onChange,
   grow,
   multiline,
+  nextRef,
   style,
   ...rest
 }: TextFieldProps): ReactNode {
@@ -35,6 +40,11 @@ export function TextBox({
         multiline && { minHeight: 88, textAlignVertical: 'top' },
         style,
       ]}
+      {...(nextRef && {
+        returnKeyType: 'next',
+        submitBehavior: 'submit',
+        onSubmitEditing: () => nextRef.current?.focus(),
+      })}
       {...rest}
     />
   );
