@@ -92,3 +92,18 @@ test('an admin resolves what is open, locks the month, exports it and reopens it
   await expect(button(page, 'Lock February 2027')).toBeVisible();
   expect((await download(page, 'Summary CSV')).name).toBe('payroll-2027-02-draft.csv');
 });
+
+test('a column header sorts the report, highest first', async ({ server, open }) => {
+  const { admin, manager, colleague } = await createOffice(server);
+  await work(server, colleague, '2027-02-01 09:00', '2027-02-01 13:00');
+  await work(server, manager, '2027-02-02 09:00', '2027-02-02 17:00');
+  const page = await open(admin, '/reports', { viewport: { width: 1280, height: 800 } });
+  await button(page, 'Sort by Hours').click();
+
+  await expect(page.getByRole('cell').getByRole('button')).toHaveText([
+    'Max Manager',
+    'Carl Cook',
+    'Anna Baker',
+    'Olga Owner',
+  ]);
+});

@@ -8,6 +8,7 @@ import { Loaded } from '../../ui/loaded';
 import { Section } from '../../ui/section';
 import { Tiles } from '../../ui/tiles';
 import { DayChart } from './day-chart';
+import { formatValue, formatValueWithUnit } from './figure';
 import { PeopleTable } from './people-table';
 import { useOnlineRead } from './use-online-read';
 
@@ -28,7 +29,10 @@ export function AttendanceReport({ query }: { query: ReportQuery }): ReactNode {
               { label: 'Days absent', value: totalOf(items, 'daysAbsent') },
               { label: 'Leave days', value: totalOf(items, 'leaveDays') },
               // From minutes, since each person's hours are already rounded.
-              { label: 'Worked hours', value: days ? toHours(totalOf(days, 'workedMin')) : '–' },
+              {
+                label: 'Worked hours',
+                value: formatValue(days ? toHours(totalOf(days, 'workedMin')) : null, 'hours'),
+              },
             ]}
           />
           <Section title="By day" padded>
@@ -53,13 +57,13 @@ export function AttendanceReport({ query }: { query: ReportQuery }): ReactNode {
             label="Attendance by person"
             people={items}
             figures={[
-              { title: 'Hours', unit: 'hours', of: (row) => row.workedHours },
-              { title: 'Present', of: (row) => row.daysPresent },
-              { title: 'Late', of: (row) => row.daysLate },
-              { title: 'Absent', of: (row) => row.daysAbsent },
-              { title: 'Leave', of: (row) => row.leaveDays },
+              { title: 'Hours', unit: 'hours', getValue: (row) => row.workedHours },
+              { title: 'Present', getValue: (row) => row.daysPresent },
+              { title: 'Late', getValue: (row) => row.daysLate },
+              { title: 'Absent', getValue: (row) => row.daysAbsent },
+              { title: 'Leave', getValue: (row) => row.leaveDays },
             ]}
-            headline={(row) => `${row.workedHours} h`}
+            headline={(row) => formatValueWithUnit(row.workedHours, 'hours')}
             onOpen={(memberId) => navigation.navigate('History', { memberId, month: query.month })}
           />
         </>

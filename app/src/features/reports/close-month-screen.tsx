@@ -9,10 +9,10 @@ import { useMe } from '../../sync/context';
 import { useDate } from '../../sync/use-now';
 import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
-import { Section } from '../../ui/section';
 import { MonthStepper } from '../../ui/stepper';
 import { LockButton, LockState } from './month-lock';
-import { PayrollExports, PayrollTable } from './payroll';
+import { PayrollExports } from './payroll-exports';
+import { PayrollTable } from './payroll-table';
 import { Unresolved } from './unresolved';
 import { useOnlineRead } from './use-online-read';
 
@@ -35,21 +35,9 @@ export default function CloseMonthScreen(): ReactNode {
         {(data) => (
           <>
             <LockState {...data} />
-            {data.locked && (
-              <Section
-                padded
-                title="Export for payroll"
-                note="The workbook holds both the summary and the days."
-              >
-                <PayrollExports {...data} />
-              </Section>
-            )}
+            {data.locked && <PayrollExports {...data} />}
             <Unresolved {...data} />
-            {!data.locked && (
-              <Section padded title="Export a draft">
-                <PayrollExports {...data} />
-              </Section>
-            )}
+            {!data.locked && <PayrollExports {...data} />}
             <PayrollTable month={month} />
           </>
         )}

@@ -1,39 +1,22 @@
-import { counted } from '@tam/core/time/words';
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../ui/button';
+import { Stack } from '../../ui/layout';
 import { Row } from '../../ui/row';
-import { Section } from '../../ui/section';
+import { Section, SectionTitle } from '../../ui/section';
 import { Table, type Column } from '../../ui/table';
 import { Tap } from '../../ui/tap';
 import { Text } from '../../ui/text';
 import { space, useWide } from '../../ui/theme';
+import { formatValue, summarizeFigures, type Figure } from './figure';
 
-const ROWS_AT_ONCE = 50;
-
-interface Figure<Person> {
-  title: string;
-  unit?: 'hours' | 'days';
-  of: (person: Person) => string | number;
-}
-
-/** Hours keep both decimals, so that they line up. A zero steps back. */
-function cellOf<Person>({ unit, of }: Figure<Person>, person: Person): ReactNode {
-  const amount = of(person);
-  return (
-    <Text tone={amount ? 'plain' : 'muted'} style={{ textAlign: 'right', fontVariant: ['tabular-nums'] }}>
-      {unit === 'hours' ? Number(amount).toFixed(2) : amount === '' ? '–' : amount}
-    </Text>
-  );
-}
-
-function inWords<Person>({ title, unit, of }: Figure<Person>, person: Person): string {
-  const amount = of(person);
-  if (unit === 'days') return `${title} ${counted(Number(amount), 'day')}`;
-  return `${title} ${amount}${unit === 'hours' ? ' h' : ''}`;
-}
+const INITIAL_ROW_COUNT = 50;
+const MAX_TABLE_FONT_SCALE = 1.2;
+const NAME_TITLE = 'Name';
 
 interface Props<Person> {
   label: string;
+  /** Sorted by name. */
   people: Person[];
   /** The first is the main one. */
   figures: [Figure<Person>, ...Figure<Person>[]];
@@ -42,7 +25,17 @@ interface Props<Person> {
   onOpen: (memberId: string) => void;
 }
 
-/** Each person's figures: a table at a desk, and on a phone a list that leaves out the zeros. */
+const createFigureColumn = <Person,>({ title, unit, getValue }: Figure<Person>): Column<Person> => ({
+  title,
+  numeric: true,
+  renderCell: (person) => (
+    <Text tone={getValue(person) ? 'plain' : 'muted'} style={{ fontVariant: ['tabular-nums'] }}>
+      {formatValue(getValue(person), unit)}
+    </Text>
+  ),
+});
+
+/** Each person's figures: a sortable table where its columns fit, and otherwise a list. */
 export function PeopleTable<Person extends { memberId: string; name: string }>({
   label,
   people,
@@ -50,53 +43,68 @@ export function PeopleTable<Person extends { memberId: string; name: string }>({
   headline,
   onOpen,
 }: Props<Person>): ReactNode {
-  const wide = useWide();
-  const [rows, setRows] = useState(ROWS_AT_ONCE);
-  const shown = people.slice(0, rows);
-  const hidden = people.length - shown.length;
+  const isWide = useWide();
+  const { fontScale } = useWindowDimensions();
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const [sortTitle, setSortTitle] = useState(NAME_TITLE);
+  if (people.length === 0) {
+    return (
+      <Section title={label}>
+        <Row title="Nobody worked here in this month." />
+      </Section>
+    );
+  }
 
-  const columns: Column<Person>[] = [
-    {
-      title: 'Name',
-      width: 140,
-      cell: ({ memberId, name }) => (
-        <Tap label={null} onPress={() => onOpen(memberId)} style={{ marginVertical: -space.xs }}>
-          <Text variant="strong">{name}</Text>
-        </Tap>
-      ),
-    },
-    ...figures.map((figure) => ({
-      title: figure.title,
-      cell: (person: Person) => cellOf(figure, person),
-      numeric: true,
-    })),
-  ];
-  const detailOf = (person: Person): string =>
-    figures
-      .slice(1)
-      .filter(({ of }) => of(person))
-      .map((figure) => inWords(figure, person).replaceAll(' ', '\u00A0'))
-      .join(' · ');
+  const sortFigure = figures.find(({ title }) => title === sortTitle);
+  const sortedPeople = sortFigure
+    ? [...people].sort((a, b) => (sortFigure.getValue(b) ?? -1) - (sortFigure.getValue(a) ?? -1))
+    : people;
+  const visiblePeople = sortedPeople.slice(0, rowCount);
+  const hiddenCount = people.length - visiblePeople.length;
+
+  const nameColumn: Column<Person> = {
+    title: NAME_TITLE,
+    renderCell: ({ memberId, name }) => (
+      <Tap label={null} onPress={() => onOpen(memberId)} style={{ width: '100%', paddingVertical: space.xs }}>
+        <Text variant="strong" numberOfLines={2}>
+          {name}
+        </Text>
+      </Tap>
+    ),
+  };
 
   return (
-    <Section title={label}>
-      {wide ? (
-        <Table label={label} columns={columns} items={shown} keyOf={({ memberId }) => memberId} />
+    <Stack gap="sm">
+      <SectionTitle title={label} />
+      {isWide && fontScale <= MAX_TABLE_FONT_SCALE ? (
+        <Table
+          label={label}
+          columns={[nameColumn, ...figures.map(createFigureColumn)]}
+          items={visiblePeople}
+          keyOf={({ memberId }) => memberId}
+          sortTitle={sortTitle}
+          onSort={setSortTitle}
+        />
       ) : (
-        shown.map((person) => (
-          <Row
-            key={person.memberId}
-            title={person.name}
-            detail={detailOf(person)}
-            value={headline(person)}
-            onPress={() => onOpen(person.memberId)}
-          />
-        ))
+        <Section>
+          {visiblePeople.map((person) => (
+            <Row
+              key={person.memberId}
+              title={person.name}
+              detail={summarizeFigures(figures.slice(1), person)}
+              value={headline(person)}
+              onPress={() => onOpen(person.memberId)}
+            />
+          ))}
+        </Section>
       )}
-      {people.length === 0 && <Row title="Nobody worked here in this month." />}
-      {hidden > 0 && (
-        <Button kind="quiet" label={`Show more (${hidden} left)`} onPress={() => setRows(rows * 2)} />
+      {hiddenCount > 0 && (
+        <Button
+          kind="quiet"
+          label={`Show more (${hiddenCount} left)`}
+          onPress={() => setRowCount(rowCount * 2)}
+        />
       )}
-    </Section>
+    </Stack>
   );
 }

@@ -8,10 +8,9 @@ import { Loaded } from '../../ui/loaded';
 import { Section } from '../../ui/section';
 import { Tiles } from '../../ui/tiles';
 import { DayChart } from './day-chart';
+import { formatValue } from './figure';
 import { PeopleTable } from './people-table';
 import { useOnlineRead } from './use-online-read';
-
-const percent = (rate: number | null): string => (rate === null ? '' : `${Math.round(rate * 100)}%`);
 
 export function TaskReport({ query }: { query: ReportQuery }): ReactNode {
   const navigation = useNavigation();
@@ -27,7 +26,7 @@ export function TaskReport({ query }: { query: ReportQuery }): ReactNode {
           <Tiles
             tiles={[
               { label: 'Completed', value: totalOf(items, 'tasksCompleted') },
-              { label: 'On time', value: percent(rate) || '–' },
+              { label: 'On time', value: formatValue(rate, 'rate') },
               { label: 'Reports missed', value: totalOf(items, 'reportsMissed') },
             ]}
           />
@@ -53,9 +52,9 @@ export function TaskReport({ query }: { query: ReportQuery }): ReactNode {
             label="Tasks by person"
             people={items}
             figures={[
-              { title: 'Completed', of: (row) => row.tasksCompleted },
-              { title: 'On time', of: (row) => percent(row.onTimeRate) },
-              { title: 'Reports missed', of: (row) => row.reportsMissed },
+              { title: 'Completed', getValue: (row) => row.tasksCompleted },
+              { title: 'On time', unit: 'rate', getValue: (row) => row.onTimeRate },
+              { title: 'Reports missed', getValue: (row) => row.reportsMissed },
             ]}
             headline={(row) => counted(row.tasksCompleted, 'task')}
             onOpen={(memberId) => navigation.navigate('PastDays', { memberId })}
