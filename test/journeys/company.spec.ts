@@ -1,6 +1,6 @@
 import { SERVER_TIME_HEADER } from '@tam/core/contract/action-time';
 import sharp from 'sharp';
-import { createCompany, createTeam } from '../api/company';
+import { createCompany, createTeam, MILL_STREET } from '../api/company';
 import { button, expect, field, seen, test } from './fixtures';
 
 test('a workplace is placed by a pasted link, moved by a tap on the map, and removed', async ({
@@ -91,7 +91,7 @@ test("an admin picks a manager's whole team at once", async ({ server, open }) =
   const { admin, manager, employee, colleague, join } = await createTeam(server);
   const joiner = await join('Jo Joiner');
   const page = await open(admin, `/admin/members/${manager.id}`);
-  for (const name of [/^Their team/, /^People/, 'Anna Baker', 'Carl Cook', 'Jo Joiner', 'Done', 'Save team'])
+  for (const name of [/^Their team/, 'Anna Baker', 'Carl Cook', 'Jo Joiner', 'Save · 2 of 4'])
     await button(page, name).click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
@@ -102,4 +102,82 @@ test("an admin picks a manager's whole team at once", async ({ server, open }) =
     manager.id,
     manager.id,
   ]);
+});
+
+test("a manager's team cannot include anyone above that manager", async ({ server, open }) => {
+  const { admin, manager, join } = await createTeam(server);
+  const director = await join('Dora Director', { role: 'manager', managerId: admin.id });
+  await admin.patch(`/members/${manager.id}`, { managerId: director.id });
+  const page = await open(admin, `/admin/members/${manager.id}`);
+  await button(page, /^Their team/).click();
+
+  await expect(page.getByRole('dialog').locator('[aria-pressed]')).toHaveText(['Anna Baker', 'Carl Cook']);
+});
+
+test('an admin limits daily planning to one member in one save', async ({ server, open }) => {
+  const { admin } = await createTeam(server);
+  const page = await open(admin, '/admin');
+  for (const name of ['Who plans and reports daily', 'Untick everyone', 'Max Manager', 'Save · 1 of 4'])
+    await button(page, name).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  const { items } = await admin.get('/members');
+  expect(items.filter(({ plansDaily }) => plansDaily)).toMatchObject([{ name: 'Max Manager' }]);
+});
+
+test('a last day in the past shows a warning before it is saved', async ({ server, open }) => {
+  const { admin, employee } = await createTeam(server);
+  server.setClock('2027-02-10 09:00');
+  const page = await open(admin, `/admin/members/${employee.id}`);
+  await button(page, 'Last day: None').click();
+  await button(page, 'Friday 5 February').click();
+  await expect(seen(page, 'Their days from Sat 6 Feb on are counted again')).toBeVisible();
+  await button(page, 'Save').click();
+
+  await expect.poll(() => admin.get(`/members/${employee.id}`)).toMatchObject({ endDate: '2027-02-05' });
+});
+
+test('the date picker steps by year to an earlier first day', async ({ server, open }) => {
+  const { admin } = await createCompany(server);
+  const page = await open(admin, `/admin/members/${admin.id}`);
+  for (const name of [/^First day/, 'Previous year', 'Monday 2 February', 'Save'])
+    await button(page, name).click();
+
+  await expect.poll(() => admin.get(`/members/${admin.id}`)).toMatchObject({ startDate: '2026-02-02' });
+});
+
+test('saving a workplace keeps a concurrent edit of another field', async ({ server, open }) => {
+  const { admin } = await createCompany(server);
+  const { id } = await admin.post('/workplaces', MILL_STREET);
+  const page = await open(admin, `/admin/workplaces/${id}`);
+  await field(page, 'Name').fill('Old Mill');
+  await admin.patch(`/workplaces/${id}`, { radiusM: 250 });
+  await button(page, 'Save').click();
+
+  await expect
+    .poll(() => admin.get('/workplaces'))
+    .toMatchObject({ items: [{ name: 'Old Mill', radiusM: 250 }] });
+});
+
+test('replacing the invite code shows a new link', async ({ server, open }) => {
+  const { admin } = await createCompany(server);
+  const page = await open(admin, '/admin/invite');
+  await button(page, 'Replace the code').click();
+  await button(page, 'Replace').click();
+  await expect(seen(page, `code=${admin.company.inviteCode}`)).toHaveCount(0);
+
+  const { inviteCode } = await admin.get('/company');
+  await expect(seen(page, `code=${inviteCode}`)).toBeVisible();
+});
+
+test('hiding the set-up checklist can be undone', async ({ server, open }) => {
+  const { admin } = await createCompany(server);
+  const page = await open(admin);
+  await expect(button(page, 'Add your workplace')).toBeVisible();
+  // Pausing the clock keeps the toast from timing out.
+  await page.clock.pauseAt(server.clock.now());
+  await button(page, 'Hide the set-up steps').click();
+  await button(page, 'Undo').click();
+
+  await expect(button(page, 'Add your workplace')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createCompany, createOffice } from '../api/company';
-import { EARLY } from '../api/schedule';
+import { EARLY, NIGHT } from '../api/schedule';
 import { takeLeave } from '../api/settled';
 import { button, expect, field, seen, test } from './fixtures';
 
@@ -89,4 +89,38 @@ test("an admin previews a region's holidays, edits them and adds them", async ({
   const names = (await admin.get('/holidays')).items.map(({ name }: { name: string }) => name);
   expect(names).toHaveLength(10);
   expect(names).toContain('Allerheiligen');
+});
+
+test('saving a shift keeps a concurrent edit of another field', async ({ server, open }) => {
+  const { admin } = await createCompany(server);
+  const { id } = await admin.post('/shifts', EARLY);
+  const page = await open(admin, `/admin/shifts/${id}`);
+  await field(page, /^Unpaid break/).fill('30');
+  await admin.patch(`/shifts/${id}`, { weekdays: [6, 7] });
+  await button(page, 'Save shift').click();
+
+  await expect
+    .poll(() => admin.get('/shifts'))
+    .toMatchObject({ items: [{ breakMin: 30, weekdays: [6, 7] }] });
+});
+
+test('on a holiday, the roster enables only the shifts that work on holidays', async ({ server, open }) => {
+  const { admin } = await createCompany(server);
+  await admin.post('/shifts', EARLY);
+  await admin.post('/shifts', { ...NIGHT, worksOnHolidays: true });
+  await admin.post('/holidays', { date: '2027-02-05', name: 'Carnival' });
+  const page = await open(admin, '/roster');
+  await button(page, /^Olga Owner, Fri 5 Feb/).click();
+
+  await expect(button(page.getByRole('dialog'), /^Early/)).toBeDisabled();
+  await expect(button(page.getByRole('dialog'), /^Night/)).toBeEnabled();
+});
+
+test('a long roster is searched by name', async ({ server, open }) => {
+  const { admin, join } = await createCompany(server);
+  for (const name of ['Ada', 'Ben', 'Chloé', 'Dan', 'Eva', 'Finn', 'Gus', 'Hana']) await join(name);
+  const page = await open(admin, '/roster');
+  await field(page, 'Find a person').fill('chloe');
+
+  await expect(page.getByRole('rowheader')).toHaveText(['Chloé']);
 });

@@ -6,6 +6,7 @@ import Award from 'lucide-react-native/icons/award';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Camera from 'lucide-react-native/icons/camera';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
@@ -13,17 +14,20 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Store from 'lucide-react-native/icons/store';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useMe } from '../../sync/context';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
+import { DUTY_LABELS, DutyDialog, type Duty } from './duty-dialog';
 
 export default function AdminScreen(): ReactNode {
   const { navigate } = useNavigation();
   const { company, colleagues, workplaces, schedule } = useMe();
+  const [editedDuty, setEditedDuty] = useState<Duty>();
   const members = colleagues.filter(({ active }) => active);
   const shifts = schedule.shifts.filter(({ versions }) => versions.at(-1)?.terms);
   const deadlines = `Plan by ${company.planDeadline} · report by ${company.reportDeadline}`;
@@ -38,6 +42,12 @@ export default function AdminScreen(): ReactNode {
           onPress={() => navigate('Members')}
         />
         <Row icon={UserPlus} title="Invite people" onPress={() => navigate('Invite')} />
+        <Row icon={UserCheck} title={DUTY_LABELS.clocksIn.title} onPress={() => setEditedDuty('clocksIn')} />
+        <Row
+          icon={ClipboardList}
+          title={DUTY_LABELS.plansDaily.title}
+          onPress={() => setEditedDuty('plansDaily')}
+        />
       </Section>
       <Section title="Where and when">
         <Row
@@ -86,6 +96,7 @@ export default function AdminScreen(): ReactNode {
         />
         <Row icon={ScrollText} title="Audit log" onPress={() => navigate('AuditLog')} />
       </Section>
+      {editedDuty && <DutyDialog duty={editedDuty} onClose={() => setEditedDuty(undefined)} />}
     </Screen>
   );
 }

@@ -8,9 +8,9 @@ import { useMe, useNames } from '../../sync/context';
 import { useDate } from '../../sync/use-now';
 import { usePages } from '../../sync/use-read';
 import { Empty } from '../../ui/empty';
+import { FieldRow } from '../../ui/fields/field-row';
 import { PersonField } from '../../ui/fields/person-field';
 import { SelectField } from '../../ui/fields/select-field';
-import { Inline } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
@@ -39,9 +39,11 @@ function RecordRow({ summary, actorId, memberId, at, changes, reason }: AuditRec
   const when = momentInWords(at, useMe().company.timezone, useDate());
   const concerned = memberId && nameOf(memberId);
   const isAddition = changes.every(({ from }) => from === null);
+  // The summary of an addition already includes the name.
+  const listedChanges = changes.filter(({ label }) => !isAddition || label !== 'Name');
   const lines = [
     ...(concerned && !summary.includes(concerned) ? [`For ${concerned}`] : []),
-    ...(changes.length > 0 ? [changes.map(changeInWords).join(isAddition ? ' · ' : '\n')] : []),
+    ...(listedChanges.length > 0 ? [listedChanges.map(changeInWords).join(isAddition ? ' · ' : '\n')] : []),
     ...(reason ? [`“${reason}”`] : []),
   ];
   const detail = (
@@ -60,17 +62,16 @@ export default function AuditLogScreen(): ReactNode {
   const [kind, setKind] = useState<AuditKind>();
   const reading = usePages(companyRoutes.listAuditRecords, { kind, memberId });
   const filters = (
-    <Inline align="flex-start">
-      <SelectField grow label="Show" options={KINDS} value={kind} onChange={setKind} />
+    <FieldRow>
+      <SelectField label="Show" options={KINDS} value={kind} onChange={setKind} />
       <PersonField
-        grow
         label="About"
         among={() => true}
         none={{ label: 'Everyone', onPick: () => setMemberId(undefined) }}
         value={memberId}
         onChange={setMemberId}
       />
-    </Inline>
+    </FieldRow>
   );
   return (
     <Screen title="Audit log" scroll={false}>

@@ -103,6 +103,15 @@ export default function LeafletMap({
     return () => void marks.remove();
   }, [lat, lng, radiusM, color]);
 
+  // Does not depend on the coordinates, so that moving the point keeps the user's zoom level.
+  const hasPoint = point !== null;
+  useEffect(() => {
+    const map = shown.current;
+    if (!map || !hasPoint || radiusM <= 0) return;
+    const fittingZoom = map.getBoundsZoom(map.getCenter().toBounds(2 * radiusM));
+    if (fittingZoom < map.getZoom()) map.setZoom(Math.max(fittingZoom, TOWN_ZOOM));
+  }, [hasPoint, radiusM]);
+
   return (
     <>
       <style>{`.leaflet-container .leaflet-bar.leaflet-control a { width: ${buttonSize}px; height: ${buttonSize}px; line-height: ${buttonSize}px }`}</style>

@@ -1,19 +1,14 @@
-import { accountRoutes } from '@tam/core/accounts/contract';
-import { RESET_CODE_MIN } from '@tam/core/accounts/input';
 import { companyRoutes } from '@tam/core/company/contract';
 import type { ListedMember } from '@tam/core/company/entities';
 import { counted } from '@tam/core/time/words';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import { useState, type ReactNode } from 'react';
-import { useAccount, useMe } from '../../sync/context';
+import type { ReactNode } from 'react';
+import { useMe } from '../../sync/context';
 import { Button } from '../../ui/button';
 import { ConfirmButton } from '../../ui/confirm-button';
-import { Dialog } from '../../ui/dialog';
 import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
 import { useAction, useSend } from '../../ui/use-write';
-import { BigCode } from './big-code';
+import { ResetCodeButton } from './reset-code-button';
 import { useTeamIds } from './use-team-ids';
 
 interface Props {
@@ -43,29 +38,6 @@ export function Reactivation({ member }: Props): ReactNode {
     >
       <Button label="Reactivate" {...useActivation(member)} />
     </Notice>
-  );
-}
-
-function ResetCodeButton({ member }: Props): ReactNode {
-  const { api } = useAccount();
-  const [code, setCode] = useState<string>();
-  // Not through the outbox, which would store the code on the device.
-  const issue = useAction(async () =>
-    setCode((await api(accountRoutes.issueResetCode, { id: member.id })).code),
-  );
-  return (
-    <>
-      <Button icon={KeyRound} label="Issue a password reset code" {...issue} />
-      {code ? (
-        <Dialog title={`Reset code for ${member.name}`} onClose={() => setCode(undefined)}>
-          <BigCode code={code} />
-          <Text>
-            They enter it under “Forgot password?”, with the address {member.email}. It works once, within{' '}
-            {RESET_CODE_MIN} minutes, and is not shown again.
-          </Text>
-        </Dialog>
-      ) : null}
-    </>
   );
 }
 

@@ -1,8 +1,8 @@
 import { SETTING_WORDS } from '@tam/core/company/words';
 import type { ReactNode } from 'react';
+import { FieldRow } from '../../ui/fields/field-row';
 import { NumberField } from '../../ui/fields/number-field';
 import { FormScreen } from '../../ui/form';
-import { Inline } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
 import { FROM_TOMORROW, useSettingsForm } from './use-settings-form';
@@ -22,7 +22,7 @@ export default function PointsScreen(): ReactNode {
     return (
       <NumberField
         key={name}
-        grow
+
         label={SETTING_WORDS[name][0]}
         value={Math.abs(value)}
         onChange={(points) => onChange(0 - Math.abs(points))}
@@ -35,16 +35,14 @@ export default function PointsScreen(): ReactNode {
     <FormScreen title="Rewards and penalties" form={form} submitLabel="Save">
       <Notice text={FROM_TOMORROW} />
       <Section title="Streak badge" note="A day counts when every planned task is reported done." padded>
-        <Inline align="flex-start">
-          <NumberField grow label="Days in a row" {...form.field('streakRewardDays')} />
-          <NumberField grow label="Points earned" {...form.field('streakRewardPoints')} />
-        </Inline>
+        <FieldRow>
+          <NumberField label="Days in a row" {...form.field('streakRewardDays')} />
+          <NumberField label="Points earned" {...form.field('streakRewardPoints')} />
+        </FieldRow>
       </Section>
       <Section title="Points lost" note="0 points turns a penalty or the reward off." padded>
         {PENALTY_ROWS.map((names) => (
-          <Inline key={names[0]} align="flex-start">
-            {names.map(penaltyField)}
-          </Inline>
+          <FieldRow key={names[0]}>{names.map(penaltyField)}</FieldRow>
         ))}
       </Section>
     </FormScreen>

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { deadlinesOf, type CompanyDeadlines, type Deadline } from '@tam/core/schedule/shift-rules';
 import type { ReactNode } from 'react';
 import { useMe } from '../../sync/context';
+import { FieldRow } from '../../ui/fields/field-row';
 import { NumberField } from '../../ui/fields/number-field';
 import { TimeField } from '../../ui/fields/time-field';
 import { FormScreen } from '../../ui/form';
-import { Inline } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
@@ -47,10 +47,10 @@ export default function RulesScreen(): ReactNode {
         note="A day closes an hour after its report deadline. Until then, a plan or report is only late."
         padded
       >
-        <Inline align="flex-start">
-          <TimeField grow label="Plan by" {...form.field('planDeadline')} />
-          <TimeField grow label="Report by" {...form.field('reportDeadline')} />
-        </Inline>
+        <FieldRow>
+          <TimeField label="Plan by" {...form.field('planDeadline')} />
+          <TimeField label="Report by" {...form.field('reportDeadline')} />
+        </FieldRow>
       </Section>
       <ShiftsWithOwnDeadlines company={form.values} />
       <Section title="Hours" padded>

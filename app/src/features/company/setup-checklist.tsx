@@ -17,6 +17,7 @@ import { Progress } from '../../ui/progress';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { toast } from '../../ui/toast';
 import { useForm } from '../../ui/use-form';
 import { useSend } from '../../ui/use-write';
 
@@ -78,17 +79,19 @@ export function SetupChecklist(): ReactNode {
   const left = steps.filter((step) => !step.done);
   if (member.role !== 'admin' || progress === 'hidden' || left.length === 0) return null;
 
+  function hideChecklist(): void {
+    setProgress('hidden');
+    toast('Set-up steps hidden.', {
+      action: { label: 'Undo', onPress: () => setProgress(progress) },
+    });
+  }
+
   const done = steps.length - left.length;
   return (
     <Section
       title={`Set up · ${done} of ${steps.length} done`}
       action={
-        <Button
-          kind="quiet"
-          label="Hide"
-          spokenLabel="Hide the set-up steps"
-          onPress={() => setProgress('hidden')}
-        />
+        <Button kind="quiet" label="Hide" spokenLabel="Hide the set-up steps" onPress={hideChecklist} />
       }
     >
       <Progress label="Set-up" done={done} total={steps.length} />

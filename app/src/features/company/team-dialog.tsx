@@ -1,43 +1,39 @@
 import { companyRoutes } from '@tam/core/company/contract';
 import type { Colleague } from '@tam/core/company/entities';
-import * as input from '@tam/core/contract/input';
-import { useState, type ReactNode } from 'react';
-import { z } from 'zod';
-import { useNames } from '../../sync/context';
-import { PeopleField } from '../../ui/fields/person-field';
-import { FormDialog } from '../../ui/form';
-import { useForm } from '../../ui/use-form';
+import { canManage, possibleManagers } from '@tam/core/company/membership';
+import type { ReactNode } from 'react';
+import { useMe, useNames } from '../../sync/context';
 import { useSend } from '../../ui/use-write';
-import { useTeamIds } from './use-team-ids';
-
-const schema = z.object({ memberIds: z.array(input.id) });
+import { MemberSelectionDialog } from './member-selection-dialog';
 
 /** Sets the manager of many people at once. */
 export function TeamDialog({ manager, onClose }: { manager: Colleague; onClose: () => void }): ReactNode {
   const send = useSend();
   const nameOf = useNames();
-  const [opened] = useState(useTeamIds(manager.id));
-  const move = (id: string, managerId: string | null): Promise<unknown> =>
-    send(companyRoutes.updateMember, { id, managerId }, `Change the manager of ${nameOf(id)}`);
-  const form = useForm(schema, { memberIds: opened }, ({ memberIds }) =>
-    Promise.all([
-      ...memberIds.filter((id) => !opened.includes(id)).map((id) => move(id, manager.id)),
-      ...opened.filter((id) => !memberIds.includes(id)).map((id) => move(id, null)),
-    ]).then(onClose),
-  );
+  const { colleagues } = useMe();
+  const wouldCreateCycle = (member: Colleague): boolean =>
+    canManage(member) && !possibleManagers(colleagues, member.id).some(({ id }) => id === manager.id);
+  const options = colleagues
+    .filter((member) => member.active && !wouldCreateCycle(member))
+    .map(({ id, name, managerId }) => ({
+      value: id,
+      label: name,
+      detail: managerId && managerId !== manager.id ? `Reports to ${nameOf(managerId)}` : undefined,
+      isSelected: managerId === manager.id,
+    }));
+
+  function saveManager(id: string, isInTeam: boolean): Promise<unknown> {
+    const managerId = isInTeam ? manager.id : null;
+    return send(companyRoutes.updateMember, { id, managerId }, `Change the manager of ${nameOf(id)}`);
+  }
+
   return (
-    <FormDialog
-      title={`Who reports to ${manager.name}`}
-      form={form}
-      submitLabel="Save team"
+    <MemberSelectionDialog
+      title="Their team"
+      hint={`Tick who reports to ${manager.name}. Anyone you add leaves their present manager.`}
+      options={options}
+      saveMember={saveManager}
       onClose={onClose}
-    >
-      <PeopleField
-        label="People"
-        hint="Anyone you add leaves their present manager."
-        among={({ id, active }) => active && id !== manager.id && id !== manager.managerId}
-        {...form.field('memberIds')}
-      />
-    </FormDialog>
+    />
   );
 }

@@ -6,7 +6,7 @@ import { useMe } from '../../sync/context';
 import { toast } from '../../ui/toast';
 import { useForm, type Form } from '../../ui/use-form';
 import { useSend } from '../../ui/use-write';
-import { edited } from './edited';
+import { getChangedFields } from './changed-fields';
 
 export const FROM_TOMORROW = 'Changes apply from tomorrow, or at once for anyone on their first day.';
 
@@ -17,7 +17,7 @@ export function useSettingsForm(label: string): Form<CompanySettings> {
   const [opened] = useState<CompanySettings>(useMe().company);
   return useForm(companySettings, opened, async (values) => {
     assertDeadlinesInOrder(values, 'reportDeadline');
-    if (await send(companyRoutes.updateCompany, edited(opened, values), label)) toast('Saved.');
+    if (await send(companyRoutes.updateCompany, getChangedFields(opened, values), label)) toast('Saved.');
     navigation.goBack();
   });
 }

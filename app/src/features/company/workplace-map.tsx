@@ -24,6 +24,9 @@ export function WorkplaceMap(props: Props): ReactNode {
   const { fill, pressed } = useColors();
   const attribution = useRead(accountRoutes.getServerInfo, {}).data?.mapAttribution;
   const [hasTiles, setHasTiles] = useState<boolean>();
+  const instruction = props.point
+    ? 'Tap the map to move the point.'
+    : 'Tap the map to move closer, then to set the point.';
 
   async function loadTile(z: number, x: number, y: number): Promise<string | null> {
     const tile = await api(companyRoutes.getTile, { z: `${z}`, x: `${x}`, y: `${y}` }).catch(() => null);
@@ -50,7 +53,7 @@ export function WorkplaceMap(props: Props): ReactNode {
       <Text variant="small" tone="muted">
         {hasTiles === false
           ? 'The map is not loading. Your location and pasted coordinates work without it.'
-          : `Tap the map to move the point. ${attribution ?? ''}`}
+          : `${instruction} ${attribution ?? ''}`}
       </Text>
     </Stack>
   );

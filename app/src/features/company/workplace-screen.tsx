@@ -4,7 +4,7 @@ import { pastedPoint, readCoordinates, spellCoordinates } from '@tam/core/compan
 import type { Point } from '@tam/core/check-ins/distance';
 import type { Workplace } from '@tam/core/company/entities';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useParams } from '../../navigation/screens';
 import { useMe } from '../../sync/context';
 import { ConfirmButton } from '../../ui/confirm-button';
@@ -16,6 +16,7 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { useForm } from '../../ui/use-form';
 import { useAction, useSend } from '../../ui/use-write';
+import { getChangedFields } from './changed-fields';
 import { LocateButton } from './locate-button';
 import { WorkplaceMap } from './workplace-map';
 
@@ -45,12 +46,15 @@ function WorkplaceForm({ workplace }: { workplace?: Workplace }): ReactNode {
   const send = useSend();
   const { name = '', radiusM = DEFAULT_RADIUS_M } = workplace ?? {};
   const defaults = { name, radiusM, point: workplace ? spellCoordinates(workplace) : '' };
+  const [initialWorkplace] = useState(workplace);
   const form = useForm(schema, defaults, async ({ point, ...rest }) => {
     const terms = { ...rest, ...point };
-    const label = `${workplace ? 'Change' : 'Add'} the workplace ${terms.name}`;
-    await (workplace
-      ? send(updateWorkplace, { id: workplace.id, ...terms }, label)
-      : send(createWorkplace, terms, label));
+    if (initialWorkplace) {
+      const patch = { id: initialWorkplace.id, ...getChangedFields(initialWorkplace, terms) };
+      await send(updateWorkplace, patch, `Change the workplace ${terms.name}`);
+    } else {
+      await send(createWorkplace, terms, `Add the workplace ${terms.name}`);
+    }
     navigation.goBack();
   });
   const place = (point: Point): void => form.set('point', spellCoordinates(point));
@@ -92,7 +96,7 @@ function WorkplaceForm({ workplace }: { workplace?: Workplace }): ReactNode {
 export default function WorkplaceScreen(): ReactNode {
   const { id } = useParams<'Workplace'>();
   const workplace = useMe().workplaces.find((each) => each.id === id);
-  if (workplace || id === 'new') return <WorkplaceForm workplace={workplace} />;
+  if (workplace || id === 'new') return <WorkplaceForm key={id} workplace={workplace} />;
   return (
     <Screen title="Workplace">
       <Empty icon={MapPin} title="This workplace was removed" />

@@ -1,7 +1,6 @@
 import { scheduleRoutes } from '@tam/core/schedule/contract';
 import type { ShiftAssignment } from '@tam/core/schedule/entities';
 import { periodInWords } from '@tam/core/schedule/words';
-import type { LocalDate } from '@tam/core/time/dates';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useMe, useNames } from '../../sync/context';
@@ -15,33 +14,45 @@ import { Tag } from '../../ui/tag';
 import { AssignDialog } from './assign-dialog';
 import { AssignmentDialog } from './assignment-dialog';
 
-function tagOf({ from, to }: ShiftAssignment, today: LocalDate): ReactNode {
-  if (from > today) return <Tag label="Upcoming" tone="info" />;
-  return to && to < today ? <Tag label="Ended" /> : <Tag label="Current" tone="good" />;
+interface Props {
+  title: string;
+  /** Shown when there are no assignments. */
+  emptyText: string;
+  memberId?: string;
+  shiftId?: string;
 }
 
 /** The assignments of one member, or of one shift. An admin can change them. */
-export function AssignmentList({
-  title,
-  ...of
-}: {
-  title: string;
-  memberId?: string;
-  shiftId?: string;
-}): ReactNode {
-  const reading = usePages(scheduleRoutes.listShiftAssignments, of);
-  const isAdmin = useMe().member.role === 'admin';
+export function AssignmentList({ title, emptyText, ...of }: Props): ReactNode {
+  const reading = usePages(scheduleRoutes.listShiftAssignments, { ...of, limit: 200 });
+  const { member, colleagues } = useMe();
+  const isAdmin = member.role === 'admin';
   const nameOf = useNames();
   const today = useDate();
   const [editing, setEditing] = useState<ShiftAssignment | 'new'>();
   const close = (): void => setEditing(undefined);
+
+  const inactiveIds = new Set(colleagues.filter(({ active }) => !active).map(({ id }) => id));
+  const hasEnded = ({ memberId, to }: ShiftAssignment): boolean =>
+    inactiveIds.has(memberId) || (to !== null && to < today);
+  const compareAssignments = (a: ShiftAssignment, b: ShiftAssignment): number =>
+    Number(hasEnded(a)) - Number(hasEnded(b)) || nameOf(a.memberId).localeCompare(nameOf(b.memberId));
+
+  function renderStatus(assignment: ShiftAssignment): ReactNode {
+    if (hasEnded(assignment)) return <Tag label={inactiveIds.has(assignment.memberId) ? 'Left' : 'Ended'} />;
+    return assignment.from > today ? (
+      <Tag label="Upcoming" tone="info" />
+    ) : (
+      <Tag label="Current" tone="good" />
+    );
+  }
 
   const row = (assignment: ShiftAssignment): ReactNode => (
     <Row
       key={assignment.id}
       title={of.memberId ? assignment.shiftName : nameOf(assignment.memberId)}
       detail={periodInWords(assignment, today)}
-      value={tagOf(assignment, today)}
+      value={renderStatus(assignment)}
       onPress={isAdmin ? () => setEditing(assignment) : undefined}
     />
   );
@@ -52,7 +63,11 @@ export function AssignmentList({
     >
       <Loaded reading={reading}>
         {(assignments) =>
-          assignments.length > 0 ? assignments.map(row) : <Row title="No assignments yet" />
+          assignments.length > 0 ? (
+            [...assignments].sort(compareAssignments).map(row)
+          ) : (
+            <Row title={emptyText} />
+          )
         }
       </Loaded>
       {reading.loadMore && <Button kind="quiet" label="Show older" onPress={reading.loadMore} />}

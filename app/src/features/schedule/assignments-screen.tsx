@@ -18,9 +18,9 @@ export default function AssignmentsScreen(): ReactNode {
   const forEveryone = useShifts().data?.filter((shift) => shift.forEveryone);
   return (
     <Screen title="Shifts" subtitle={useNames()(id)}>
-      <AssignmentList title="Assigned" memberId={id} />
+      <AssignmentList title="Assigned" emptyText="No shift assigned" memberId={id} />
       {forEveryone && (
-        <Section title="With no assignment">
+        <Section title="With none assigned, they work">
           {forEveryone.map((shift) => (
             <Row key={shift.id} title={shift.name} detail={shiftInWords(shift)} />
           ))}

@@ -3,6 +3,7 @@ import { isLockedOn } from '@tam/core/reports/lock';
 import { scheduleRoutes } from '@tam/core/schedule/contract';
 import { yearOf, type LocalDate } from '@tam/core/time/dates';
 import { counted, dateInWords } from '@tam/core/time/words';
+import Globe from 'lucide-react-native/icons/globe';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { useParams } from '../../navigation/screens';
@@ -11,6 +12,7 @@ import { useDate } from '../../sync/use-now';
 import { usePages, useRead } from '../../sync/use-read';
 import { Button, IconButton } from '../../ui/button';
 import { Checkbox } from '../../ui/checkbox';
+import { Empty } from '../../ui/empty';
 import { Loaded } from '../../ui/loaded';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
@@ -106,7 +108,13 @@ export default function HolidayImportScreen(): ReactNode {
       <Section padded>
         <PlaceFields path={path} onChange={pick} />
       </Section>
-      {place !== '' && (
+      {place === '' ? (
+        <Empty
+          icon={Globe}
+          title="Choose your country"
+          text="You can check and edit its public holidays before any are added."
+        />
+      ) : (
         <Section title="Tick the days you close on" note={CREDIT}>
           <Loaded reading={suggestions}>
             {() =>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { scheduleRoutes } from '@tam/core/schedule/contract';
-import type { RosterDay } from '@tam/core/schedule/entities';
+import type { RosterDay, Shift } from '@tam/core/schedule/entities';
 import type { Choice } from '@tam/core/schedule/roster';
 import { dayInWords, hoursInWords } from '@tam/core/schedule/words';
 import type { LocalDate } from '@tam/core/time/dates';
@@ -23,10 +23,9 @@ export interface RosterCell {
   day: RosterDay;
 }
 
-const cautionsAbout = ({ date, holidayName, leave }: RosterDay, today: LocalDate): string =>
+const cautionsAbout = ({ date, leave }: RosterDay, today: LocalDate): string =>
   [
     date <= today && 'This day has begun, so a change can add or remove penalties.',
-    holidayName && 'Only a shift that works on holidays applies on this day.',
     (leave.morning ?? leave.afternoon) && 'A shift does not cancel the leave. A day off gives it back.',
   ]
     .filter(Boolean)
@@ -50,16 +49,25 @@ export function OverrideDialog({ memberId, day, onClose }: RosterCell & { onClos
     return sent.then(onClose, (error: unknown) => setRefusal(messageOf(error)));
   });
   const current = day.kind === 'weekend' ? null : day.shift?.id;
-  const option = (choice: Choice, label: string, detail?: string): ReactNode => (
+  const option = (choice: Choice, label: string, detail?: string, disabled = false): ReactNode => (
     <OptionRow
       key={String(choice)}
       label={label}
       detail={detail}
       selected={choice !== undefined && choice === current}
-      disabled={choose.busy}
+      disabled={disabled || choose.busy}
       onPress={() => choose.onPress(choice)}
     />
   );
+  function renderShift(shift: Shift): ReactNode {
+    const isClosed = day.holidayName !== null && !shift.worksOnHolidays;
+    return option(
+      shift.id,
+      shift.name,
+      isClosed ? 'Does not work on holidays' : hoursInWords(shift),
+      isClosed,
+    );
+  }
   function openUsualShifts(): void {
     onClose();
     navigate('Assignments', { id: memberId });
@@ -67,12 +75,10 @@ export function OverrideDialog({ memberId, day, onClose }: RosterCell & { onClos
 
   return (
     <Dialog title={title} onClose={onClose} footer={refusal && <Notice tone="bad" text={refusal} />}>
-      <Text tone="muted">Now: {dayInWords(day)}</Text>
+      <Text tone="muted">{dayInWords(day)}</Text>
       {cautions ? <Notice tone="warn" text={cautions} /> : null}
       <Stack gap="none">
-        <Loaded reading={shifts}>
-          {(all) => all.map((shift) => option(shift.id, shift.name, hoursInWords(shift)))}
-        </Loaded>
+        <Loaded reading={shifts}>{(all) => all.map(renderShift)}</Loaded>
         {option(null, 'Day off')}
         {day.overridden && option(undefined, 'Back to the usual schedule')}
       </Stack>

@@ -3,7 +3,7 @@ import type { LocalDate } from '@tam/core/time/dates';
 import type { ReactNode } from 'react';
 import { useDate } from '../../sync/use-now';
 import { DateField } from '../../ui/fields/date-field';
-import { Inline } from '../../ui/layout';
+import { FieldRow } from '../../ui/fields/field-row';
 import { Notice } from '../../ui/notice';
 
 interface Bound<Value> {
@@ -24,17 +24,16 @@ export function PeriodFields({ saved, from, to }: Props): ReactNode {
   const changed = datesChanged(saved, { from: from.value, to: to.value ?? null });
   return (
     <>
-      <Inline align="flex-start">
-        <DateField grow label="First day" {...from} />
+      <FieldRow>
+        <DateField label="First day" {...from} />
         <DateField
-          grow
           label="Last day"
           placeholder="No end"
           min={from.value}
           onClear={() => to.onChange(null)}
           {...to}
         />
-      </Inline>
+      </FieldRow>
       {changed && changed.from <= today && (
         <Notice
           tone="warn"

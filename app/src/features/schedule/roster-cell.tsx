@@ -6,8 +6,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Tap } from '../../ui/tap';
 import { Text } from '../../ui/text';
-import { RADIUS, TARGET, useColors, useWide, type Colors, type Ink } from '../../ui/theme';
+import { RADIUS, TARGET, useColors, type Colors, type Ink } from '../../ui/theme';
 import { lookOf } from './day-look';
+import { useWideRoster } from './use-wide-roster';
 
 const HALF_CLEAR = '80';
 
@@ -31,7 +32,7 @@ const styles = StyleSheet.create({
 });
 
 export function Lines({ lines, tone }: { lines: string[]; tone: Ink }): ReactNode {
-  const wide = useWide();
+  const wide = useWideRoster();
   return lines.map((line, index) => (
     <Text
       key={index}
@@ -73,7 +74,7 @@ export function DayCell({
   const style = [styles.day, { backgroundColor }];
   const content = (
     <>
-      <Lines lines={useWide() ? full : brief} tone={ink} />
+      <Lines lines={useWideRoster() ? full : brief} tone={ink} />
       {day.overridden && <View style={[styles.corner, { borderTopColor: colors.fill }]} />}
     </>
   );

@@ -9,8 +9,9 @@ import { useMe } from '../../sync/context';
 import { useDate } from '../../sync/use-now';
 import { Inline } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { space, useColors, useWide } from '../../ui/theme';
+import { space, useColors } from '../../ui/theme';
 import { DayCell, Lines } from './roster-cell';
+import { useWideRoster } from './use-wide-roster';
 
 // On a phone the name takes a line of its own, which leaves each day a seventh of the width.
 const styles = StyleSheet.create({
@@ -35,7 +36,7 @@ interface HeadProps {
 }
 
 export function RosterHead({ dates, rows, shiftId }: HeadProps): ReactNode {
-  const wide = useWide();
+  const wide = useWideRoster();
   const today = useDate();
   const { line } = useColors();
   function linesOf(date: LocalDate, index: number): string[] {
@@ -63,7 +64,7 @@ export function RosterHead({ dates, rows, shiftId }: HeadProps): ReactNode {
 }
 
 export function RosterLine({ row, onPick }: { row: RosterRow; onPick: (day: RosterDay) => void }): ReactNode {
-  const wide = useWide();
+  const wide = useWideRoster();
   const { surface, line } = useColors();
   const { member: me, colleagues, company } = useMe();
   const member = colleagues.find(({ id }) => id === row.memberId);

@@ -11,8 +11,8 @@ import { durationInWords } from '@tam/core/time/words';
 import type { LocalTime } from '@tam/core/time/zones';
 import type { ReactNode } from 'react';
 import { useMe } from '../../sync/context';
+import { FieldRow } from '../../ui/fields/field-row';
 import { TimeField } from '../../ui/fields/time-field';
-import { Inline } from '../../ui/layout';
 import type { Form } from '../../ui/use-form';
 
 interface Props {
@@ -36,16 +36,15 @@ export function HoursFields({ form }: Props): ReactNode {
 
   const length = durationInWords(lengthMin(hours));
   return (
-    <Inline align="flex-start">
-      <TimeField grow label="Start" {...form.field('start')} onChange={(time) => move('start', time)} />
+    <FieldRow>
+      <TimeField label="Start" {...form.field('start')} onChange={(time) => move('start', time)} />
       <TimeField
-        grow
         label="End"
         hint={isOvernight(hours) ? `${length} later, next day` : `${length} later`}
         {...form.field('end')}
         onChange={(time) => move('end', time)}
       />
-    </Inline>
+    </FieldRow>
   );
 }
 
@@ -55,11 +54,11 @@ export function DeadlineFields({ form }: Props): ReactNode {
   const inForce = deadlinesOf({ start, end, planDeadline, reportDeadline }, company);
   const defaults = defaultDeadlines({ start, end }, company);
   return (
-    <Inline align="flex-start">
+    <FieldRow>
       {DEADLINES.map(({ kind, name, label }) => (
         <TimeField
           key={name}
-          grow
+
           label={label}
           placeholder={company[name]}
           hint={
@@ -70,6 +69,6 @@ export function DeadlineFields({ form }: Props): ReactNode {
           {...form.field(name)}
         />
       ))}
-    </Inline>
+    </FieldRow>
   );
 }

@@ -4,7 +4,7 @@ import type { Shift } from '@tam/core/schedule/entities';
 import { defaultDeadlines, isOvernight } from '@tam/core/schedule/shift-rules';
 import { weekdaysInWords } from '@tam/core/schedule/words';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useParams } from '../../navigation/screens';
 import { useMe } from '../../sync/context';
 import { ConfirmButton } from '../../ui/confirm-button';
@@ -20,6 +20,7 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { useForm } from '../../ui/use-form';
 import { useAction, useSend } from '../../ui/use-write';
+import { getChangedFields } from '../company/changed-fields';
 import { AssignmentList } from './assignment-list';
 import { DeadlineFields, HoursFields } from './shift-fields';
 import { useShifts } from './use-shifts';
@@ -69,10 +70,22 @@ function ShiftForm({ shift, older }: { shift?: Shift; older: Shift[] }): ReactNo
     ...defaultDeadlines(NEW_SHIFT, useMe().company),
     forEveryone: older.length === 0,
   };
+  const [initialShift] = useState(shift);
   const form = useForm(createShift.body, shift ?? blank, async (values) => {
     const terms = { ...values, breakMin: values.breakMin ?? 0 };
-    if (shift) await send(updateShift, { ...terms, id: shift.id }, `Change the shift ${terms.name}`);
-    else await send(createShift, terms, `Add the shift ${terms.name}`);
+    if (initialShift) {
+      const changes = getChangedFields(initialShift, terms);
+      // When `start` or `end` changes, the server recomputes any deadline that the request omits.
+      const { planDeadline, reportDeadline } = terms;
+      const deadlines = changes.start || changes.end ? { planDeadline, reportDeadline } : {};
+      await send(
+        updateShift,
+        { ...changes, ...deadlines, id: initialShift.id },
+        `Change the shift ${terms.name}`,
+      );
+    } else {
+      await send(createShift, terms, `Add the shift ${terms.name}`);
+    }
     navigation.goBack();
   });
 
@@ -106,7 +119,13 @@ function ShiftForm({ shift, older }: { shift?: Shift; older: Shift[] }): ReactNo
       >
         <DeadlineFields form={form} />
       </Section>
-      {shift && <AssignmentList title="People on this shift" shiftId={shift.id} />}
+      {shift && (
+        <AssignmentList
+          title="People on this shift"
+          emptyText={shift.forEveryone ? 'Everyone who has no shift assigned' : 'Nobody yet'}
+          shiftId={shift.id}
+        />
+      )}
       {shift && <RemoveButton shift={shift} />}
     </FormScreen>
   );
