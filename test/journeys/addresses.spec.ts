@@ -22,7 +22,7 @@ test('Back from a screen opened by its address leads to the tab that it belongs 
     { address: '/meetings', marked: 'Meetings', home: 'Work' },
     { address: '/shifts', marked: 'Time', home: 'Time' },
     { address: `/history?memberId=${employee.id}`, marked: 'Team', home: 'Team' },
-    { address: '/admin/holidays', marked: 'Me', home: 'Me' },
+    { address: '/admin/holidays', marked: 'Admin', home: 'Me' },
   ];
   for (const { address, marked, home } of journeys) {
     await page.goto(`/app${address}`);

@@ -54,6 +54,10 @@ export const lowestRoleFor = (name: string): Role => SCREENS[name]?.role ?? 'emp
 export const isAboutSomeone = ({ name, params = {} }: OpenScreen): boolean =>
   'memberId' in params && lowestRoleFor(name) === 'employee';
 
+/** True if the path of screen `name` is under that of `parentName`, as `admin/holidays` is under `admin`. */
+export const isChildScreen = (name: string, parentName: string): boolean =>
+  SCREENS[name]?.path.startsWith(`${SCREENS[parentName]?.path}/`) ?? false;
+
 const HOMES: [TabName, Screens][] = [
   ['Today', { CheckIn: checkInScreens.CheckIn }],
   ['Work', sourceScreens],

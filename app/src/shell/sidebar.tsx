@@ -13,8 +13,8 @@ import { Icon, type Glyph } from '../ui/icon';
 import { Tap } from '../ui/tap';
 import { Text } from '../ui/text';
 import { space, useColors } from '../ui/theme';
-import { isAboutSomeone } from './screens';
-import { useTabs } from './use-tabs';
+import { isAboutSomeone, isChildScreen } from './screens';
+import { useTabs, type Tab } from './use-tabs';
 
 const WIDTH = 220;
 const ICON_SIZE = 22;
@@ -71,17 +71,25 @@ function useStack(): NavigationState['routes'] {
   return state?.routes ?? [];
 }
 
+/** The topmost shortcut on the stack, else the tab's shortcut that is the parent of a stacked screen, else the tab. */
+function getSelectedName([tabsRoute, ...stackedRoutes]: NavigationState['routes'], tabs: Tab[]): string {
+  const tabName = (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? 'Today';
+  const screenNames = stackedRoutes.filter((route) => !isAboutSomeone(route)).map(({ name }) => name);
+  const allShortcuts: string[] = tabs.flatMap(({ shortcuts }) => shortcuts);
+  const tabShortcuts = tabs.find(({ name }) => name === tabName)?.shortcuts ?? [];
+  return (
+    screenNames.findLast((name) => allShortcuts.includes(name)) ??
+    tabShortcuts.find((shortcut) => screenNames.some((name) => isChildScreen(name, shortcut))) ??
+    tabName
+  );
+}
+
 /** Stands outside of the stack, so that it stays in view beside every screen. */
 export function Sidebar(): ReactNode {
   const root = use(NavigationContainerRefContext);
   const { band, bandPressed } = useColors();
   const tabs = useTabs();
-  const [bottom, ...stacked] = useStack();
-  const offered: string[] = tabs.flatMap(({ shortcuts }) => shortcuts);
-  const current =
-    stacked.findLast((screen) => offered.includes(screen.name) && !isAboutSomeone(screen))?.name ??
-    (bottom && getFocusedRouteNameFromRoute(bottom)) ??
-    'Today';
+  const current = getSelectedName(useStack(), tabs);
   const open = (name: string, params?: object): void => root?.navigate(name, params, { pop: true });
   const frame = { borderRightWidth: 1, borderColor: bandPressed, backgroundColor: band };
   const insets = useSafeAreaInsets();

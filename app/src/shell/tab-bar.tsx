@@ -37,7 +37,12 @@ export function TabBar({ current, onPick }: Props): ReactNode {
               style={[TAB, { borderColor: selected ? fill : 'transparent' }]}
             >
               <Icon glyph={glyph} tone={selected ? 'fill' : 'onBandMuted'} size={22} />
-              <Text variant="tag" tone={selected ? 'onBand' : 'onBandMuted'} maxFontSizeMultiplier={1.5}>
+              <Text
+                variant="tag"
+                tone={selected ? 'onBand' : 'onBandMuted'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.5}
+              >
                 {name}
               </Text>
               {count > 0 && <Count count={count} style={{ position: 'absolute', top: 2, left: '60%' }} />}

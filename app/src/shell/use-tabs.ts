@@ -8,7 +8,7 @@ import { useMe } from '../sync/context';
 import type { Glyph } from '../ui/icon';
 import { lowestRoleFor, type stackedScreens, type TabName } from './screens';
 
-interface Tab {
+export interface Tab {
   name: TabName;
   glyph: Glyph;
   /** Screens of the tab that a sidebar has room to offer as well, by their names. */

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { Icon, type Glyph } from './icon';
 import { Inline, Stack } from './layout';
 import { Text } from './text';
-import { RADIUS, useColors, type Tone } from './theme';
+import { RADIUS, space, useColors, type Tone } from './theme';
 
 interface Props {
   text: string;
@@ -34,7 +34,7 @@ export function Notice({ text, title, tone = 'info', icon, children }: Props): R
         {title ? <Text variant="strong">{title}</Text> : null}
         <Text>{text}</Text>
         {children ? (
-          <Stack gap="xs" align="flex-start">
+          <Stack gap="xs" align="flex-start" style={{ paddingTop: space.xs }}>
             {children}
           </Stack>
         ) : null}
