@@ -4,7 +4,7 @@ import type { Topic } from './live';
 
 interface RouteSpec {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
-  /** `:date`, `:month` and `:year` are checked as such, and any other parameter as an id. */
+  /** `:date` and `:month` are checked as such, and any other parameter as an id. */
   path: string;
   summary: string;
   /** The lowest role that may call it. The handler still checks the thing that it touches. */

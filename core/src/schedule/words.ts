@@ -12,12 +12,17 @@ import type { Hours } from './shift-rules';
 
 export const hoursInWords = ({ start, end }: Hours): string => `${start}–${end}`;
 
-/** "Every day", "Mon–Fri" or "Mon, Wed, Sat". */
+/** "Every day", "Mon–Fri", "Sun–Thu" or "Mon, Wed, Sat". */
 export function weekdaysInWords(weekdays: number[]): string {
   const names = WEEKDAY_NAMES.filter((_, index) => weekdays.includes(index + 1));
   if (names.length === WEEKDAY_NAMES.length) return 'Every day';
-  const unbroken = Math.max(...weekdays) - Math.min(...weekdays) + 1 === names.length;
-  return unbroken && names.length > 2 ? `${names[0]}–${names.at(-1)}` : names.join(', ');
+
+  // `index` wraps around, so that a range can cross from Sunday to Monday.
+  const isSelected = (index: number): boolean => weekdays.includes(((index + 7) % 7) + 1);
+  const rangeStarts = WEEKDAY_NAMES.filter((_, index) => isSelected(index) && !isSelected(index - 1));
+  const rangeEnds = WEEKDAY_NAMES.filter((_, index) => isSelected(index) && !isSelected(index + 1));
+  const isOneRange = rangeStarts.length === 1 && names.length > 2;
+  return isOneRange ? `${rangeStarts[0]}–${rangeEnds[0]}` : names.join(', ');
 }
 
 /** "Mon–Fri · 09:00–17:00". */
