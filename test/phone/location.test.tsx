@@ -4,7 +4,6 @@ import {
   requestForegroundPermissionsAsync,
   watchPositionAsync,
 } from 'expo-location';
-import { Platform } from 'react-native';
 import { askInTurn } from '../../app/adapters/phone/ask-in-turn';
 import { phoneLocation } from '../../app/adapters/phone/location';
 
@@ -25,6 +24,7 @@ beforeEach(() => {
   requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
   deliver(fix());
 });
+afterEach(() => jest.useRealTimers());
 
 test('a reading asks for permission, gives the position and switches the GPS off again', async () => {
   expect(await phoneLocation.read()).toEqual({ lat: 52.52, lng: 13.4, accuracyM: 20, mockLocation: false });
@@ -36,9 +36,28 @@ test.each([null, 0, -1])('a mocked position with an accuracy of %s says so', asy
   expect(await phoneLocation.read()).toMatchObject({ accuracyM: null, mockLocation: true });
 });
 
-test('the old position that iOS opens with is passed over', async () => {
+test.each([
+  ['skipped on iOS with full accuracy', { ios: { accuracy: 'full' } }, 52.52],
+  ['used on iOS with reduced accuracy', { ios: { accuracy: 'reduced' } }, 48],
+  ['used on Android', { android: { accuracy: 'fine' } }, 48],
+])('a fix with an old timestamp is %s', async (_, details, expectedLatitude) => {
+  requestForegroundPermissionsAsync.mockResolvedValue({ granted: true, ...details });
   deliver(fix({ latitude: 48 }, { timestamp: Date.now() - 600_000 }), fix());
-  expect((await phoneLocation.read()).lat).toBe(Platform.OS === 'ios' ? 52.52 : 48);
+  expect((await phoneLocation.read()).lat).toBe(expectedLatitude);
+});
+
+test('a position expires 2 minutes after the last fix', async () => {
+  jest.useFakeTimers();
+  const listener = jest.fn();
+  phoneLocation.watch(listener, { ask: true });
+  await jest.advanceTimersByTimeAsync(60_000);
+  const [[, emitFix]] = watchPositionAsync.mock.calls;
+  emitFix(fix());
+
+  await jest.advanceTimersByTimeAsync(119_999);
+  expect(listener).not.toHaveBeenCalledWith('unavailable');
+  await jest.advanceTimersByTimeAsync(1);
+  expect(listener).toHaveBeenLastCalledWith('unavailable');
 });
 
 test('a refusal and switched-off location services are told apart', async () => {
@@ -56,11 +75,13 @@ test('a watch that may not ask shows no prompt', async () => {
 test('a watch that may not ask waits for the answer to a prompt that is on screen', async () => {
   let answer;
   askInTurn(() => new Promise((resolve) => (answer = resolve)));
-  const result = new Promise((resolve) => phoneLocation.watch(resolve, { ask: false }));
+  let stopWatch;
+  const result = new Promise((resolve) => (stopWatch = phoneLocation.watch(resolve, { ask: false })));
   await new Promise((resolve) => setImmediate(resolve));
   getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
   answer();
   expect(await result).toMatchObject({ lat: 52.52 });
+  stopWatch();
 });
 
 test('a watch that is stopped while it starts reports nothing, and still ends', async () => {

@@ -42,6 +42,18 @@ test('reminders are scheduled once, and cancelled when their work is submitted',
   expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalledTimes(2);
 });
 
+test('reminders that were scheduled before the permission was granted are scheduled again', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+  Notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });
+  const push = createPhonePush();
+  await push.schedule([plan]);
+  Notifications.scheduleNotificationAsync.mockClear();
+
+  await push.isAllowed();
+
+  expect(Notifications.scheduleNotificationAsync.mock.calls).toMatchObject([[{ identifier: plan.key }]]);
+});
+
 test('in the foreground, a local reminder and its push alert once between them', async () => {
   createPhonePush();
   const [[{ handleNotification }]] = Notifications.setNotificationHandler.mock.calls;

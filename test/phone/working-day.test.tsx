@@ -99,6 +99,21 @@ test('an alert that starts the app opens its task, with Today behind it', async 
   await onToday();
 });
 
+test('signing out clears the reminders', async () => {
+  const { push } = await launchAs(anna, 'tam://app/me');
+  const clear = jest.spyOn(push, 'clear');
+  await tap('Sign out');
+  expect(clear).toHaveBeenCalled();
+});
+
+test('reminders survive an unmount of the root, as when Android destroys the activity', async () => {
+  const { push } = await launchAs(anna);
+  const clear = jest.spyOn(push, 'clear');
+  await waitFor(() => expect(system.prompts).toContain('notifications'));
+  screen.unmount();
+  expect(clear).not.toHaveBeenCalled();
+});
+
 test('an exported report goes to the share sheet', async () => {
   await launchAs(office.manager, 'tam://app/reports');
   await tap('Export CSV');

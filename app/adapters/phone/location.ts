@@ -4,36 +4,52 @@ import {
   requestForegroundPermissionsAsync,
   watchPositionAsync,
   type LocationObject,
+  type LocationPermissionResponse,
 } from 'expo-location';
-import { Platform } from 'react-native';
+import type { Position } from '../../src/ports/location';
 import { locationFrom } from '../common/location';
 import { askInTurn } from './ask-in-turn';
 
-const FRESH_MS = 30_000;
+const MAX_CACHED_FIX_AGE_MS = 30_000;
+/** Android emits no error when location is switched off during a watch, so a fix expires after this time. */
+const FIX_TTL_MS = 120_000;
 
-/** iOS opens with the last position that it knew. Android's stamps may be satellite time, so they cannot be compared. */
-const isStale = ({ timestamp }: LocationObject): boolean =>
-  Platform.OS === 'ios' && Date.now() - timestamp > FRESH_MS;
+async function getPermission(ask: boolean): Promise<LocationPermissionResponse> {
+  const permission = await getForegroundPermissionsAsync();
+  if (permission.granted) return permission;
+  // With `ask` false, the result still waits for a prompt that is on screen.
+  return askInTurn(ask ? requestForegroundPermissionsAsync : getForegroundPermissionsAsync);
+}
 
-async function isAllowed(ask: boolean): Promise<boolean> {
-  if ((await getForegroundPermissionsAsync()).granted) return true;
-  // A watch that may not ask still waits for the answer to a prompt that is on screen.
-  return (await askInTurn(ask ? requestForegroundPermissionsAsync : getForegroundPermissionsAsync)).granted;
+function toPosition({ coords: { latitude, longitude, accuracy }, mocked }: LocationObject): Position {
+  // An unknown `accuracy` is negative on iOS and 0 on Android.
+  const accuracyM = accuracy !== null && accuracy > 0 ? accuracy : null;
+  return { lat: latitude, lng: longitude, accuracyM, mockLocation: mocked === true };
 }
 
 export const phoneLocation = locationFrom(async (report, ask) => {
-  if (!(await isAllowed(ask))) return report('denied');
+  const permission = await getPermission(ask);
+  if (!permission.granted) return report('denied');
+
+  // iOS emits its cached fix first. With reduced accuracy the next one can take 15 minutes, so that fix is used.
+  // Android's timestamps may be satellite time, and cannot be compared with the device clock.
+  const skipsCachedFix = permission.ios?.accuracy === 'full';
+  let expiryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function handleFix(fix: LocationObject): void {
+    if (skipsCachedFix && Date.now() - fix.timestamp > MAX_CACHED_FIX_AGE_MS) return;
+    clearTimeout(expiryTimer);
+    expiryTimer = setTimeout(() => report('unavailable'), FIX_TTL_MS);
+    report(toPosition(fix));
+  }
 
   const subscription = await watchPositionAsync(
     { accuracy: Accuracy.High, timeInterval: 1000, distanceInterval: 0, mayShowUserSettingsDialog: ask },
-    (fix) => {
-      if (isStale(fix)) return;
-      const { latitude, longitude, accuracy } = fix.coords;
-      // iOS marks an unknown accuracy with a negative number, and Android with 0.
-      const accuracyM = accuracy !== null && accuracy > 0 ? accuracy : null;
-      report({ lat: latitude, lng: longitude, accuracyM, mockLocation: fix.mocked === true });
-    },
+    handleFix,
     () => report('unavailable'),
   );
-  return () => subscription.remove();
+  return () => {
+    clearTimeout(expiryTimer);
+    subscription.remove();
+  };
 });

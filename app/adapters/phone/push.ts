@@ -46,27 +46,46 @@ export function createPhonePush(): PushService {
     },
   });
 
-  let asked = false;
-  let scheduled: string | undefined;
+  let currentReminders: Reminder[] | undefined;
+  let isScheduled = false;
   let scheduling = Promise.resolve();
-  function schedule(reminders: Reminder[]): Promise<void> {
-    const wanted = JSON.stringify(reminders);
-    if (wanted === scheduled) return scheduling;
-    scheduled = wanted;
-    // With notifications denied this can fail, and is then tried again at the next change.
-    scheduling = scheduling.then(() => reschedule(reminders)).catch(() => (scheduled = undefined));
+  function scheduleReminders(reminders: Reminder[]): Promise<void> {
+    if (isScheduled && JSON.stringify(reminders) === JSON.stringify(currentReminders)) return scheduling;
+    currentReminders = reminders;
+    isScheduled = true;
+    // This can fail without the notification permission. The next call then retries.
+    scheduling = scheduling
+      .then(() => reschedule(reminders))
+      .catch(() => {
+        isScheduled = false;
+      });
     return scheduling;
   }
 
+  let hasPrompted = false;
+  let wasNotGranted = false;
+  async function requestPermission(): Promise<boolean> {
+    await createChannel();
+    // `status` is unusable: Android reports a permission that was never requested as denied.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted) return true;
+    wasNotGranted = true;
+    if (!canAskAgain || hasPrompted) return false;
+    hasPrompted = true;
+    return (await askInTurn(Notifications.requestPermissionsAsync)).granted;
+  }
+
   return {
-    schedule,
+    schedule: scheduleReminders,
     async isAllowed() {
-      await createChannel();
-      const known = await Notifications.getPermissionsAsync();
-      // Android reports a permission that was never asked for as denied, so the status tells nothing.
-      if (known.granted || !known.canAskAgain || asked) return known.granted;
-      asked = true;
-      return (await askInTurn(Notifications.requestPermissionsAsync)).granted;
+      const granted = await requestPermission();
+      // iOS may drop reminders that were scheduled before the permission was granted.
+      if (granted && wasNotGranted) {
+        wasNotGranted = false;
+        isScheduled = false;
+        if (currentReminders) await scheduleReminders(currentReminders);
+      }
+      return granted;
     },
     // A build with no EAS project id, and a phone with no network, can get no token.
     getToken: () =>
@@ -87,7 +106,7 @@ export function createPhonePush(): PushService {
     },
     async clear() {
       alerted.clear();
-      await schedule([]);
+      await scheduleReminders([]);
       await Notifications.dismissAllNotificationsAsync();
     },
   };

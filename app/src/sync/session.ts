@@ -26,7 +26,7 @@ export function createSession(
   services: Services,
   onRefused: (entry: Entry, problem: Problem) => void,
 ): StoreApi<Session> {
-  const { auth, server, storage } = services;
+  const { auth, push, server, storage } = services;
 
   const session = createStore<Session>(() => ({
     account: null,
@@ -44,6 +44,7 @@ export function createSession(
   function leave(ended: boolean): void {
     storage.values.remove(MEMBER_KEY);
     void auth.signOut();
+    void push?.clear();
     session.setState({ ended });
     followStorage();
   }
