@@ -23,9 +23,11 @@ export async function assertAppPortFree(): Promise<void> {
 
 /** Starts Metro for as long as this process lives, and waits until it serves the app. */
 export async function startBundler(serverUrl: string): Promise<void> {
+  // Metro listens on every interface by default. Like the server, it stays on loopback unless HOST is set.
+  const hostFlag = process.env.HOST ? '--lan' : '--localhost';
   const bundler = spawn(
     process.execPath,
-    [createRequire(import.meta.url).resolve('expo/bin/cli'), 'start', '--port', APP_PORT],
+    [createRequire(import.meta.url).resolve('expo/bin/cli'), 'start', '--port', APP_PORT, hostFlag],
     {
       cwd: import.meta.dirname,
       stdio: ['ignore', 'ignore', 'inherit'],
