@@ -58,6 +58,25 @@ test('on a full store a new write is refused aloud, while reading and typing go 
   await expect(cache.queries.fetchQuery(cache.optionsFor(contract.getToday, {}))).resolves.toBeDefined();
 });
 
+test('the photo of a check-in that a full store rejects is deleted', async () => {
+  const { clockIn, storage } = open();
+  fillUp(storage);
+  await expect(clockIn()).rejects.toThrow('no free space');
+  expect(storage.photos.size).toBe(0);
+});
+
+test('an uploaded photo that was not deleted is deleted at the next start', async () => {
+  const { clockIn, storage } = open();
+  vi.spyOn(storage.blobs, 'remove').mockRejectedValueOnce(new Error('I/O error'));
+  await clockIn();
+  await pass();
+  expect(storage.photos.size).toBe(1);
+
+  open(storage);
+
+  expect(storage.photos.size).toBe(0);
+});
+
 test('a refusal that arrives after signing out is kept from the next person, and told to its author', async () => {
   fetch.mockImplementation(slowly(2000, reply(409)));
   const anna = open();

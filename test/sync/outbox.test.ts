@@ -1,14 +1,16 @@
 import { contract } from '@tam/core/contract';
+import { actionTime } from '@tam/core/contract/action-time';
 import { expect, test } from 'vitest';
+import { TIMEOUT_MS } from '../../app/src/sync/api';
 import { unsentSince } from '../../app/src/sync/outbox-entries';
 import { memoryStorage } from './memory-storage';
-import { fetch, offline, open, pass, reply, sent, useScriptedNetwork } from './scripted';
+import { fetch, offline, open, pass, reply, sent, slowly, useScriptedNetwork } from './scripted';
 
 // How the outbox meets each kind of reply.
 
 useScriptedNetwork();
 
-const { createCheckIn, getToday } = contract;
+const { getToday } = contract;
 const hang = (_, { signal }) => new Promise((_, reject) => signal.addEventListener('abort', reject));
 
 test.each([
@@ -91,20 +93,33 @@ test('a tick can be undone for 4 seconds, and a later write sends it at once', a
 });
 
 test('a slow upload shows as saved after 10 s, keeps going, and holds nothing up', async () => {
-  fetch.mockImplementationOnce(
-    () => new Promise((resolve) => setTimeout(() => resolve(reply(201, {})()), 40_000)),
-  );
-  const { outbox, add, states, storage } = open();
-  const outcome = outbox.outcome(
-    await outbox.upload(createCheckIn, { type: 'in', photo: 'JPEG' }, 'Clock in', 'photo'),
-  );
+  fetch.mockImplementationOnce(reply(200, {})).mockImplementationOnce(slowly(40_000, reply(201, {})));
+  const { outbox, add, clockIn, states, storage } = open();
+  const outcome = outbox.outcome(await clockIn());
   await pass();
   add('meanwhile');
   await pass(10_000);
   expect([await outcome, states()]).toEqual([{ state: 'saved' }, ['waiting', 'confirmed']]);
   await pass(30_000);
-  expect(sent()).toEqual(['/check-ins', 'meanwhile']);
+  expect(sent()).toEqual(['/auth/server', '/check-ins', 'meanwhile']);
   expect([states(), storage.photos.size]).toEqual([['confirmed', 'confirmed'], 0]);
+});
+
+test('a check-in keeps its time when the link delays every request for 3 minutes', async () => {
+  const shutterMs = Date.now();
+  const linkRestored = new Promise((resolve) => setTimeout(resolve, 180_000));
+  let recordedAt;
+  fetch.mockImplementation(async (url, request) => {
+    await Promise.race([linkRestored, hang(url, request)]);
+    if (url.endsWith('/check-ins'))
+      recordedAt = actionTime(new Date().toISOString(), request.headers).actedAt;
+    return reply(200, {})();
+  });
+
+  await open().clockIn();
+  await pass(240_000);
+
+  expect(Date.parse(recordedAt) - shutterMs).toBeLessThanOrEqual(TIMEOUT_MS);
 });
 
 test('a confirmed write is replayed until an answer fetched after it is stored', async () => {

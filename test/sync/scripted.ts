@@ -29,8 +29,10 @@ export function open(storage = memoryStorage(), memberId = 'anna') {
   );
   const add = (title) => account.outbox.add(contract.createTask, { title }, title);
   const tick = (id) => account.outbox.add(contract.moveTask, { id, to: 'done' }, id, { undoable: true });
+  const clockIn = () =>
+    account.outbox.upload(contract.createCheckIn, { type: 'in', photo: 'JPEG' }, 'Clock in', 'photo');
   const states = () => account.entries.list.getState().map(({ state }) => state);
-  return { ...account, ...events, storage, add, tick, states };
+  return { ...account, ...events, storage, add, tick, clockIn, states };
 }
 
 export function useScriptedNetwork() {

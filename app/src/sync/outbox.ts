@@ -133,7 +133,12 @@ export function createOutbox(parts: OutboxParts): Outbox {
     async upload(route, input, label, field) {
       const entry = newEntry(route, { ...input, [field]: '' }, label);
       await storage.blobs.put(entry.key, String(input[field]));
-      return append({ ...entry, attachment: field });
+      try {
+        return append({ ...entry, attachment: field });
+      } catch (error) {
+        void storage.blobs.remove(entry.key);
+        throw error;
+      }
     },
     outcome: (key) =>
       new Promise((resolve) => {
@@ -158,7 +163,9 @@ export function createOutbox(parts: OutboxParts): Outbox {
     },
     resume() {
       entries.reload();
-      for (const { key, state, answer, refusal = '' } of all()) {
+      for (const { key, state, answer, attachment, refusal = '' } of all()) {
+        // The process may have been killed between the confirmation and the removal of the blob.
+        if (state === 'confirmed' && attachment) void storage.blobs.remove(key);
         if (state === 'confirmed') tell(key, { state: 'sent', answer });
         if (state === 'refused') tell(key, { state, problem: new Problem(409, 'refused', refusal) });
       }
