@@ -17,6 +17,12 @@ async function passTime(server: TestServer, page: Page, moment: string) {
   await page.clock.setFixedTime(server.clock.now());
 }
 
+async function giveReason(page: Page, opener: string | RegExp, reason: string, submit: string) {
+  await button(page, opener).click();
+  await field(page, 'Reason').fill(reason);
+  await button(page, submit).click();
+}
+
 test('Acceptance 5: the fifth completed day earns a badge and 10 points', async ({ server, open }) => {
   const { employee } = await createOffice(server);
   await completeDays(server, employee, '2027-02-01', '2027-02-04');
@@ -52,6 +58,15 @@ test('Acceptance 6: a missing report costs 2 points and resets the streak', asyn
   await expect(seen(page, 'Missing report · Today')).toBeVisible();
   await expect(seen(page, 'The report was due by 18:00')).toBeVisible();
   await expect(tile(page, 'Points: -2')).toBeVisible();
+});
+
+test('the report of a closed day without a plan gives the closing time', async ({ server, open }) => {
+  const { employee } = await createOffice(server);
+  await server.goTo('2027-02-01 19:00');
+
+  const page = await open(employee, '/report');
+
+  await expect(seen(page, 'This day closed at 19:00')).toBeVisible();
 });
 
 test('clocking in, planning, reporting and clocking out take 8 taps', async ({ server, open }) => {
@@ -168,11 +183,6 @@ test('a dispute gets an answer, and a reviewer excuses the day and gives a bonus
   const { employee, manager, plan, rye } = await startTuesday(server);
   await plan([rye]);
   await server.goTo(`${TUESDAY} 19:00`);
-  async function giveReason(on: Page, opener: string | RegExp, reason: string, submit: string) {
-    await button(on, opener).click();
-    await field(on, 'Reason').fill(reason);
-    await button(on, submit).click();
-  }
 
   const page = await open(employee, '/rewards');
   await giveReason(page, /^This is wrong: /, 'My phone was flat', 'This is wrong');
@@ -188,4 +198,17 @@ test('a dispute gets an answer, and a reviewer excuses the day and gives a bonus
   await expect(seen(page, /Voided by Max Manager.*The tablet was away/)).toBeVisible();
   await expect(tile(page, 'Streak: 1')).toBeVisible();
   await expect(tile(page, 'Points: 5')).toBeVisible();
+});
+
+test('a record cannot be disputed again while its dispute is queued', async ({ server, open }) => {
+  const { employee, plan, rye } = await startTuesday(server);
+  await plan([rye]);
+  await server.goTo(`${TUESDAY} 19:00`);
+  const page = await open(employee, '/rewards');
+  await expect(button(page, /^This is wrong: /)).toBeEnabled();
+  await page.context().setOffline(true);
+
+  await giveReason(page, /^This is wrong: /, 'My phone was flat', 'This is wrong');
+
+  await expect(button(page, /^This is wrong: /)).toBeDisabled();
 });

@@ -77,6 +77,52 @@ test('leave asked for offline reads as not sent, and goes by itself', async ({ s
   expect(await balanceOf(employee)).toMatchObject({ pending: 0.5 });
 });
 
+test('offline, the date picker marks days off from the cached schedule', async ({ server, open }) => {
+  const { employee } = await createOffice(server);
+  const page = await open(employee, '/time');
+  await page.route('/leave-facts?*', (route) => route.abort());
+
+  await button(page, 'Ask for leave').click();
+
+  await expect(button(page, 'Saturday 6 February, day off')).toBeVisible();
+});
+
+test('a queued request that is refused stays on the Leave screen', async ({ server, open }) => {
+  const { admin, employee } = await createOffice(server);
+  const page = await open(employee, '/leave');
+  await button(page, 'Ask for leave').click();
+  await button(page, 'Tuesday 2 February').click();
+  await page.context().setOffline(true);
+  await button(page, 'Send request').click();
+  await expect(seen(page, /^Not sent yet$/)).toBeVisible();
+
+  await admin.patch('/company', { leaveDaysPerYear: 0 });
+  await page.context().setOffline(false);
+
+  await expect(seen(page, 'Not saved: Annual leave for Tue 2 Feb')).toBeVisible();
+});
+
+test("a reviewer's offline cancellation reads as not sent, and then refunds the leave", async ({
+  server,
+  open,
+}) => {
+  const { employee, manager } = await createOffice(server);
+  await grantLeave(employee, manager, leaveFrom('2027-02-09'));
+  const page = await open(manager, '/leave/calendar');
+  await button(page, /Anna Baker/).click();
+  await expect(daysLeft(page, 11)).toBeVisible();
+  await button(page, /^Tue 9 Feb/).click();
+
+  await page.context().setOffline(true);
+  await button(page, 'Cancel leave').click();
+  await field(page, 'Reason').fill('The trip is off');
+  await button(page.getByRole('dialog', { name: 'Cancel approved leave' }), 'Cancel leave').click();
+  await expect(button(page, /^Tue 9 Feb/)).toContainText('Cancellation not sent yet');
+
+  await page.context().setOffline(false);
+  await expect(daysLeft(page, 12)).toBeVisible();
+});
+
 test("an admin sets the allowance, takes a joiner's pro-rata share and adjusts it", async ({
   server,
   open,

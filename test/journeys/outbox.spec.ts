@@ -19,6 +19,8 @@ test('a refused write is set aside with its reason while the rest go on, and can
   await checkbox(page, 'Order flour').click();
   await button(page, 'Outbox, 2 not sent').click();
   await expect(seen(page, 'Saved on this device')).toBeVisible();
+  await button(page, 'Send now').click();
+  await expect(seen(page, "Still can't reach the server")).toBeVisible();
   await manager.post(`/tasks/${cancelled.id}/moves`, { to: 'cancelled' });
 
   await page.context().setOffline(false);

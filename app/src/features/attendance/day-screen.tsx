@@ -4,6 +4,7 @@ import { confirmable } from '@tam/core/attendance/corrections';
 import type { DayDetail } from '@tam/core/attendance/entities';
 import { reviewCausesInWords } from '@tam/core/attendance/words';
 import * as input from '@tam/core/contract/input';
+import { isLockedOn } from '@tam/core/reports/lock';
 import { DISCIPLINE_NAMES } from '@tam/core/rewards/words';
 import { monthOf, spellDate } from '@tam/core/time/dates';
 import { counted, monthInWords } from '@tam/core/time/words';
@@ -21,6 +22,7 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Tag } from '../../ui/tag';
 import { CheckInRow } from '../check-ins/check-in-row';
+import { Refusals } from '../outbox/refusals';
 import { DayArithmetic } from './day-arithmetic';
 import { DayCorrections, UnsentCorrection } from './day-corrections';
 import { DayDecision } from './day-decision';
@@ -73,8 +75,7 @@ export default function DayScreen(): ReactNode {
   const params = useParams<'Day'>();
   const { date } = params;
   const { memberId, name } = useShownMember();
-  const { lockedThrough } = useMe().company;
-  const locked = lockedThrough !== null && date <= lockedThrough;
+  const locked = isLockedOn(useMe().company, date);
   const reading = useRead(attendanceRoutes.getAttendanceDay, { date, memberId });
   const fix = (): void => navigation.navigate('FixDay', params);
   return (
@@ -94,6 +95,13 @@ export default function DayScreen(): ReactNode {
             ) : (
               <ReviewNotice day={day} />
             )}
+            <Refusals
+              about={(write) =>
+                write.route === 'createCorrection' &&
+                write.input.date === date &&
+                write.input.memberId === memberId
+              }
+            />
             <UnsentCorrection day={day} unsent={reading.unsent} />
             {awaitsCorrection(day) && <DayCorrections day={day} />}
             <DayArithmetic day={day} />

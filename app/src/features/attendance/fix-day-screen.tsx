@@ -23,10 +23,10 @@ import { Choices } from '../../ui/fields/choice-field';
 import { TextField } from '../../ui/fields/text-field';
 import { TimeField } from '../../ui/fields/time-field';
 import { FormScreen } from '../../ui/form';
-import { Inline } from '../../ui/layout';
+import { Inline, Stack } from '../../ui/layout';
 import { LoadedScreen } from '../../ui/loaded-screen';
 import { Notice } from '../../ui/notice';
-import { Section } from '../../ui/section';
+import { Section, SectionTitle } from '../../ui/section';
 import { useForm } from '../../ui/use-form';
 import { useSend } from '../../ui/use-write';
 import { useShownMember } from './use-shown-member';
@@ -69,6 +69,11 @@ function FixForm({ day }: { day: DayDetail }): ReactNode {
   const periods = times.every((each) => each.in && each.out) ? periodsAt(day, times) : [];
   const fault = faultInPeriods(periods, now);
 
+  function removePeriod(removedIndex: number): void {
+    const remainingTimes = times.filter((_, index) => index !== removedIndex);
+    form.set('times', remainingTimes);
+  }
+
   /** Names the date of a time that falls on another day. */
   function labelOf(word: string, at?: Instant): string {
     const on = at ? localDate(at, terms.timezone) : date;
@@ -84,30 +89,32 @@ function FixForm({ day }: { day: DayDetail }): ReactNode {
     >
       <Section padded>
         {times.map((_, index) => (
-          <Inline key={index} align="flex-end">
-            <TimeField
-              grow
-              label={labelOf(index > 0 ? 'In again' : 'In', periods[index]?.in)}
-              {...form.field(`times.${index}.in`)}
-            />
-            <TimeField
-              grow
-              label={labelOf('Out', periods[index]?.out)}
-              {...form.field(`times.${index}.out`)}
-            />
+          <Stack key={index} gap="none">
             {times.length > 1 && (
-              <IconButton
-                label={`Remove period ${index + 1}`}
-                icon={X}
-                onPress={() =>
-                  form.set(
-                    'times',
-                    times.filter((_, other) => other !== index),
-                  )
+              <SectionTitle
+                title={`Period ${index + 1}`}
+                action={
+                  <IconButton
+                    label={`Remove period ${index + 1}`}
+                    icon={X}
+                    onPress={() => removePeriod(index)}
+                  />
                 }
               />
             )}
-          </Inline>
+            <Inline align="flex-start">
+              <TimeField
+                grow
+                label={labelOf(index > 0 ? 'In again' : 'In', periods[index]?.in)}
+                {...form.field(`times.${index}.in`)}
+              />
+              <TimeField
+                grow
+                label={labelOf('Out', periods[index]?.out)}
+                {...form.field(`times.${index}.out`)}
+              />
+            </Inline>
+          </Stack>
         ))}
         {times.length < MOST_PERIODS && (
           <Button

@@ -8,6 +8,7 @@ import { dateInWords, durationInWords, monthInWords } from '@tam/core/time/words
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 import { useParams } from '../../navigation/screens';
+import { useSetParams } from '../../navigation/use-set-params';
 import { useMe } from '../../sync/context';
 import { useDate } from '../../sync/use-now';
 import { useRead } from '../../sync/use-read';
@@ -69,15 +70,16 @@ function DayList({ title, days, onOpen }: DayListProps): ReactNode {
 
 export default function HistoryScreen(): ReactNode {
   const navigation = useNavigation();
-  const { memberId, name } = useShownMember();
+  const { memberId, isSelf, name } = useShownMember();
   const thisMonth = monthOf(useDate());
   const month = input.month.catch(thisMonth).parse(useParams().month);
   const reading = useRead(attendanceRoutes.listAttendanceDays, { month, memberId });
-  const show = (shown: string): void => navigation.navigate('History', { month: shown }, { merge: true });
-  const open = (date: LocalDate): void => navigation.navigate('Day', { date, ...(memberId && { memberId }) });
+  const setParams = useSetParams();
+  const showMonth = (nextMonth: string): void => setParams({ month: nextMonth });
+  const open = (date: LocalDate): void => navigation.navigate('Day', isSelf ? { date } : { date, memberId });
   return (
     <Screen title="Attendance history" subtitle={name}>
-      <MonthStepper month={month} last={thisMonth} onChange={show} />
+      <MonthStepper month={month} last={thisMonth} onChange={showMonth} />
       <Loaded reading={reading}>
         {({ items: days }) =>
           days.length === 0 ? (
@@ -86,7 +88,9 @@ export default function HistoryScreen(): ReactNode {
               title={`No days in ${monthInWords(month)}`}
               text="Days are kept from the first day with the company to the last."
               action={
-                month === thisMonth ? undefined : { label: 'Show this month', onPress: () => show(thisMonth) }
+                month === thisMonth
+                  ? undefined
+                  : { label: 'Show this month', onPress: () => showMonth(thisMonth) }
               }
             />
           ) : (

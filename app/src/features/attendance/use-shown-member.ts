@@ -1,10 +1,18 @@
 import { useParams } from '../../navigation/screens';
 import { useMe, useNames } from '../../sync/context';
 
-/** Whose days the screen shows. Both are absent for one's own. */
-export function useShownMember(): { memberId?: string; name?: string } {
-  const { memberId } = useParams();
-  const me = useMe().member;
+interface ShownMember {
+  memberId: string;
+  isSelf: boolean;
+  /** Undefined if `isSelf`. */
+  name: string | undefined;
+}
+
+/** Resolves the route's `memberId` parameter, which defaults to the signed-in member. */
+export function useShownMember(): ShownMember {
+  const selfId = useMe().member.id;
+  const { memberId = selfId } = useParams();
   const nameOf = useNames();
-  return memberId && memberId !== me.id ? { memberId, name: nameOf(memberId) } : {};
+  const isSelf = memberId === selfId;
+  return { memberId, isSelf, name: isSelf ? undefined : nameOf(memberId) };
 }

@@ -7,6 +7,8 @@ import { space, TARGET, useColors } from '../../ui/theme';
 
 interface Props extends Omit<CheckboxProps, 'label'> {
   title: string;
+  /** The checkbox's accessible name. Defaults to `title`. */
+  spokenLabel?: string;
   /** A line under the title. */
   detail?: ReactNode;
   action?: ReactNode;
@@ -15,25 +17,26 @@ interface Props extends Omit<CheckboxProps, 'label'> {
 }
 
 /** A task to pick or to mark. A tap on its title counts too, though screen readers get only the checkbox. */
-export function CheckRow({ title, detail, action, children, ...box }: Props): ReactNode {
+export function CheckRow({ title, spokenLabel = title, detail, action, children, ...box }: Props): ReactNode {
   const { surface, line } = useColors();
   return (
     <View style={{ backgroundColor: surface, borderBottomWidth: 1, borderColor: line }}>
       <Inline gap="none">
-        <Checkbox label={title} {...box} />
+        <Checkbox label={spokenLabel} {...box} />
         <Pressable
           accessible={false}
           tabIndex={-1}
           disabled={box.disabled}
           onPress={() => box.onChange(!box.value)}
-          style={{
+          style={({ pressed }) => ({
             flex: 1,
             gap: 3,
             minHeight: 52,
             justifyContent: 'center',
             paddingVertical: space.sm,
             paddingRight: space.sm,
-          }}
+            opacity: pressed ? 0.6 : 1,
+          })}
         >
           <Text>{title}</Text>
           {detail}

@@ -24,6 +24,9 @@ interface BannerProps extends State {
   screen: 'Rewards' | 'Plan' | 'Report';
 }
 
+/** The unsent status is long and temporary, so it wraps inside its banner instead of adding a row of banners. */
+const UNSENT_LAYOUT = { flexBasis: 108, flexGrow: 4 };
+
 const Banner = memo(function Banner({ title, icon, screen, text, tone }: BannerProps): ReactNode {
   const colors = useColors();
   const navigation = useNavigation();
@@ -34,7 +37,8 @@ const Banner = memo(function Banner({ title, icon, screen, text, tone }: BannerP
       onPress={() => navigation.navigate(screen)}
       style={{
         flexGrow: 1,
-        flexShrink: screen === 'Rewards' ? 0 : 1,
+        maxWidth: '100%',
+        ...(tone === 'info' && UNSENT_LAYOUT),
         gap: 2,
         paddingLeft: space.md,
         paddingRight: space.xs,
@@ -71,7 +75,7 @@ export function DailyBanners(): ReactNode {
   const planTitle =
     toPlan.day.date === current.day.date ? 'Plan' : `Plan ${spellDate(toPlan.day.date, 'ddd')}`;
   return (
-    <Inline align="stretch" style={{ gap: 1 }}>
+    <Inline wrap align="stretch" style={{ gap: 1 }}>
       <Banner
         title="Streak"
         icon={Flame}

@@ -2,25 +2,22 @@ import { dailyRoutes } from '@tam/core/daily/contract';
 import { monthOf } from '@tam/core/time/dates';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useState, type ReactNode } from 'react';
-import { useParams } from '../../navigation/screens';
-import { useMe, useNames } from '../../sync/context';
 import { useDate } from '../../sync/use-now';
 import { useRead } from '../../sync/use-read';
 import { Empty } from '../../ui/empty';
 import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { MonthStepper } from '../../ui/stepper';
+import { useShownMember } from '../attendance/use-shown-member';
 import { PastDay } from './past-day';
 
 export default function PastDaysScreen(): ReactNode {
-  const me = useMe().member;
-  const { memberId = me.id } = useParams();
-  const name = useNames()(memberId);
+  const { memberId, name } = useShownMember();
   const thisMonth = monthOf(useDate());
   const [month, setMonth] = useState(thisMonth);
   const reading = useRead(dailyRoutes.listRoutineDays, { month, memberId });
   return (
-    <Screen title="Plans and reports" subtitle={memberId === me.id ? undefined : name} scroll={false}>
+    <Screen title="Plans and reports" subtitle={name} scroll={false}>
       <List
         reading={{ ...reading, data: reading.data?.items }}
         keyOf={(day) => day.date}

@@ -19,7 +19,8 @@ import { ReportItem } from './report-item';
 import { stateOf, workDateInWords } from './states';
 import { SubmitBar } from './submit-bar';
 import { UnsentNotice } from './unsent-notice';
-import { useDayDraft, type ShownRoutine } from './use-routine';
+import { useDayDraft } from './use-day-draft';
+import type { ShownRoutine } from './use-routine';
 
 export function ReportEditor({ routine, plan }: { routine: ShownRoutine; plan: DailyPlan }): ReactNode {
   const { day, report, today } = routine;

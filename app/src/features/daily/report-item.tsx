@@ -64,6 +64,7 @@ export function ReportItem({ title, answer: { done, note }, canBeDone, onChange 
               label={`Note on ${title}`}
               placeholder={done ? 'Note' : 'What held it up?'}
               autoFocus={noting}
+              multiline
               maxLength={LONGEST_NOTE}
               value={note}
               onFocus={() => setNoting(true)}

@@ -8,7 +8,8 @@ import { useMe } from '../../sync/context';
 import { useSend } from '../../ui/use-write';
 import { useNewTask } from '../tasks/use-new-task';
 import { useTasks } from '../tasks/use-tasks';
-import { useDayDraft, type ShownRoutine } from './use-routine';
+import { useDayDraft } from './use-day-draft';
+import type { ShownRoutine } from './use-routine';
 
 interface Draft {
   /** Only what the member changed, so that a task which arrives later is still suggested. */

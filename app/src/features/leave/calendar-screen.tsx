@@ -10,7 +10,7 @@ import { useDate } from '../../sync/use-now';
 import { useRead } from '../../sync/use-read';
 import { Avatar } from '../../ui/avatar';
 import { Empty } from '../../ui/empty';
-import { Stack } from '../../ui/layout';
+import { Inline, Stack } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { MonthGrid, type DayLook } from '../../ui/month-grid';
 import { Row } from '../../ui/row';
@@ -18,6 +18,7 @@ import { Screen } from '../../ui/screen';
 import { Section, SectionTitle } from '../../ui/section';
 import { MonthStepper } from '../../ui/stepper';
 import { Tag } from '../../ui/tag';
+import { Text } from '../../ui/text';
 
 const leaveOn = (leave: CalendarLeave[], date: LocalDate): CalendarLeave[] =>
   leave.filter(({ dates }) => dates.includes(date));
@@ -36,12 +37,19 @@ function LeaveRow({ leave }: { leave: CalendarLeave }): ReactNode {
   const navigation = useNavigation();
   const { name, memberId, request } = leave;
   const dates = spanInWords(leave, useDate());
+  const detail = (
+    <Inline wrap gap="xs">
+      <Text variant="small" tone="muted">
+        {request ? `${dates} · ${LEAVE_TYPE_NAMES[request.type]}` : dates}
+      </Text>
+      {isWaiting(leave) && <Tag label="Waiting" tone="warn" />}
+    </Inline>
+  );
   return (
     <Row
       leading={<Avatar name={name} />}
       title={name}
-      detail={request ? `${dates} · ${LEAVE_TYPE_NAMES[request.type]}` : dates}
-      value={isWaiting(leave) ? <Tag label="Waiting" tone="warn" /> : undefined}
+      detail={detail}
       onPress={request ? () => navigation.navigate('Leave', { memberId }) : undefined}
     />
   );

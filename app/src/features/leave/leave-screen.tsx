@@ -7,7 +7,6 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useState, type ReactNode } from 'react';
 import { useParams } from '../../navigation/screens';
-import { useMe, useNames } from '../../sync/context';
 import { isPending, type Unsent } from '../../sync/outbox-entries';
 import { useDate } from '../../sync/use-now';
 import { usePages } from '../../sync/use-read';
@@ -18,6 +17,8 @@ import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Section, SectionTitle } from '../../ui/section';
 import { Tag } from '../../ui/tag';
+import { useShownMember } from '../attendance/use-shown-member';
+import { Refusals } from '../outbox/refusals';
 import { Balance } from './balance';
 import { RequestDialog } from './request-dialog';
 import { StatusLine } from './status-line';
@@ -44,11 +45,8 @@ function UnsentRequests({ memberId, unsent }: { memberId: string; unsent: Unsent
 
 export default function LeaveScreen(): ReactNode {
   const navigation = useNavigation();
-  const me = useMe().member;
   const params = useParams();
-  const memberId = params.memberId ?? me.id;
-  const mine = memberId === me.id;
-  const nameOf = useNames();
+  const { memberId, isSelf, name } = useShownMember();
   const today = useDate();
   const [year, setYear] = useState(yearOf(today));
   const [openId, setOpenId] = useState<string>();
@@ -58,12 +56,12 @@ export default function LeaveScreen(): ReactNode {
   return (
     <Screen
       title="Leave"
-      subtitle={mine ? undefined : nameOf(memberId)}
+      subtitle={name}
       scroll={false}
       footer={
         <Button
           kind="primary"
-          label={mine ? 'Ask for leave' : 'Enter leave'}
+          label={isSelf ? 'Ask for leave' : 'Enter leave'}
           onPress={() => navigation.navigate('LeaveRequest', params)}
         />
       }
@@ -82,6 +80,9 @@ export default function LeaveScreen(): ReactNode {
               />
             </Section>
             <SectionTitle title="Requests" />
+            <Refusals
+              about={(write) => write.route === 'requestLeave' && write.input.memberId === memberId}
+            />
             <UnsentRequests memberId={memberId} unsent={requests.unsent} />
           </>
         }

@@ -16,6 +16,7 @@ import { ReasonButton } from '../../ui/reason-dialog';
 import { Text } from '../../ui/text';
 import { useAction, useSend } from '../../ui/use-write';
 import { StatusLine } from './status-line';
+import { useIsCancelQueued } from './use-is-cancel-queued';
 
 interface Props {
   request: LeaveRequest;
@@ -49,6 +50,7 @@ function Actions({ request, onClose }: Props): ReactNode {
   const mine = useMe().member.id === request.memberId;
   const canReview = useCanReview(request.memberId);
   const reviewerName = useReviewerName(request.memberId);
+  const isCancelQueued = useIsCancelQueued(request.id);
   const send = useSend();
   async function cancel(reason?: string): Promise<void> {
     await send(
@@ -68,6 +70,7 @@ function Actions({ request, onClose }: Props): ReactNode {
     return (
       <ConfirmButton
         label="Cancel request"
+        disabled={isCancelQueued}
         question="Cancel this request?"
         consequence="Its dates become free again."
         confirmLabel="Yes, cancel it"
@@ -83,6 +86,7 @@ function Actions({ request, onClose }: Props): ReactNode {
     <ReasonButton
       kind="danger"
       label="Cancel leave"
+      disabled={isCancelQueued}
       title="Cancel approved leave"
       hint="Its dates become working days again, past ones too, and annual days are refunded."
       onSubmit={cancel}

@@ -4,7 +4,7 @@ import { spanOf, type LeaveSpan } from '@tam/core/leave/halves';
 import { LEAVE_TYPE_NAMES, spanInWords } from '@tam/core/leave/words';
 import type { ReactNode } from 'react';
 import { useParams } from '../../navigation/screens';
-import { useMe, useNames, useServices } from '../../sync/context';
+import { useServices } from '../../sync/context';
 import { useDate } from '../../sync/use-now';
 import { Choices } from '../../ui/fields/choice-field';
 import { TextField } from '../../ui/fields/text-field';
@@ -13,6 +13,7 @@ import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { useForm } from '../../ui/use-form';
 import { useSend } from '../../ui/use-write';
+import { useShownMember } from '../attendance/use-shown-member';
 import { SpanPicker } from './span-picker';
 import { usePreview } from './use-preview';
 
@@ -25,10 +26,8 @@ const SPAN_FIELDS = ['start', 'end', 'halfStart', 'halfEnd'] as const;
 
 export default function RequestScreen(): ReactNode {
   const navigation = useNavigation();
-  const me = useMe().member;
   const params = useParams();
-  const memberId = params.memberId ?? me.id;
-  const nameOf = useNames();
+  const { memberId, isSelf, name } = useShownMember();
   const today = useDate();
   const { device } = useServices();
   const send = useSend();
@@ -45,7 +44,7 @@ export default function RequestScreen(): ReactNode {
 
   return (
     <FormScreen
-      title={memberId === me.id ? 'Ask for leave' : `Leave for ${nameOf(memberId)}`}
+      title={isSelf ? 'Ask for leave' : `Leave for ${name}`}
       subtitle={span ? spanInWords(span, today) : undefined}
       form={form}
       submitLabel="Send request"

@@ -1,10 +1,8 @@
-import { leaveRoutes } from '@tam/core/leave/contract';
 import { spanOf, type LeaveSpan } from '@tam/core/leave/halves';
 import { scheduledDay } from '@tam/core/schedule/scheduled-day';
 import { monthOf, yearOf, type LocalDate } from '@tam/core/time/dates';
 import { useState, type ReactNode } from 'react';
 import { useDate } from '../../sync/use-now';
-import { useRead } from '../../sync/use-read';
 import { Chip, Chips } from '../../ui/chip';
 import { Choices } from '../../ui/fields/choice-field';
 import { Stack } from '../../ui/layout';
@@ -12,6 +10,7 @@ import { MonthGrid, type DayLook } from '../../ui/month-grid';
 import { Section } from '../../ui/section';
 import { MonthStepper } from '../../ui/stepper';
 import { space, TARGET } from '../../ui/theme';
+import { useLeaveFacts } from './use-leave-facts';
 
 interface Props {
   memberId: string;
@@ -63,17 +62,18 @@ function Halves({ span, onChange }: Pick<Props, 'onChange'> & { span: LeaveSpan 
 export function SpanPicker({ memberId, span, onChange }: Props): ReactNode {
   const today = useDate();
   const [month, setMonth] = useState(monthOf(today));
-  const facts = useRead(leaveRoutes.getLeaveFacts, { memberId, year: yearOf(month) }).data;
+  const { data: facts, getSchedule } = useLeaveFacts(memberId, yearOf(month));
 
   function lookOf(date: LocalDate): DayLook {
     const picked = span !== null && span.start <= date && date <= span.end;
-    if (!facts) return { selected: picked };
-    const { kind, holidayName } = scheduledDay(facts.schedule, date);
+    const schedule = getSchedule({ from: date, to: date });
+    if (!schedule) return { selected: picked };
+    const { kind, holidayName } = scheduledDay(schedule, date);
     const isEnd = date === span?.start || date === span?.end;
     if (kind === 'weekend') return { selected: isEnd, tone: 'muted', meaning: 'day off' };
     if (kind === 'holiday')
       return { selected: isEnd, tone: 'accent', mark: 'Hol', meaning: holidayName ?? 'holiday' };
-    const booked = facts.booked.find(({ start, end }) => start <= date && date <= end);
+    const booked = facts?.booked.find(({ start, end }) => start <= date && date <= end);
     return { selected: picked, ...(booked && BOOKED_LOOKS[booked.status]) };
   }
 

@@ -11,6 +11,7 @@ import { Empty } from '../../ui/empty';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
+import { toast } from '../../ui/toast';
 import { useAction, useSavedHere } from '../../ui/use-write';
 import { Refusals } from './refusals';
 
@@ -22,7 +23,10 @@ export function OutboxScreen(): ReactNode {
   const all = useStore(entries.list);
   const waiting = all.filter(isPending);
   const refused = all.filter(({ state }) => state === 'refused');
-  const sendNow = useAction(outbox.flush);
+  const sendNow = useAction(async () => {
+    await outbox.flush();
+    if (outbox.stalled.getState()) toast("Still can't reach the server. Nothing is lost.");
+  });
   const when = (entry: Entry): string => momentInWords(entry.at, timezone, today);
 
   return (

@@ -1,66 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { DailyToday } from '@tam/core/daily/today';
-import { streakInWords } from '@tam/core/rewards/words';
-import { counted } from '@tam/core/time/words';
-import Award from 'lucide-react-native/icons/award';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Animated } from 'react-native';
-import { useServices } from '../../sync/context';
+import { lazy, Suspense, type ReactNode } from 'react';
 import { useDraft } from '../../sync/use-draft';
-import { Dialog } from '../../ui/dialog';
-import { Icon } from '../../ui/icon';
-import { Stack } from '../../ui/layout';
-import { Text } from '../../ui/text';
-import { RADIUS, space, useColors } from '../../ui/theme';
+import type { Badge } from './badge-dialog';
 
-const SHOWN_MS = 5000;
-
-type Badge = NonNullable<DailyToday['newBadge']>;
-
-function BadgeDialog({ badge, onClose }: { badge: Badge; onClose: () => void }): ReactNode {
-  const { device } = useServices();
-  const backgroundColor = useColors().fill;
-  const [scale] = useState(() => new Animated.Value(0.7));
-  const closeByItself = useEffectEvent(onClose);
-  useEffect(() => {
-    device.buzz?.();
-    const bounce = Animated.spring(scale, {
-      toValue: 1,
-      friction: 3,
-      useNativeDriver: device.kind === 'phone',
-    });
-    void AccessibilityInfo.isReduceMotionEnabled().then((still) =>
-      still ? scale.setValue(1) : bounce.start(),
-    );
-    const timer = setTimeout(() => closeByItself(), SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [device, scale]);
-
-  return (
-    <Dialog title="New badge" onClose={onClose}>
-      <Stack align="center" pad="lg">
-        <Animated.View
-          style={{ padding: space.lg, borderRadius: RADIUS, backgroundColor, transform: [{ scale }] }}
-        >
-          <Icon glyph={Award} tone="onFill" size={64} />
-        </Animated.View>
-        <Text variant="figure" center>
-          {streakInWords(badge.streakLength)}
-        </Text>
-        <Text tone="muted" center>
-          You earned {counted(badge.points, 'point')}.
-        </Text>
-      </Stack>
-    </Dialog>
-  );
-}
+// A failed import must not crash Today. The badge then stays uncelebrated until the next launch.
+const BadgeDialog = lazy(() => import('./badge-dialog').catch(() => ({ default: (): ReactNode => null })));
 
 /** Shows a badge once on each device, and goes away without a tap. */
 export function Celebration({ badge }: { badge: Badge }): ReactNode {
   const [celebratedId, setCelebratedId] = useDraft<string>('celebrated-badge');
-  const isInView = useIsFocused();
+  if (!useIsFocused() || celebratedId === badge.id) return null;
   return (
-    isInView &&
-    celebratedId !== badge.id && <BadgeDialog badge={badge} onClose={() => setCelebratedId(badge.id)} />
+    <Suspense>
+      <BadgeDialog badge={badge} onClose={() => setCelebratedId(badge.id)} />
+    </Suspense>
   );
 }

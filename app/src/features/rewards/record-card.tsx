@@ -1,3 +1,4 @@
+import { isLockedOn } from '@tam/core/reports/lock';
 import { rewardRoutes } from '@tam/core/rewards/contract';
 import type { DisciplineRecord } from '@tam/core/rewards/entities';
 import { DISCIPLINE_NAMES, recordInWords } from '@tam/core/rewards/words';
@@ -15,7 +16,13 @@ import { useColors } from '../../ui/theme';
 import { useSend } from '../../ui/use-write';
 import { ExcuseDayButton } from './excuse-day-button';
 
-function Actions({ record }: { record: DisciplineRecord }): ReactNode {
+interface Props {
+  record: DisciplineRecord;
+  /** Whether a dispute or void of `record` is queued in the outbox. */
+  unsent: boolean;
+}
+
+function Actions({ record, unsent }: Props): ReactNode {
   const { id, memberId, date, dispute } = record;
   const reviewer = useReviewerName(memberId);
   const canReview = useCanReview(memberId);
@@ -26,6 +33,7 @@ function Actions({ record }: { record: DisciplineRecord }): ReactNode {
       <Inline wrap>
         <ReasonButton
           label="Void"
+          disabled={unsent}
           spokenLabel={`Void: ${subject}`}
           title={`Void: ${subject}`}
           hint="The points come back. To mend the streak too, excuse the day instead."
@@ -40,6 +48,7 @@ function Actions({ record }: { record: DisciplineRecord }): ReactNode {
       <Inline>
         <ReasonButton
           label="This is wrong"
+          disabled={unsent}
           spokenLabel={`This is wrong: ${subject}`}
           title={subject}
           hint={`Say what happened. ${reviewer} will answer in writing.`}
@@ -86,11 +95,11 @@ function Aftermath({ record }: { record: DisciplineRecord }): ReactNode {
   );
 }
 
-export function RecordCard({ record, unsent }: { record: DisciplineRecord; unsent: boolean }): ReactNode {
+export function RecordCard({ record, unsent }: Props): ReactNode {
   const { kind, date, points, evidence, voidedAt } = record;
   const { surface, line } = useColors();
   const today = useDate();
-  const isLocked = date <= (useMe().company.lockedThrough ?? '');
+  const isLocked = isLockedOn(useMe().company, date);
   return (
     <Stack pad="md" gap="sm" style={{ backgroundColor: surface, borderBottomWidth: 1, borderColor: line }}>
       <Stack gap="xs">
@@ -110,7 +119,7 @@ export function RecordCard({ record, unsent }: { record: DisciplineRecord; unsen
           <Tag label="Not sent yet" tone="warn" />
         </Inline>
       )}
-      {!voidedAt && !isLocked && <Actions record={record} />}
+      {!voidedAt && !isLocked && <Actions record={record} unsent={unsent} />}
     </Stack>
   );
 }

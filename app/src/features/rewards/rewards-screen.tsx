@@ -1,8 +1,6 @@
 import { rewardRoutes } from '@tam/core/rewards/contract';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
-import { useParams } from '../../navigation/screens';
-import { useMe, useNames } from '../../sync/context';
 import { isPending, type Unsent } from '../../sync/outbox-entries';
 import { usePages, useRead } from '../../sync/use-read';
 import { useCanReview } from '../../sync/use-reviewers';
@@ -11,6 +9,8 @@ import { List } from '../../ui/list';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { SectionTitle } from '../../ui/section';
+import { useShownMember } from '../attendance/use-shown-member';
+import { Refusals } from '../outbox/refusals';
 import { BonusButton } from './bonus-button';
 import { ExcuseDayButton } from './excuse-day-button';
 import { RecordCard } from './record-card';
@@ -23,10 +23,7 @@ function recordIdOf(write: Unsent): string | null {
 }
 
 export default function RewardsScreen(): ReactNode {
-  const me = useMe().member;
-  const { memberId = me.id } = useParams();
-  const name = useNames()(memberId);
-  const isOwn = memberId === me.id;
+  const { memberId, isSelf, name } = useShownMember();
   const canReview = useCanReview(memberId);
   const standing = useRead(rewardRoutes.getStanding, { memberId }).data;
   const records = usePages(rewardRoutes.listDisciplineRecords, { memberId });
@@ -35,7 +32,7 @@ export default function RewardsScreen(): ReactNode {
   const header = standing && (
     <>
       <StandingSummary {...standing} />
-      {canReview && !isOwn && (
+      {canReview && !isSelf && (
         <Inline wrap>
           <ExcuseDayButton memberId={memberId} />
           <BonusButton memberId={memberId} />
@@ -43,11 +40,12 @@ export default function RewardsScreen(): ReactNode {
       )}
       <RewardList memberId={memberId} />
       <SectionTitle title="Discipline records" />
+      <Refusals about={(write) => (records.data ?? []).some(({ id }) => id === recordIdOf(write))} />
     </>
   );
 
   return (
-    <Screen title="Rewards and discipline" subtitle={isOwn ? undefined : name} scroll={false}>
+    <Screen title="Rewards and discipline" subtitle={name} scroll={false}>
       <List
         reading={records}
         keyOf={(record) => record.id}
