@@ -1,13 +1,22 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { SERVER_TIME_HEADER } from '@tam/core/contract/action-time';
 import { clock, createCompany, createOffice, metresAway, MILL_STREET } from '../api/company';
 import { at } from '../api/server';
 import { button, countTaps, expect, field, seen, tab, test } from './fixtures';
 
-const standing = (metres: number) => {
-  const { lat, lng } = metresAway(metres);
-  return { geolocation: { latitude: lat, longitude: lng, accuracy: 20 } };
+const SERVER_ERROR = {
+  type: 'about:blank',
+  status: 500,
+  code: 'internal',
+  title: 'Server error',
+  detail: 'The server failed.',
 };
+
+function mockPosition(distanceM: number, accuracy = 20) {
+  const { lat, lng } = metresAway(distanceM);
+  return { geolocation: { latitude: lat, longitude: lng, accuracy } };
+}
 
 async function clockOn(page: Page, type: 'in' | 'out') {
   await button(page, `Clock ${type}`).click();
@@ -36,13 +45,14 @@ test('Acceptance 7: a check-in inside the radius is accepted, and the day is pre
   await page.goto('/app/today');
   await clockOn(page, 'out');
   await expect(seen(page, 'Clocked out at 17:02')).toBeVisible();
+  await expect(seen(page, '8 h 04 on the clock')).toBeVisible();
   await button(page, 'Write daily report').click();
   await expect(page).toHaveURL(/\/report$/);
 });
 
 test("Acceptance 8: a check-in out of range waits in the manager's Approvals", async ({ server, open }) => {
   const { employee, manager } = await createOffice(server);
-  const page = await open(employee, '/time', standing(500));
+  const page = await open(employee, '/time', mockPosition(500));
 
   await button(page, 'Clock in').click();
   await expect(seen(page, 'Only your manager and the admins see the photos')).toBeVisible();
@@ -58,6 +68,62 @@ test("Acceptance 8: a check-in out of range waits in the manager's Approvals", a
   await expect(desk.getByRole('img', { name: 'This photo of Anna Baker' })).toBeAttached();
   await button(desk, "Approve Anna Baker's clock-in").click();
   await expect(seen(page, /^Approved$/)).toBeVisible();
+});
+
+test('lateness and weak GPS are stated before the shutter', async ({ server, open }) => {
+  const { employee } = await createOffice(server);
+  await server.goTo('2027-02-02 09:14');
+
+  const page = await open(employee, '/check-in', mockPosition(40, 180));
+
+  await expect(seen(page, '14 min late, grace 10 min. This costs 1 point.')).toBeVisible();
+  await expect(seen(page, 'Weak GPS: Max Manager will check it.')).toBeVisible();
+});
+
+test('a clock-out 2 hours after the shift offers a correction instead', async ({ server, open }) => {
+  const { employee } = await createOffice(server);
+  await server.goTo('2027-02-02 09:00');
+  await clock(employee, 'in');
+  await server.goTo('2027-02-02 19:00');
+  const page = await open(employee, '/check-in');
+
+  await expect(seen(page, 'Your shift ended 2 h ago')).toBeVisible();
+  await button(page, 'I left earlier').click();
+
+  await expect(button(page, 'Out: 17:00')).toBeVisible();
+});
+
+test('a check-in that fails with status 500 keeps its time for a retry', async ({ server, open }) => {
+  const { employee } = await createOffice(server);
+  await server.goTo('2027-02-02 08:55');
+  const page = await open(employee, '/today');
+  await page.route('/check-ins', (route) =>
+    route.fulfill({ status: 500, headers: { [SERVER_TIME_HEADER]: server.clock.now() }, json: SERVER_ERROR }),
+  );
+  await clockOn(page, 'in');
+  await expect(seen(page, 'Not saved: Clock-in')).toBeVisible();
+
+  await page.unroute('/check-ins');
+  await server.goTo('2027-02-02 09:05');
+  await page.clock.setFixedTime(server.clock.now());
+  await button(page, 'Retry').click();
+
+  await expect(seen(page, 'Accepted')).toBeVisible();
+  await expect(seen(page, 'Clocked in at 08:55')).toBeVisible();
+});
+
+test('a rejected check-in is shown on Today and links to the history', async ({ server, open }) => {
+  const { employee, manager } = await createOffice(server);
+  const { id } = await clock(employee, 'in');
+  await manager.post(`/check-ins/${id}/decision`, { status: 'rejected', reason: 'No face' });
+  const page = await open(employee, '/today');
+  await expect(seen(page, 'Your last check-in was rejected')).toBeVisible();
+
+  await tab(page, 'Time').click();
+  await button(page, /Clock-in 07:00/).click();
+  await button(page, 'Open attendance history').click();
+
+  await expect(page).toHaveURL('/app/history?month=2027-02');
 });
 
 for (const [title, permissions, explanation, setting] of [
@@ -151,6 +217,17 @@ test('a reviewer dismisses a warning, approves several, and rejects from the con
 
   const after = await Promise.all(made.map(({ id }) => admin.get(`/check-ins/${id}`)));
   expect(after.map(({ status }) => status)).toEqual(['rejected', 'accepted', 'approved', 'approved']);
+});
+
+test('a reviewer picks another reference photo', async ({ server, open }) => {
+  const { employee, manager } = await createOffice(server);
+  await clock(employee, 'in');
+  const { id } = await clock(employee, 'out');
+  const page = await open(manager, `/check-ins/${id}`);
+
+  await button(page, 'Use as reference photo').click();
+
+  await expect.poll(() => manager.get(`/check-ins/${id}`)).toMatchObject({ referenceId: id });
 });
 
 test("an admin erases a leaver's photos, turns browsers off and exports their own records", async ({

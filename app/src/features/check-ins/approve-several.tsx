@@ -4,13 +4,13 @@ import { distanceInWords } from '@tam/core/check-ins/words';
 import { counted } from '@tam/core/time/words';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/button';
-import { Checkbox } from '../../ui/checkbox';
 import { toggled } from '../../ui/fields/choice-field';
 import { FormDialog } from '../../ui/form';
-import { Inline, Stack } from '../../ui/layout';
+import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useForm } from '../../ui/use-form';
 import { useSend } from '../../ui/use-write';
+import { CheckRow } from '../daily/check-row';
 import { Remarks, useHeadline } from './evidence';
 
 interface Props {
@@ -29,17 +29,21 @@ function Choice({
   onChange: () => void;
 }): ReactNode {
   const headline = useHeadline(checkIn);
+  const detail = (
+    <>
+      <Text variant="small" tone="muted">
+        {headline} · {distanceInWords(checkIn.distanceM)} away
+      </Text>
+      <Remarks checkIn={checkIn} forReviewer />
+    </>
+  );
   return (
-    <Inline gap="xs" align="flex-start">
-      <Checkbox label={`${checkIn.memberName}, ${headline}`} {...box} />
-      <Stack grow gap="xs">
-        <Text variant="strong">{checkIn.memberName}</Text>
-        <Text variant="small" tone="muted">
-          {headline} · {distanceInWords(checkIn.distanceM)} away
-        </Text>
-        <Remarks checkIn={checkIn} forReviewer />
-      </Stack>
-    </Inline>
+    <CheckRow
+      title={checkIn.memberName}
+      spokenLabel={`${checkIn.memberName}, ${headline}`}
+      detail={detail}
+      {...box}
+    />
   );
 }
 
@@ -63,18 +67,17 @@ function Chooser({ checkIns, onClose }: Props & { onClose: () => void }): ReactN
       submitLabel={`Approve ${counted(ids.length, 'check-in')}`}
       onClose={onClose}
     >
-      <Inline gap="xs">
-        <Checkbox label="All" value={all} onChange={() => form.set('ids', all ? [] : idsOf(checkIns))} />
-        <Text>All</Text>
-      </Inline>
-      {checkIns.map((checkIn) => (
-        <Choice
-          key={checkIn.id}
-          checkIn={checkIn}
-          value={ids.includes(checkIn.id)}
-          onChange={() => form.set('ids', toggled(ids, checkIn.id))}
-        />
-      ))}
+      <Stack gap="none">
+        <CheckRow title="All" value={all} onChange={() => form.set('ids', all ? [] : idsOf(checkIns))} />
+        {checkIns.map((checkIn) => (
+          <Choice
+            key={checkIn.id}
+            checkIn={checkIn}
+            value={ids.includes(checkIn.id)}
+            onChange={() => form.set('ids', toggled(ids, checkIn.id))}
+          />
+        ))}
+      </Stack>
     </FormDialog>
   );
 }

@@ -10,8 +10,9 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { RADIUS, space, useColors } from '../../ui/theme';
+import { Refusals } from '../outbox/refusals';
 import { FaceGuide } from './face-guide';
-import { LateNotice, ReviewNotice } from './forewarnings';
+import { LateNotice, OverdueClockOutNotice, ReviewNotice } from './forewarnings';
 import { Obstacle } from './obstacle';
 import { PlaceLine } from './place-line';
 import { usePosition } from './use-position';
@@ -69,6 +70,7 @@ export function Capture({ clock, shutter, onRestart }: Props): ReactNode {
         contentContainerStyle={{ flexGrow: 1, gap: space.sm, padding: space.md }}
       >
         {shutter.failure ? <Notice tone="bad" text={shutter.failure} /> : null}
+        <Refusals about={({ route }) => route === 'createCheckIn'} />
         {hasFailed(position) ? (
           <Obstacle need="location" why={position} />
         ) : (
@@ -76,6 +78,7 @@ export function Capture({ clock, shutter, onRestart }: Props): ReactNode {
         )}
         {hasFailed(camera) && <Obstacle need="camera" why={camera} />}
         <LateNotice clock={clock} />
+        <OverdueClockOutNotice clock={clock} />
         {!blocked && typeof position === 'object' && <ReviewNotice position={position} shutter={shutter} />}
         {/* It stays mounted after a refusal, to notice a permission that is given in Settings. */}
         <View style={[FRAME, { backgroundColor: band }, hasFailed(camera) && { display: 'none' }]}>

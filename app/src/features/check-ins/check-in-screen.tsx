@@ -22,10 +22,18 @@ export function CheckInScreen(): ReactNode {
   const [restarts, setRestarts] = useState(0);
 
   const { made } = shutter;
-  const checkIn = dateCheckIns(schedule, recent.data ?? []).find(({ id }) => id === made?.id);
+  const datedCheckIns = dateCheckIns(schedule, recent.data ?? []);
+  const checkIn = datedCheckIns.find(({ id }) => id === made?.id);
   if (made && checkIn) {
-    const day = scheduledDay(schedule, checkIn.date);
-    return <Receipt checkIn={checkIn} day={day} position={made.position} sending={shutter.busy} />;
+    return (
+      <Receipt
+        checkIn={checkIn}
+        day={scheduledDay(schedule, checkIn.date)}
+        dayCheckIns={datedCheckIns.filter(({ date }) => date === checkIn.date)}
+        position={made.position}
+        sending={shutter.busy}
+      />
+    );
   }
   if (recent.data && taken)
     return (

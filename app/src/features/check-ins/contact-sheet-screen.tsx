@@ -65,7 +65,7 @@ function MemberStrip({ strip, onOpen }: { strip: Strip; onOpen: (id: string) => 
         <Inline wrap align="flex-start">
           <Stack style={FRAME}>
             <Photo checkInId={strip.referenceId} label={`Reference of ${strip.memberName}`} />
-            <Text variant="small" tone="muted">
+            <Text variant="small" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
               Reference
             </Text>
           </Stack>

@@ -48,7 +48,8 @@ export function Facts({ checkIn }: Props): ReactNode {
   const delayMin = delayMinOf(checkIn);
   const details = [
     `Allowed ${distanceInWords(radiusM)}`,
-    `${CLIENT_WORDS[client ?? 'other']}${accuracyM === null ? '' : ` · GPS ±${distanceInWords(accuracyM)}`}`,
+    accuracyM !== null && `GPS ±${distanceInWords(accuracyM)}`,
+    CLIENT_WORDS[client ?? 'other'],
     delayMin > 0 &&
       `Arrived ${durationInWords(delayMin)} later: ${momentInWords(receivedAt, timezone, today)}`,
     deviceAt &&

@@ -21,7 +21,7 @@ const WORDS = {
     },
     unavailable: {
       title: 'Your position cannot be found',
-      text: 'Check that location is switched on, and step outside or near a window.',
+      text: 'Check that location is switched on, and step outside or near a window. Your manager can also enter your times.',
     },
   },
 };

@@ -24,11 +24,13 @@ import { NextStep } from './next-step';
 import { PlaceLine } from './place-line';
 import { StatusTag } from './status-tag';
 import type { ShownCheckIn } from './use-recent-check-ins';
-import { dayInWords, TITLES } from './words';
+import { dayInWords, formatClockedTime, TITLES } from './words';
 
 interface Props {
   checkIn: ShownCheckIn;
   day: ScheduledDay;
+  /** All check-ins of `day`, including `checkIn`. */
+  dayCheckIns: ShownCheckIn[];
   position: Position;
   sending: boolean;
 }
@@ -46,13 +48,17 @@ function stateOf(checkIn: ShownCheckIn): keyof typeof MARKS {
   return checkIn.status === 'rejected' ? 'rejected' : 'counted';
 }
 
-export function Receipt({ checkIn, day, position, sending }: Props): ReactNode {
+export function Receipt({ checkIn, day, dayCheckIns, position, sending }: Props): ReactNode {
   const { type, at, unsent, reasons } = checkIn;
   const { timezone } = useMe().company;
   const reviewer = useReviewerName();
   const state = stateOf(checkIn);
   const mark = MARKS[state];
   const backgroundColor = useColors()[`${mark.tone}Wash`];
+  const captionParts = [
+    dateInWords(localDate(at, timezone)),
+    type === 'out' && formatClockedTime(dayCheckIns),
+  ];
 
   return (
     <Screen
@@ -69,7 +75,9 @@ export function Receipt({ checkIn, day, position, sending }: Props): ReactNode {
               {localTime(at, timezone)}
             </Text>
           </Text>
-          <Text tone="muted">{dateInWords(localDate(at, timezone))}</Text>
+          <Text tone="muted" center>
+            {captionParts.filter(Boolean).join(' · ')}
+          </Text>
         </Stack>
         <Stack pad="md">
           <PlaceLine position={position} />

@@ -1,7 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { checkInRoutes } from '@tam/core/check-ins/contract';
 import type { CheckInToReview } from '@tam/core/check-ins/entities';
 import { awaitsDecision } from '@tam/core/check-ins/verdict';
+import { monthOf } from '@tam/core/time/dates';
 import { momentInWords } from '@tam/core/time/words';
+import { localDate } from '@tam/core/time/zones';
 import type { ReactNode } from 'react';
 import { useMe, useNames } from '../../sync/context';
 import { useCanReview, useReviewerName } from '../../sync/use-reviewers';
@@ -42,10 +45,31 @@ function PickReference({ checkIn: { id, memberName, photoPath, referenceId, stat
   return <Button kind="quiet" label="Use as reference photo" {...pick} />;
 }
 
+/** Tells the member what follows from a pending or rejected check-in. */
+function MemberNotice({ checkIn }: Props): ReactNode {
+  const navigation = useNavigation();
+  const reviewer = useReviewerName(checkIn.memberId);
+  const month = monthOf(localDate(checkIn.at, useMe().company.timezone));
+  if (awaitsDecision(checkIn))
+    return (
+      <Notice
+        tone="warn"
+        title={`Waiting for ${reviewer}`}
+        text="Once approved, it counts from its own time."
+      />
+    );
+  if (checkIn.status !== 'rejected') return null;
+  return (
+    <>
+      <Text>It does not count. If you were at work, pick the day in your history and fix it.</Text>
+      <Button label="Open attendance history" onPress={() => navigation.navigate('History', { month })} />
+    </>
+  );
+}
+
 /** All that is known of a check-in. Its reviewers also get the photos and the buttons. */
 export function CheckInRecord({ checkIn }: Props): ReactNode {
   const canReview = useCanReview(checkIn.memberId);
-  const reviewer = useReviewerName(checkIn.memberId);
   return (
     <>
       <Inline wrap justify="space-between">
@@ -62,13 +86,7 @@ export function CheckInRecord({ checkIn }: Props): ReactNode {
           <PickReference checkIn={checkIn} />
         </>
       ) : (
-        awaitsDecision(checkIn) && (
-          <Notice
-            tone="warn"
-            title={`Waiting for ${reviewer}`}
-            text="Once approved, it counts from its own time."
-          />
-        )
+        <MemberNotice checkIn={checkIn} />
       )}
     </>
   );

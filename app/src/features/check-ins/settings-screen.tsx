@@ -1,23 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { checkInRoutes } from '@tam/core/check-ins/contract';
 import { companyRoutes } from '@tam/core/company/contract';
 import { companySettings } from '@tam/core/company/settings';
 import { counted } from '@tam/core/time/words';
 import type { ReactNode } from 'react';
 import { useMe } from '../../sync/context';
-import { usePages } from '../../sync/use-read';
-import { Button } from '../../ui/button';
-import { ConfirmButton } from '../../ui/confirm-button';
 import { ChoiceField } from '../../ui/fields/choice-field';
 import { NumberField } from '../../ui/fields/number-field';
 import { SwitchField } from '../../ui/fields/switch-field';
 import { FormScreen } from '../../ui/form';
-import { Loaded } from '../../ui/loaded';
 import { Notice } from '../../ui/notice';
-import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { useForm } from '../../ui/use-form';
-import { useAction, useSend } from '../../ui/use-write';
+import { useSend } from '../../ui/use-write';
+import { LeaverPhotos } from './leaver-photos';
 
 const settings = companySettings.pick({ warningsFlag: true, browserCheckIns: true, photoKeepDays: true });
 
@@ -26,45 +21,6 @@ const BROWSER_POLICIES = [
   { value: 'review', label: 'Send to review' },
   { value: 'off', label: 'Turn off' },
 ] as const;
-
-function Leaver({ memberId, name }: { memberId: string; name: string }): ReactNode {
-  const send = useSend();
-  const label = `Erase ${name}'s photos`;
-  const erase = useAction(() => send(checkInRoutes.eraseMemberPhotos, { id: memberId }, label));
-  const consequence = 'They cannot be brought back. The times and places of the check-ins stay.';
-  return (
-    <Row
-      title={name}
-      action={
-        <ConfirmButton
-          label="Erase"
-          spokenLabel={label}
-          question={`${label}?`}
-          consequence={consequence}
-          {...erase}
-        />
-      }
-    />
-  );
-}
-
-function Leavers(): ReactNode {
-  const reading = usePages(checkInRoutes.listLeaverPhotos, {});
-  return (
-    <Section title="Photos of people who left">
-      <Loaded reading={reading}>
-        {(leavers) =>
-          leavers.length === 0 ? (
-            <Row title="None are kept." />
-          ) : (
-            leavers.map((leaver) => <Leaver key={leaver.memberId} {...leaver} />)
-          )
-        }
-      </Loaded>
-      {reading.loadMore && <Button kind="quiet" label="Show more" onPress={reading.loadMore} />}
-    </Section>
-  );
-}
 
 export default function SettingsScreen(): ReactNode {
   const { company } = useMe();
@@ -106,7 +62,7 @@ export default function SettingsScreen(): ReactNode {
           />
         )}
       </Section>
-      <Leavers />
+      <LeaverPhotos />
     </FormScreen>
   );
 }

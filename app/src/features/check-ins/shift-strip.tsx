@@ -16,7 +16,8 @@ import { useRecentCheckIns, type ShownCheckIn } from './use-recent-check-ins';
 import { dayInWords, presenceInWords } from './words';
 
 /** Under the time: where the last check-in stands while that is open, and otherwise the shift. */
-function Detail({ clock: { day, last, lateMin, isDue } }: { clock: ClockState<ShownCheckIn> }): ReactNode {
+function Detail({ clock }: { clock: ClockState<ShownCheckIn> }): ReactNode {
+  const { day, last, checkIns, lateMin, isDue } = clock;
   const hasWorkplace = useMe().workplaces.length > 0;
   const savedHere = useSavedHere();
   const reviewer = useReviewerName();
@@ -27,6 +28,7 @@ function Detail({ clock: { day, last, lateMin, isDue } }: { clock: ClockState<Sh
   );
   if (!hasWorkplace) return line('No workplace yet', 'muted');
   if (last?.unsent) return line(savedHere, 'info');
+  if (checkIns.at(-1)?.status === 'rejected') return line('Your last check-in was rejected', 'bad');
   if (last && awaitsDecision(last)) return line(`Waiting for ${reviewer}`, 'warn');
   if (isDue && lateMin !== null) return line(`${dayInWords(day)} · ${durationInWords(lateMin)} late`, 'warn');
   return line(dayInWords(day), 'muted');
@@ -41,8 +43,9 @@ export function ShiftStrip(): ReactNode {
 
   return (
     <View style={{ backgroundColor }}>
-      <Inline pad="sm" style={{ paddingLeft: space.md }}>
-        <Stack grow gap="none">
+      <Inline wrap pad="sm" style={{ paddingLeft: space.md }}>
+        {/* With large text, the button no longer fits beside this basis and wraps to its own row. */}
+        <Stack gap="none" style={{ flexGrow: 1, flexBasis: '55%' }}>
           <Text variant="heading">{presenceInWords(clock, now)}</Text>
           <Detail clock={clock} />
         </Stack>

@@ -22,7 +22,7 @@ import { PlaceLine } from './place-line';
 import { ShiftProgress } from './shift-progress';
 import { usePosition } from './use-position';
 import { useRecentCheckIns, type ShownCheckIn } from './use-recent-check-ins';
-import { dayInWords, presenceInWords } from './words';
+import { dayInWords, formatClockedTime, presenceInWords } from './words';
 
 /** Opening a tab is no moment for a permission prompt. That comes with the first clock-in. */
 const Distance = (): ReactNode => <PlaceLine position={usePosition({ ask: false })} />;
@@ -45,7 +45,7 @@ function Clock({ recent }: { recent: ShownCheckIn[] }): ReactNode {
       </Section>
       <Refusals about={({ route }) => route === 'createCheckIn'} />
       {checkIns.length > 0 && (
-        <Section title="Today's check-ins">
+        <Section title="Check-ins" note={formatClockedTime(checkIns)}>
           {checkIns.map((checkIn) => (
             <CheckInRow key={checkIn.id} checkIn={checkIn} />
           ))}

@@ -49,18 +49,24 @@ export function useShutter(type: CheckInType): Shutter {
     const key = await outbox.upload(checkInRoutes.createCheckIn, input, TITLES[type], 'photo');
     device.buzz?.();
     setHasCheckedIn(true);
+    setNote(undefined);
 
     const outcome = await outbox.outcome(key);
-    if (outcome.state !== 'refused') return setNote(undefined);
-    // Someone who has moved on finds it in the outbox. Anyone else can simply try again.
-    if (navigation.isFocused()) outbox.discard(key);
-    else toast(`${TITLES[type]} was not saved. ${outcome.problem.message}`, { durationMs: 8000 });
-    throw outcome.problem;
+    if (outcome.state !== 'refused') return;
+    const { problem } = outcome;
+    if (!navigation.isFocused())
+      return toast(`${TITLES[type]} was not saved. ${problem.message}`, { durationMs: 8000 });
+    // After a 5xx response the check-in may be valid, so the outbox keeps its time and photo for a retry.
+    if (problem.status >= 500) return;
+    outbox.discard(key);
+    setNote(note);
+    throw problem;
   }
 
   const press: Shutter['press'] = (takePhoto, position) =>
     runSingleFlight(() => {
       setBusy(true);
+      setFailure(undefined);
       return takePhoto()
         .then((photo) => send(photo, position))
         .catch((error: unknown) => setFailure(messageOf(error)))

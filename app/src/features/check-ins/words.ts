@@ -1,7 +1,9 @@
+import type { Clocking } from '@tam/core/attendance/check-in-dates';
 import type { ClockState } from '@tam/core/check-ins/clock';
 import type { CheckInType } from '@tam/core/check-ins/entities';
 import type { Company } from '@tam/core/company/entities';
 import type { ScheduledDay } from '@tam/core/schedule/scheduled-day';
+import { minutesOf, pairUp } from '@tam/core/settlement/periods';
 import { minutesBetween, type Instant } from '@tam/core/time/instants';
 import { counted, durationInWords } from '@tam/core/time/words';
 import { localTime } from '@tam/core/time/zones';
@@ -23,6 +25,13 @@ export function presenceInWords({ last, next, day }: ClockState, now: Instant): 
   if (last.type === 'out') return `Out at ${time}`;
   const minutes = minutesBetween(last.at, now);
   return minutes > 0 ? `In since ${time} · ${durationInWords(minutes)}` : `In since ${time}`;
+}
+
+/** Sums the completed in-out pairs in `checkIns`: "8 h 08 on the clock". Undefined if the sum is 0. */
+export function formatClockedTime(checkIns: Clocking[]): string | undefined {
+  const { pairs } = pairUp(checkIns.filter(({ status }) => status !== 'rejected'));
+  const { clockedMin } = minutesOf(pairs, 0);
+  return clockedMin > 0 ? `${durationInWords(clockedMin)} on the clock` : undefined;
 }
 
 export const keptInWords = ({ photoKeepDays }: Company): string =>
