@@ -1,8 +1,26 @@
 import { defineConfig } from 'vitest/config';
 
+/** These tests change environment variables, so they need a process of their own. */
+const ENVIRONMENT_TESTS = ['core/src/time/zones.test.ts', 'server/src/features/notifications/push.test.ts'];
+
 export default defineConfig({
   test: {
-    include: ['{core,server,dev,test}/**/*.test.ts'],
+    projects: [
+      {
+        extends: true,
+        test: {
+          // Importing the server takes a second, so these files share the modules of their worker.
+          name: 'features',
+          include: ['{core,server}/src/**/*.test.ts'],
+          exclude: ENVIRONMENT_TESTS,
+          isolate: false,
+        },
+      },
+      {
+        extends: true,
+        test: { name: 'isolated', include: ['{dev,test}/**/*.test.ts', ...ENVIRONMENT_TESTS] },
+      },
+    ],
     globalSetup: 'test/api/databases.ts',
     // Each file holds a handful of PostgreSQL's connections, of which there are 100 by default.
     maxWorkers: 3,

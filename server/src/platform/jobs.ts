@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, run, runOnce, type RunnerOptions } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { Job, Runtime } from './context';
@@ -6,13 +7,22 @@ import { createPool, type Db } from './database/connect';
 export interface JobQueue {
   /** Works through the queue, and adds the minute tick to it, until `stop`. */
   start(): Promise<void>;
-  /** Runs the jobs that are due now. */
+  /** Runs the jobs that are due now, and resolves once their results are stored. */
   drain(): Promise<void>;
   stop(): Promise<void>;
 }
 
 // Each minute's tick is a job of its own, in no named queue, so none waits on a killed worker's lock.
 const CRONTAB = '* * * * * tick ?max=1';
+
+const DRAIN_POLL_INTERVAL_MS = 10;
+
+async function hasLockedJobs(db: Db): Promise<boolean> {
+  const { rows } = await sql`select from graphile_worker.jobs where locked_at is not null limit 1`.execute(
+    db,
+  );
+  return rows.length > 0;
+}
 
 export function createJobQueue(runtime: Runtime, jobs: Job[], tick: () => Promise<void>): JobQueue {
   const pgPool = createPool({ connectionString: runtime.settings.DATABASE_URL, max: 4 });
@@ -34,7 +44,11 @@ export function createJobQueue(runtime: Runtime, jobs: Job[], tick: () => Promis
     async start() {
       runner = await run({ ...options, concurrency: 3, crontab: CRONTAB });
     },
-    drain: () => runOnce(options),
+    async drain() {
+      await runOnce(options);
+      // `runOnce` does not await the query that completes or fails a job.
+      while (await hasLockedJobs(runtime.db)) await sleep(DRAIN_POLL_INTERVAL_MS);
+    },
     async stop() {
       await runner?.stop();
       await pgPool.end();
