@@ -35,6 +35,15 @@ it('judges a plan that waited 16 min by arrival, and shows a reviewer both times
   expect(await noticesOf(manager, 'approval-needed')).toHaveLength(1);
 });
 
+it('notifies the member that the time of a delayed plan awaits approval', async () => {
+  const { employee, plan, rye } = await startTuesday(server);
+  server.setClock(`${TUESDAY} 09:40`);
+  await plan([rye], waited(16));
+  expect(await noticesOf(employee, 'approval-needed')).toMatchObject([
+    { title: 'The time of your plan for Tue 2 Feb awaits approval' },
+  ]);
+});
+
 it('asks nobody about a long wait that cost nothing', async () => {
   const { manager, plan, report, rye } = await startTuesday(server);
   await plan([rye]);

@@ -14,6 +14,7 @@ import { lockPerson, type Person } from '../../access/people';
 import { assertCanReview } from '../../access/review';
 import { audit } from '../../platform/audit';
 import type { Write } from '../../platform/context';
+import type { Notice } from '../../platform/notices';
 import { loadSchedule } from '../../settlement/load-schedules';
 import { notifyReviewers } from '../notifications/notify-reviewers';
 import { plansOf, reportRow, reportsOf, routineChanged } from './store';
@@ -44,6 +45,25 @@ async function loadClaimedDay(write: Write, claims: OpenClaims): Promise<Claimed
   return { memberId, schedule, day: scheduledDay(schedule, date), plan, report, claims, heldTasks };
 }
 
+/** Explains to the member why a submission made before its deadline shows as late, or was not applied. */
+function buildMemberNotice(claims: OpenClaims): Pick<Notice, 'kind' | 'title' | 'body' | 'link'> {
+  const day = dateInWords(claims.date);
+  if (claims.plan?.held) {
+    return {
+      kind: 'plan-change-held',
+      title: `Your change to the plan for ${day} awaits approval`,
+      body: 'It arrived after the deadline. Until it is accepted, the plan stays as it was.',
+      link: '/plan',
+    };
+  }
+  return {
+    kind: 'approval-needed',
+    title: `The time of your ${waitedInWords(claims)} for ${day} awaits approval`,
+    body: 'It arrived after the deadline. Once accepted, it counts from when you made it.',
+    link: '/rewards',
+  };
+}
+
 function askForReview(write: Write, person: Person, claims: OpenClaims): void {
   const { id, date } = claims;
   notifyReviewers(write, person, {
@@ -52,18 +72,8 @@ function askForReview(write: Write, person: Person, claims: OpenClaims): void {
     body: `For ${dateInWords(date)}. You can accept the time that their phone gives.`,
     key: `late-sync:${id}`,
   });
-  if (!claims.plan?.held) return;
-  // Otherwise the change would just seem to vanish from their screen.
-  write.notify({
-    memberId: person.id,
-    kind: 'plan-change-held',
-    refId: id,
-    title: `Your change to the plan for ${dateInWords(date)} awaits approval`,
-    body: 'It arrived after the deadline. Until it is accepted, the plan stays as it was.',
-    link: '/plan',
-    key: `plan-change-held:${id}`,
-    evenToActor: true,
-  });
+  const notice = buildMemberNotice(claims);
+  write.notify({ ...notice, memberId: person.id, refId: id, key: `${notice.kind}:${id}`, evenToActor: true });
 }
 
 /** Follows a submission, once it is stored. A reviewer is asked as soon as the wait costs the member anything. */
