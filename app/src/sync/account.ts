@@ -3,8 +3,8 @@ import type { Storage } from '../ports/storage';
 import { createApi, type Api } from './api';
 import { createCache, type Cache, type Fetched } from './cache';
 import { createOutbox, type Outbox } from './outbox';
-import { createEntries, type Entries, type Entry } from './outbox-entries';
-import { routeOf, type LaneParts } from './outbox-lane';
+import { createEntries, getRoute, type Entries, type Entry } from './outbox-entries';
+import type { LaneParts } from './outbox-lane';
 import { createServerClock, type ServerClock } from './server-clock';
 import { shelfOf, type Shelf } from './shelf';
 
@@ -46,7 +46,7 @@ export function openAccount(
   const api = createApi({ ...signIn, onServerTime: clock.follow, onSignedOut });
   const entries = createEntries(shelf('outbox'), numbers);
   const cache = createCache(api, entries, answers);
-  const onSent = (entry: Entry): void => cache.refresh(routeOf(entry).topics);
+  const onSent = (entry: Entry): void => cache.refresh(getRoute(entry).topics);
   const outbox = createOutbox({ api, entries, storage, device, now: clock.now, onSent, onRefused });
 
   function resume(): void {

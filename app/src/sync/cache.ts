@@ -4,8 +4,7 @@ import type { Problem } from '@tam/core/contract/problem';
 import type { RequestOf, Route } from '@tam/core/contract/route';
 import { QueryCache, QueryClient, QueryObserver, type Query, type QueryKey } from '@tanstack/react-query';
 import { isPassing, type AnswerOf, type Api } from './api';
-import type { Entries } from './outbox-entries';
-import { routeOf } from './outbox-lane';
+import { affectsTopics, type Entries } from './outbox-entries';
 import type { Shelf } from './shelf';
 
 declare module '@tanstack/react-query' {
@@ -91,13 +90,9 @@ export function createCache(api: Api, entries: Entries, kept: Shelf<Fetched>): C
     for (const entry of entries.list.getState()) {
       const { confirmation } = entry;
       if (confirmation === undefined) continue;
-      const bearsOn = (query: Query): boolean =>
-        topicsOf(query).some((topic) => routeOf(entry).topics.includes(topic));
-      if (
-        confirmation <= tooOld ||
-        !cached.some((query) => asOfQuery(query) < confirmation && bearsOn(query))
-      )
-        entries.remove(entry.key);
+      const needsReplay = (query: Query): boolean =>
+        asOfQuery(query) < confirmation && affectsTopics(entry, topicsOf(query));
+      if (confirmation <= tooOld || !cached.some(needsReplay)) entries.remove(entry.key);
     }
   }
 

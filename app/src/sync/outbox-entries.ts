@@ -1,4 +1,5 @@
 import { contract, type Contract } from '@tam/core/contract';
+import type { Topic } from '@tam/core/contract/live';
 import type { OutputOf, RequestOf, Route } from '@tam/core/contract/route';
 import type { Instant } from '@tam/core/time/instants';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -42,6 +43,12 @@ export interface Entries {
   /** Takes in what another tab has changed. */
   reload(): void;
 }
+
+export const getRoute = (entry: Pick<Entry, 'route'>): Route => contract[entry.route as keyof Contract];
+
+/** Returns true if the write in `entry` can change a response that declares one of `topics`. */
+export const affectsTopics = (entry: Pick<Entry, 'route'>, topics: readonly Topic[]): boolean =>
+  getRoute(entry).topics.some((topic) => topics.includes(topic));
 
 export const isPending = ({ state }: Entry): boolean => state === 'held' || state === 'waiting';
 

@@ -1,12 +1,11 @@
-import { contract, type Contract } from '@tam/core/contract';
+import { contract } from '@tam/core/contract';
 import { Problem } from '@tam/core/contract/problem';
-import type { Route } from '@tam/core/contract/route';
 import { toInstant } from '@tam/core/time/instants';
 import type { Device } from '../ports/device';
 import type { Storage } from '../ports/storage';
 import { isPassing, type Api } from './api';
 import { getBackoffDelayMs } from './backoff';
-import { isPending, type Entries, type Entry } from './outbox-entries';
+import { getRoute, isPending, type Entries, type Entry } from './outbox-entries';
 
 export interface LaneParts {
   api: Api;
@@ -30,8 +29,6 @@ export interface Lane {
 
 const UPLOAD_TIMEOUT_MS = 240_000;
 const MOST_SERVER_ERRORS = 3;
-
-export const routeOf = (entry: Pick<Entry, 'route'>): Route => contract[entry.route as keyof Contract];
 
 /** Sends its entries one at a time, in order. Uploads have a lane of their own, so they hold nothing up. */
 export function createLane(name: 'writes' | 'uploads', parts: LaneParts, events: LaneEvents): Lane {
@@ -58,7 +55,7 @@ export function createLane(name: 'writes' | 'uploads', parts: LaneParts, events:
       'x-sent-at': toInstant(device.now()),
     };
     const timeoutMs = attachment ? UPLOAD_TIMEOUT_MS : undefined;
-    return api(routeOf(entry), input, { headers, timeoutMs }).catch((problem: Problem) => {
+    return api(getRoute(entry), input, { headers, timeoutMs }).catch((problem: Problem) => {
       // No other write has this key. So it succeeded, before an upgrade changed how the server reads it.
       if (problem.code !== 'key_reused') throw problem;
     });

@@ -8,8 +8,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { AnswerOf } from './api';
 import type { Fetched } from './cache';
 import { useAccount } from './context';
-import { unsentSince, type Unsent } from './outbox-entries';
-import { routeOf } from './outbox-lane';
+import { affectsTopics, unsentSince, type Unsent } from './outbox-entries';
 import { useStoreInView } from './use-store-in-view';
 
 export interface Reading<Data> {
@@ -53,11 +52,9 @@ function useSharedOptions(
 }
 
 export function useUnsentFor(route: Route, asOf = 0): Unsent[] {
-  const bearsOnRoute = (write: Unsent): boolean =>
-    routeOf(write).topics.some((topic) => route.topics.includes(topic));
   return useStoreInView(
     useAccount().entries.list,
-    useShallow((entries) => unsentSince(entries, asOf).filter(bearsOnRoute)),
+    useShallow((entries) => unsentSince(entries, asOf).filter((write) => affectsTopics(write, route.topics))),
   );
 }
 
