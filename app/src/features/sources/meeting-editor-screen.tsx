@@ -8,16 +8,16 @@ import { useMe } from '../../sync/context';
 import { useNow } from '../../sync/use-now';
 import { useRead } from '../../sync/use-read';
 import { DateField } from '../../ui/fields/date-field';
+import { FieldRow } from '../../ui/fields/field-row';
 import { PeopleField } from '../../ui/fields/person-field';
 import { TextField } from '../../ui/fields/text-field';
 import { TimeField } from '../../ui/fields/time-field';
 import { FormScreen } from '../../ui/form';
-import { Inline } from '../../ui/layout';
 import { LoadedScreen } from '../../ui/loaded-screen';
 import { Section } from '../../ui/section';
 import { useForm } from '../../ui/use-form';
 import { useSend } from '../../ui/use-write';
-import { edited } from '../company/edited';
+import { getChangedFields } from '../company/changed-fields';
 import { RemoveButton } from './owner-buttons';
 
 const { createMeeting, getMeeting, updateMeeting } = meetingRoutes;
@@ -30,7 +30,7 @@ function MeetingForm({ meeting }: { meeting?: Meeting }): ReactNode {
   const [opened] = useState(() => (meeting ? meetingFields.parse(meeting) : blank));
   const form = useForm(meetingFields, opened, async (fields) => {
     const label = `${meeting ? 'Edit' : 'Add'} the meeting “${fields.title}”`;
-    if (meeting) await send(updateMeeting, { ...edited(opened, fields), id: meeting.id }, label);
+    if (meeting) await send(updateMeeting, { ...getChangedFields(opened, fields), id: meeting.id }, label);
     const created = !meeting && (await send(createMeeting, fields, label));
     if (created) navigation.dispatch(StackActions.replace('Meeting', { id: created.id }));
     else navigation.goBack();
@@ -44,10 +44,10 @@ function MeetingForm({ meeting }: { meeting?: Meeting }): ReactNode {
     <FormScreen title={meeting ? 'Edit meeting' : 'New meeting'} form={form} submitLabel="Save meeting">
       <Section padded>
         <TextField label="Title" autoFocus={!meeting} {...form.field('title')} />
-        <Inline align="flex-start">
-          <DateField grow label="Date" value={date} onChange={(picked) => hold(picked, time)} />
-          <TimeField grow label="Time" value={time} onChange={(picked) => hold(date, picked)} />
-        </Inline>
+        <FieldRow>
+          <DateField label="Date" value={date} onChange={(picked) => hold(picked, time)} />
+          <TimeField label="Time" value={time} onChange={(picked) => hold(date, picked)} />
+        </FieldRow>
         <PeopleField label="Attendees" {...form.field('attendeeIds')} />
         <TextField
           label="Notes"

@@ -1,1 +1,0 @@
-export { getChangedFields as edited } from './changed-fields';
