@@ -72,7 +72,6 @@ export interface Tx extends Scope {
   /** For a write whose answer is not needed, which then shares a round trip with what follows. */
   send: Send;
   notify(notice: Notice): void;
-  enqueue<Payload>(job: Job<Payload>, payload: Payload): void;
   hint(topic: Topic, id: string | null, audience: Audience): void;
   /** Closes those of these members' sockets whose token no longer holds. */
   recheckSockets(memberIds: readonly string[]): void;

@@ -3,7 +3,6 @@ import type { Instant } from '@tam/core/time/instants';
 import { sql } from 'kysely';
 import type { Runtime, Signal, Tx } from './context';
 import { statement } from './database/statement';
-import { addJob } from './jobs';
 import { saveNotices, type Notice } from './notices';
 
 interface TransactionOptions {
@@ -33,7 +32,6 @@ export async function transact<Result>(
   work: (tx: Tx) => Promise<Result>,
 ): Promise<Result> {
   const notices: (Notice & { id: string })[] = [];
-  const jobs: (() => Promise<void>)[] = [];
   const signals: Signal[] = [];
   const locked = new Set<string>();
 
@@ -56,7 +54,6 @@ export async function transact<Result>(
         notices.push({ ...notice, id });
         tx.hint('notifications', id, [notice.memberId]);
       },
-      enqueue: (job, payload) => void jobs.push(() => addJob(db, job, payload)),
       hint: (topic, id, audience) => void signals.push({ companyId, audience, message: { topic, id } }),
       recheckSockets: (audience) => void signals.push({ companyId, audience, message: 'recheck' }),
     };
@@ -65,7 +62,6 @@ export async function transact<Result>(
     else send(shareCompanyLock({ id: companyId }));
     const outcome = await work(tx);
     if (notices.length > 0) send(saveNotices({ companyId, at: now, notices: JSON.stringify(notices) }));
-    if (jobs.length > 0) await Promise.all(jobs.map((add) => add()));
     return outcome;
   });
 

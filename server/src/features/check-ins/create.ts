@@ -9,24 +9,20 @@ import { refused } from '@tam/core/contract/problem';
 import type { InputOf } from '@tam/core/contract/route';
 import { momentInWords } from '@tam/core/time/words';
 import { lockPerson, type Person } from '../../access/people';
-import { askedToReview, circleOf } from '../../access/review';
+import { circleOf } from '../../access/review';
 import type { Write } from '../../platform/context';
 import { insertOf } from '../../platform/database/statement';
+import { notifyReviewers } from '../notifications/notify-reviewers';
 import { loadCircumstances } from './circumstances';
 import { daysOf, mayBeLocked, settleAround } from './days';
 import { preparePhoto } from './prepare-photo';
 
 function askForDecision(write: Write, person: Person, checkIn: CheckIn): void {
-  for (const memberId of askedToReview(person)) {
-    write.notify({
-      memberId,
-      kind: 'approval-needed',
-      refId: checkIn.id,
-      title: `${person.name}'s ${CHECK_IN_NAMES[checkIn.type]} needs a decision`,
-      body: `${momentInWords(checkIn.at, write.actor.timezone)} · ${reasonsInWords(checkIn.reasons)}`,
-      link: '/approvals',
-    });
-  }
+  notifyReviewers(write, person, {
+    refId: checkIn.id,
+    title: `${person.name}'s ${CHECK_IN_NAMES[checkIn.type]} needs a decision`,
+    body: `${momentInWords(checkIn.at, write.actor.timezone)} · ${reasonsInWords(checkIn.reasons)}`,
+  });
 }
 
 export async function createCheckIn(
@@ -50,7 +46,10 @@ export async function createCheckIn(
     note: input.note || null,
   };
   const photo = await preparePhoto(input.photo);
-  const [person, known] = await Promise.all([
+  // Serializes the check-ins of one device, so that `shared_device` also covers concurrent ones.
+  const deviceLocks = attempt.deviceId ? [`device ${companyId} ${attempt.deviceId}`] : [];
+  const [, person, known] = await Promise.all([
+    write.lock([actor.id, ...deviceLocks]),
     lockPerson(write, actor.id),
     loadCircumstances(write, attempt, photo.hash),
   ]);

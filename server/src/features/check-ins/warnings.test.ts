@@ -49,6 +49,14 @@ describe('warnings', () => {
     expect(await warningsAt('2027-02-03 09:01', manager, 'in', device)).toEqual([]);
   });
 
+  it('notices a device that checks in two members concurrently', async () => {
+    const { employee, colleague } = await createOffice(server);
+    const checkIns = await Promise.all(
+      [employee, colleague].map((member) => clock(member, 'in', { deviceId: 'one phone' })),
+    );
+    expect(checkIns.flatMap(({ warnings }) => warnings)).toEqual(['shared_device']);
+  });
+
   it('notices a new device once, and says nothing without a device', async () => {
     const { employee } = await createOffice(server);
     const seen = [];

@@ -9,7 +9,6 @@ const MOST_ERRORS = 20;
 const PARAMS: Record<string, z.ZodType> = {
   date: input.date,
   month: input.month,
-  year: z.string().regex(/^20\d\d$/, 'Pick a year from 2000 to 2099.'),
 };
 
 /** A route as Fastify validates it and as the OpenAPI document describes it. */
