@@ -22,5 +22,6 @@ export async function listDaysOff(
       return part ? [{ memberId: id, date, part }] : [];
     }),
   );
-  return { items };
+  // The sort is stable, so each member's dates stay in ascending order.
+  return { items: items.sort((a, b) => a.memberId.localeCompare(b.memberId)) };
 }
