@@ -202,7 +202,7 @@ test('a reviewer dismisses a warning, approves several, and rejects from the con
   const page = await open(admin, '/approvals');
 
   await expect(seen(page, 'Device also used by a colleague')).toBeVisible();
-  await button(page, "Dismiss Carl Cook's clock-in").click();
+  await button(page, "Dismiss warning Carl Cook's clock-in").click();
   await expect(seen(page, 'Dismissed')).toBeVisible();
   await button(page, 'Approve several').click();
   await button(page, 'Approve 2 check-ins').click();
@@ -256,4 +256,17 @@ test("an admin erases a leaver's photos, turns browsers off and exports their ow
     button(page, 'Export my records').click(),
   ]);
   expect(JSON.parse(await readFile(await download.path(), 'utf8')).member.name).toBe('Olga Owner');
+});
+
+test('saving the check-in settings keeps a concurrent change to another field', async ({ server, open }) => {
+  const { admin } = await createCompany(server);
+  const page = await open(admin, '/admin/check-ins');
+  await page.getByRole('switch', { name: 'Warnings need approval' }).click();
+  await admin.patch('/company', { photoKeepDays: 30 });
+
+  await button(page, 'Save').click();
+
+  await expect
+    .poll(() => admin.get('/me'))
+    .toMatchObject({ company: { warningsFlag: true, photoKeepDays: 30 } });
 });

@@ -20,10 +20,11 @@ import { useRead } from '../../sync/use-read';
 import { useReviewerName } from '../../sync/use-reviewers';
 import { Button, IconButton } from '../../ui/button';
 import { Choices } from '../../ui/fields/choice-field';
+import { FieldRow } from '../../ui/fields/field-row';
 import { TextField } from '../../ui/fields/text-field';
 import { TimeField } from '../../ui/fields/time-field';
 import { FormScreen } from '../../ui/form';
-import { Inline, Stack } from '../../ui/layout';
+import { Stack } from '../../ui/layout';
 import { LoadedScreen } from '../../ui/loaded-screen';
 import { Notice } from '../../ui/notice';
 import { Section, SectionTitle } from '../../ui/section';
@@ -102,18 +103,13 @@ function FixForm({ day }: { day: DayDetail }): ReactNode {
                 }
               />
             )}
-            <Inline align="flex-start">
+            <FieldRow>
               <TimeField
-                grow
                 label={labelOf(index > 0 ? 'In again' : 'In', periods[index]?.in)}
                 {...form.field(`times.${index}.in`)}
               />
-              <TimeField
-                grow
-                label={labelOf('Out', periods[index]?.out)}
-                {...form.field(`times.${index}.out`)}
-              />
-            </Inline>
+              <TimeField label={labelOf('Out', periods[index]?.out)} {...form.field(`times.${index}.out`)} />
+            </FieldRow>
           </Stack>
         ))}
         {times.length < MOST_PERIODS && (

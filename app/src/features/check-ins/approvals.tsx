@@ -2,31 +2,33 @@ import { useNavigation } from '@react-navigation/native';
 import type { CheckInToReview } from '@tam/core/check-ins/entities';
 import type { ReactNode } from 'react';
 import { ApprovalCard } from '../../ui/approval-card';
-import { Inline, Stack } from '../../ui/layout';
+import { Stack } from '../../ui/layout';
 import { Tap } from '../../ui/tap';
+import { useLargeText } from '../../ui/theme';
 import { Facts, PhotoPair, Remarks, useHeadline } from './evidence';
 import { ReviewButtons } from './review-buttons';
 
 export function CheckInCard({ checkIn }: { checkIn: CheckInToReview }): ReactNode {
   const navigation = useNavigation();
+  const isLargeText = useLargeText();
   return (
     <ApprovalCard
       name={checkIn.memberName}
       summary={useHeadline(checkIn)}
       buttons={<ReviewButtons checkIn={checkIn} />}
     >
-      <Inline gap="md" align="flex-start">
+      <Stack style={!isLargeText && { flexDirection: 'row', alignItems: 'flex-start' }}>
         <Tap
           label={`Enlarge the photos of ${checkIn.memberName}`}
           onPress={() => navigation.navigate('CheckInRecord', { id: checkIn.id })}
-          style={{ width: '52%', maxWidth: 240 }}
+          style={{ width: isLargeText ? '100%' : '52%', maxWidth: 240 }}
         >
           <PhotoPair checkIn={checkIn} />
         </Tap>
-        <Stack grow>
+        <Stack grow={!isLargeText}>
           <Facts checkIn={checkIn} />
         </Stack>
-      </Inline>
+      </Stack>
       <Remarks checkIn={checkIn} forReviewer />
     </ApprovalCard>
   );

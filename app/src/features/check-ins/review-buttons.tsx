@@ -27,7 +27,11 @@ export function ReviewButtons({ checkIn }: { checkIn: CheckInToReview }): ReactN
   if (decidedAt) return null;
   if (worthALook || awaitsDecision(checkIn))
     return (
-      <DecisionButtons subject={subject} decide={decide} approveLabel={worthALook ? 'Dismiss' : 'Approve'} />
+      <DecisionButtons
+        subject={subject}
+        decide={decide}
+        approveLabel={worthALook ? 'Dismiss warning' : 'Approve'}
+      />
     );
   return (
     <ReasonButton

@@ -1,6 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import { companyRoutes } from '@tam/core/company/contract';
-import { companySettings } from '@tam/core/company/settings';
 import { counted } from '@tam/core/time/words';
 import type { ReactNode } from 'react';
 import { useMe } from '../../sync/context';
@@ -10,11 +7,8 @@ import { SwitchField } from '../../ui/fields/switch-field';
 import { FormScreen } from '../../ui/form';
 import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
-import { useForm } from '../../ui/use-form';
-import { useSend } from '../../ui/use-write';
+import { useSettingsForm } from '../company/use-settings-form';
 import { LeaverPhotos } from './leaver-photos';
-
-const settings = companySettings.pick({ warningsFlag: true, browserCheckIns: true, photoKeepDays: true });
 
 const BROWSER_POLICIES = [
   { value: 'allow', label: 'Allow' },
@@ -24,12 +18,7 @@ const BROWSER_POLICIES = [
 
 export default function SettingsScreen(): ReactNode {
   const { company } = useMe();
-  const navigation = useNavigation();
-  const send = useSend();
-  const form = useForm(settings, settings.parse(company), async (values) => {
-    await send(companyRoutes.updateCompany, values, 'Check-in settings');
-    navigation.goBack();
-  });
+  const form = useSettingsForm('Change the check-in settings');
   const keepDays = form.values.photoKeepDays ?? Infinity;
 
   return (

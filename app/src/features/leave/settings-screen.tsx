@@ -20,16 +20,21 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { useForm } from '../../ui/use-form';
 import { useSend } from '../../ui/use-write';
+import { getChangedFields } from '../company/changed-fields';
 import { YearStepper } from './year-stepper';
 
 const terms = companySettings.pick({ leaveDaysPerYear: true, carryOverMaxDays: true });
 
 function TermsDialog({ onClose }: { onClose: () => void }): ReactNode {
-  const { leaveDaysPerYear, carryOverMaxDays } = useMe().company;
+  const [initialTerms] = useState(terms.parse(useMe().company));
   const year = yearOf(useDate());
   const send = useSend();
-  const form = useForm(terms, { leaveDaysPerYear, carryOverMaxDays }, async (values) => {
-    await send(companyRoutes.updateCompany, values, 'Change the leave settings');
+  const form = useForm(terms, initialTerms, async (values) => {
+    await send(
+      companyRoutes.updateCompany,
+      getChangedFields(initialTerms, values),
+      'Change the leave settings',
+    );
     onClose();
   });
   return (
