@@ -59,6 +59,7 @@ test("an admin's changes to a member and to the rules are saved, and appear in t
 
   await button(page, /^Deadlines and hours/).click();
   await expect(seen(page, 'Changes apply from tomorrow')).toBeVisible();
+  await field(page, /^Grace for lateness/).fill('5');
   await field(page, /^Overtime after/).fill('37,5');
   await button(page, 'Save').click();
   await button(page, 'Rewards and penalties').click();
@@ -68,6 +69,7 @@ test("an admin's changes to a member and to the rules are saved, and appear in t
 
   await button(page, 'Audit log').click();
   await expect(seen(page, 'Missing report: -2 points → -3 points')).toBeVisible();
+  await expect(seen(page, 'Grace for lateness: 10 min → 5 min')).toBeVisible();
   await expect(seen(page, 'Weekly overtime after: Off → 37 h 30')).toBeVisible();
   await expect(seen(page, 'Role: Employee → Manager Manager: Max Manager')).toBeVisible();
 });
@@ -180,4 +182,34 @@ test('hiding the set-up checklist can be undone', async ({ server, open }) => {
   await button(page, 'Undo').click();
 
   await expect(button(page, 'Add your workplace')).toBeVisible();
+});
+
+test('a member form with edits keeps them when the member changes on the server', async ({
+  server,
+  open,
+}) => {
+  const { admin } = await createCompany(server);
+  const page = await open(admin, `/admin/members/${admin.id}`);
+  await field(page, 'Name').fill('Olga Miller');
+  await admin.patch(`/members/${admin.id}`, { name: 'Olga Smith' });
+  await expect(page.getByRole('heading', { name: 'Olga Smith' })).toBeVisible();
+
+  await expect(field(page, 'Name')).toHaveValue('Olga Miller');
+});
+
+test("an admin changes the company's time zone", async ({ server, open }) => {
+  const { admin } = await createCompany(server);
+  const page = await open(admin, '/admin/company');
+  for (const name of ['Time zone: Berlin', /^Auckland/, 'Save']) await button(page, name).click();
+
+  await expect.poll(() => admin.get('/company')).toMatchObject({ timezone: 'Pacific/Auckland' });
+});
+
+test('a member form without edits follows a change on the server', async ({ server, open }) => {
+  const { admin } = await createCompany(server);
+  const page = await open(admin, `/admin/members/${admin.id}`);
+  await expect(field(page, 'Name')).toHaveValue('Olga Owner');
+  await admin.patch(`/members/${admin.id}`, { name: 'Olga Smith' });
+
+  await expect(field(page, 'Name')).toHaveValue('Olga Smith');
 });

@@ -124,3 +124,22 @@ test('a long roster is searched by name', async ({ server, open }) => {
 
   await expect(page.getByRole('rowheader')).toHaveText(['Chloé']);
 });
+
+test('a removed shift leaves the list', async ({ server, open }) => {
+  const { admin } = await createCompany(server);
+  await admin.post('/shifts', EARLY);
+  const page = await open(admin, '/admin/shifts');
+  for (const name of [/^Early/, 'Remove shift', 'Remove']) await button(page, name).click();
+
+  await expect(seen(page, 'No shift yet')).toBeVisible();
+});
+
+test('a manually added holiday appears in the list', async ({ server, open }) => {
+  const { admin } = await createCompany(server);
+  const page = await open(admin, '/admin/holidays');
+  await button(page, 'Add one').click();
+  await field(page, 'Name').fill('Carnival');
+  for (const name of ['Date: Choose', 'Friday 5 February', 'Save holiday']) await button(page, name).click();
+
+  await expect(button(page, 'Carnival Fri 5 Feb')).toBeVisible();
+});

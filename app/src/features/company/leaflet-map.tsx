@@ -67,6 +67,8 @@ export default function LeafletMap({
     const map = L.map(element, {
       attributionControl: false,
       zoomAnimation: false,
+      // The wheel scrolls the surrounding form.
+      scrollWheelZoom: false,
       minZoom: WORLD_ZOOM,
       maxZoom,
     });

@@ -1,15 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { companyRoutes } from '@tam/core/company/contract';
 import type { ListedMember } from '@tam/core/company/entities';
-import { firstDayAffected, possibleManagers } from '@tam/core/company/membership';
+import { possibleManagers } from '@tam/core/company/membership';
 import { ROLES, type Role } from '@tam/core/company/roles';
 import { ROLE_NAMES } from '@tam/core/company/words';
-import { dateInWords } from '@tam/core/time/words';
-import { localDate } from '@tam/core/time/zones';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useReducer, useState, type ReactNode } from 'react';
 import { useParams } from '../../navigation/screens';
 import { useMe, useNames } from '../../sync/context';
-import { useDate } from '../../sync/use-now';
 import { useRead } from '../../sync/use-read';
 import { ChoiceField } from '../../ui/fields/choice-field';
 import { DateField } from '../../ui/fields/date-field';
@@ -27,6 +24,7 @@ import { useSend } from '../../ui/use-write';
 import { getChangedFields } from './changed-fields';
 import { MemberAccess, Reactivation, useHandOverWords } from './member-access';
 import { MemberLinks } from './member-links';
+import { PastDaysWarning } from './past-days-warning';
 
 const { getMember, updateMember } = companyRoutes;
 const ROLE_OPTIONS = ROLES.map((role) => ({ value: role, label: ROLE_NAMES[role] }));
@@ -36,28 +34,9 @@ const ROLE_HINTS: Record<Role, string> = {
   admin: 'Sees everyone, and can change every setting.',
 };
 
-type EmploymentDates = Pick<ListedMember, 'startDate' | 'endDate'>;
+const serializeTerms = (member: ListedMember): string => JSON.stringify(updateMember.body.parse(member));
 
-/** Renders a warning when saving `dates` would add or remove past days of `member`. */
-function PastDaysWarning({ member, dates }: { member: ListedMember; dates: EmploymentDates }): ReactNode {
-  const today = useDate();
-  const { timezone } = useMe().company;
-  if (!member.joinedAt || !member.startDate || !dates.startDate) return null;
-  const firstDate = firstDayAffected(
-    { startDate: member.startDate, endDate: member.endDate ?? null },
-    { startDate: dates.startDate, endDate: dates.endDate ?? null },
-    localDate(member.joinedAt, timezone),
-  );
-  if (!firstDate || firstDate > today) return null;
-  return (
-    <Notice
-      tone="warn"
-      text={`Their days from ${dateInWords(firstDate)} on are counted again, which can add or remove paid hours and penalties.`}
-    />
-  );
-}
-
-function MemberForm({ member }: { member: ListedMember }): ReactNode {
+function MemberForm({ member, resetForm }: { member: ListedMember; resetForm: () => void }): ReactNode {
   const navigation = useNavigation();
   const send = useSend();
   const { id, name } = member;
@@ -73,6 +52,12 @@ function MemberForm({ member }: { member: ListedMember }): ReactNode {
     navigation.goBack();
   });
   const { role = member.role, startDate } = form.values;
+
+  // The form may have opened on a cached response. It is reset to newer values only while it has no edits.
+  const shouldReset = !form.dirty && serializeTerms(member) !== serializeTerms(opened);
+  useEffect(() => {
+    if (shouldReset) resetForm();
+  }, [shouldReset, resetForm]);
 
   return (
     <FormScreen title={name} subtitle={member.email} form={form} submitLabel="Save">
@@ -117,7 +102,7 @@ function MemberForm({ member }: { member: ListedMember }): ReactNode {
             {...form.field('endDate')}
           />
         </FieldRow>
-        <PastDaysWarning member={member} dates={form.values} />
+        <PastDaysWarning member={opened} dates={form.values} />
       </Section>
       <MemberLinks member={member} />
       {member.active && <MemberAccess member={member} />}
@@ -129,10 +114,10 @@ export default function MemberScreen(): ReactNode {
   const { id } = useParams<'Member'>();
   const reading = useRead(getMember, { id });
   const nameOf = useNames();
-  // The cached answer may be from before the last save, so the form starts again when the saved terms change.
+  const [formVersion, resetForm] = useReducer((version: number) => version + 1, 0);
   return (
     <LoadedScreen title={nameOf(id)} reading={reading}>
-      {(member) => <MemberForm key={JSON.stringify(updateMember.body.parse(member))} member={member} />}
+      {(member) => <MemberForm key={`${member.id}:${formVersion}`} member={member} resetForm={resetForm} />}
     </LoadedScreen>
   );
 }
