@@ -11,8 +11,6 @@ export interface FieldFrame {
   label: string;
   hint?: string;
   error?: string;
-  /** Shares a row's width with its neighbours. */
-  grow?: boolean;
 }
 
 /** Every field takes these, so `{...form.field(name)}` fits them all. */
@@ -22,15 +20,9 @@ export interface FieldProps<Value> extends FieldFrame {
 }
 
 /** A label above a control, and its error or hint below. */
-export function Field({
-  label,
-  hint,
-  error,
-  grow,
-  children,
-}: FieldFrame & { children: ReactNode }): ReactNode {
+export function Field({ label, hint, error, children }: FieldFrame & { children: ReactNode }): ReactNode {
   return (
-    <Stack gap="xs" grow={grow}>
+    <Stack gap="xs">
       <Text variant="small" tone="muted" style={{ fontWeight: '600' }}>
         {label}
       </Text>

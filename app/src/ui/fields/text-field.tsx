@@ -20,7 +20,7 @@ export function TextBox({
   nextRef,
   style,
   ...rest
-}: TextFieldProps): ReactNode {
+}: TextFieldProps & { grow?: boolean }): ReactNode {
   const { plain, muted } = useColors();
   return (
     <TextInput
@@ -50,9 +50,9 @@ export function TextBox({
   );
 }
 
-export function TextField({ hint, grow, ...box }: TextFieldProps): ReactNode {
+export function TextField({ hint, ...box }: TextFieldProps): ReactNode {
   return (
-    <Field label={box.label} hint={hint} error={box.error} grow={grow}>
+    <Field label={box.label} hint={hint} error={box.error}>
       <TextBox {...box} />
     </Field>
   );
