@@ -87,8 +87,11 @@ export function deviceOf(server, member, name: string, clockErrorMs: number) {
         if (!token) await phone.start();
         const { cache } = phone.account;
         const query = { ...cache.optionsFor(contract.getToday, {}), staleTime: 0 };
+        const getUpdateCount = () => cache.queries.getQueryState(query.queryKey)?.dataUpdateCount ?? 0;
+        const initialUpdateCount = getUpdateCount();
         const fetched = await cache.queries.fetchQuery(query).catch(() => undefined);
-        if (fetched) return fetched.answer;
+        // When `cache.refresh` cancels the request, `fetchQuery` resolves with the previous data.
+        if (getUpdateCount() > initialUpdateCount) return fetched.answer;
       }
     },
   };
