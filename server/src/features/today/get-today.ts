@@ -9,7 +9,7 @@ import { statement } from '../../platform/database/statement';
 import { checkInsToday } from '../check-ins/today';
 import { dailyToday } from '../daily/today';
 import { notificationsToday } from '../notifications/today';
-import { tasksToday } from '../tasks/today';
+import { parseTaskTuple, tasksToday } from '../tasks/today';
 import type { TodayParameters, TodayValues } from './values';
 
 /** Larger batches would leave one PostgreSQL backend with all the work while the others idle. */
@@ -50,11 +50,12 @@ const loadParts = createBatchLoader(
 export async function getToday({ db, actor, now, today }: Read): Promise<Today> {
   const midnight = instantAt(today, '00:00', actor.timezone);
   const parts = await loadParts(db, { memberId: actor.id, now, today, midnight });
+  const tasks = parts.tasks.map((tuple) => parseTaskTuple(tuple, actor));
   const viewpoint = { memberId: actor.id, today, timezone: actor.timezone };
   return {
     ...parts,
     date: today,
-    tasks: todaysList(parts.tasks, viewpoint).slice(0, MOST_ON_TODAY),
-    upcoming: listed(parts.tasks, { view: 'upcoming' }, viewpoint),
+    tasks: todaysList(tasks, viewpoint).slice(0, MOST_ON_TODAY),
+    upcoming: listed(tasks, { view: 'upcoming' }, viewpoint),
   };
 }
