@@ -1,6 +1,7 @@
 import { calendarDateAt } from '../schedule/employment';
 import type { Schedule } from '../schedule/schedule';
 import { scheduledDay, type ScheduledDay } from '../schedule/scheduled-day';
+import { compareText } from '../text/compare';
 import { addDays, type DateRange, type LocalDate } from '../time/dates';
 import { addMinutes, minutesBetween, type Instant } from '../time/instants';
 
@@ -77,7 +78,7 @@ export function dateCheckIns<CheckIn extends Clocking>(
 ): Dated<CheckIn>[] {
   let latestIn: Dated | undefined;
   return [...checkIns]
-    .sort((a, b) => Date.parse(a.at) - Date.parse(b.at))
+    .sort((a, b) => compareText(a.at, b.at))
     .map((checkIn) => {
       if (checkIn.type === 'in') {
         const dated = { ...checkIn, date: dateOfClockIn(schedule, checkIn.at), stray: false };

@@ -1,4 +1,5 @@
 import type { RequestOf } from '../contract/route';
+import { compareText } from '../text/compare';
 import { searchWords } from '../text/search';
 import type { LocalDate } from '../time/dates';
 import { localDate } from '../time/zones';
@@ -28,14 +29,13 @@ export const STATUS_RANK: Record<TaskStatus, number> = {
   cancelled: 3,
 };
 
-const compare = (a: string, b: string): number => Number(a > b) - Number(a < b);
 const byPriority: Comparison = (a, b) => PRIORITIES.indexOf(a.priority) - PRIORITIES.indexOf(b.priority);
 
 const ORDERS = {
-  completion: (a, b) => compare(b.completedAt ?? '', a.completedAt ?? ''),
+  completion: (a, b) => compareText(b.completedAt ?? '', a.completedAt ?? ''),
   attention: (a, b) =>
-    STATUS_RANK[a.status] - STATUS_RANK[b.status] || compare(a.dueDate, b.dueDate) || byPriority(a, b),
-  newest: (a, b) => compare(b.createdAt, a.createdAt),
+    STATUS_RANK[a.status] - STATUS_RANK[b.status] || compareText(a.dueDate, b.dueDate) || byPriority(a, b),
+  newest: (a, b) => compareText(b.createdAt, a.createdAt),
 } satisfies Record<string, Comparison>;
 
 export function orderOf({ view, sourceId, runId }: TaskFilter): keyof typeof ORDERS {
@@ -76,4 +76,7 @@ function isOnToday(task: Task, { memberId, today, timezone }: Viewpoint): boolea
 export const todaysList = (tasks: readonly Task[], viewpoint: Viewpoint): Task[] =>
   tasks
     .filter((task) => isOnToday(task, viewpoint))
-    .sort((a, b) => byPriority(a, b) || compare(a.dueDate, b.dueDate) || compare(a.createdAt, b.createdAt));
+    .sort(
+      (a, b) =>
+        byPriority(a, b) || compareText(a.dueDate, b.dueDate) || compareText(a.createdAt, b.createdAt),
+    );

@@ -33,9 +33,10 @@ function remembered<Key, Value>(workOut: (key: Key) => Value): (key: Key) => Val
 
 // Settlement steps through the same few dates for every member, so each is parsed and spelled only once.
 const dayNumberOf = remembered((date: LocalDate) => dayjs.utc(date).diff(EPOCH, 'day'));
-const dateOfDay = remembered((dayNumber: number) => toLocalDate(EPOCH.add(dayNumber, 'day')));
+/** Converts a count of days since 1970-01-01 to a date. */
+export const formatEpochDay = remembered((dayNumber: number) => toLocalDate(EPOCH.add(dayNumber, 'day')));
 
-export const addDays = (date: LocalDate, days: number): LocalDate => dateOfDay(dayNumberOf(date) + days);
+export const addDays = (date: LocalDate, days: number): LocalDate => formatEpochDay(dayNumberOf(date) + days);
 
 /** The 31st becomes the last day of a shorter month. */
 export const addMonths = (date: LocalDate, months: number): LocalDate =>

@@ -1,4 +1,4 @@
-import type { LocalDate } from './dates';
+import { formatEpochDay, type LocalDate } from './dates';
 import { DAY_MIN, MINUTE_MS, toInstant, type Instant } from './instants';
 
 // Offsets come from Intl, because dayjs's timezone plugin depends on the host's zone and on today's date.
@@ -68,15 +68,17 @@ function offsetAt(epochMs: number, zone: string): number {
   return offset === offsetAtStartOf(epochDay + 1, zone) ? offset : readOffset(epochMs, zone);
 }
 
-function wallClock(instant: Instant, zone: string): string {
+/** Returns the epoch milliseconds of `instant` plus the UTC offset of `zone`. */
+function toLocalMs(instant: Instant, zone: string): number {
   const epochMs = Date.parse(instant);
-  return toInstant(epochMs + offsetAt(epochMs, zone));
+  return epochMs + offsetAt(epochMs, zone);
 }
 
-export const localDate = (instant: Instant, zone: string): LocalDate => wallClock(instant, zone).slice(0, 10);
+export const localDate = (instant: Instant, zone: string): LocalDate =>
+  formatEpochDay(Math.floor(toLocalMs(instant, zone) / DAY_MS));
 
 export const localTime = (instant: Instant, zone: string): LocalTime =>
-  wallClock(instant, zone).slice(11, 16);
+  toInstant(toLocalMs(instant, zone)).slice(11, 16);
 
 /** A time that the clocks skip moves forward by the gap; one that they repeat means the first. */
 export function instantAt(date: LocalDate, time: LocalTime, zone: string): Instant {

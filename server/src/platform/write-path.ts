@@ -1,4 +1,5 @@
 import { createHmac } from 'node:crypto';
+import { crc32 } from 'node:zlib';
 import { actionTime, type WriteHeaders } from '@tam/core/contract/action-time';
 import { Problem } from '@tam/core/contract/problem';
 import type { Selectable } from 'kysely';
@@ -20,7 +21,7 @@ interface Attempt {
 type Receipt = Selectable<Tables['receipts']>;
 type Claim = Omit<Receipt, 'answer'>;
 
-const LONG_TEXT = 10_000;
+const MIN_CHECKSUM_LENGTH = 10_000;
 
 /** Waits for any other attempt with this key to end, and fails if that one left a receipt. */
 const claimKey = statement(({ memberId, key, fingerprint, at }: Claim, db) =>
@@ -35,15 +36,13 @@ const isKeyTaken = (error: unknown): boolean =>
   error instanceof pg.DatabaseError && error.constraint === 'receipts_pkey';
 
 /** Keyed, because a plain hash of a body that holds a password could be guessed from a stolen database. */
-function fingerprintOf({ command, input }: Attempt, secret: string): string {
-  const hash = createHmac('sha256', secret);
-  // Escaping a photo as JSON would take longer than hashing it.
-  const outline = JSON.stringify([command.route.name, input], (_, value: unknown) => {
-    if (typeof value !== 'string' || value.length < LONG_TEXT) return value;
-    hash.update(value);
-    return { hashed: value.length };
+function computeFingerprint({ command, input }: Attempt, secret: string): string {
+  // Escaping and hashing a base64 photo is slow. A checksum is enough to detect a key that is reused by mistake.
+  const requestJson = JSON.stringify([command.route.name, input], (_, value: unknown) => {
+    if (typeof value !== 'string' || value.length < MIN_CHECKSUM_LENGTH) return value;
+    return { length: value.length, checksum: crc32(value) };
   });
-  return hash.update(outline).digest('base64url');
+  return createHmac('sha256', secret).update(requestJson).digest('base64url');
 }
 
 async function firstAnswerTo({ db }: Read, { memberId, key, fingerprint }: Claim): Promise<string | null> {
@@ -72,7 +71,7 @@ export function runCommand(read: Read, attempt: Attempt): Promise<string | null>
   const claim = {
     memberId: actor.id,
     key,
-    fingerprint: fingerprintOf(attempt, runtime.settings.SESSION_SECRET),
+    fingerprint: computeFingerprint(attempt, runtime.settings.SESSION_SECRET),
     at: now,
   };
   return transact(runtime, options, async (tx) => {

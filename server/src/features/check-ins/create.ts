@@ -15,7 +15,7 @@ import { insertOf } from '../../platform/database/statement';
 import { notifyReviewers } from '../notifications/notify-reviewers';
 import { loadCircumstances } from './circumstances';
 import { daysOf, mayBeLocked, settleAround } from './days';
-import { preparePhoto } from './prepare-photo';
+import { parsePhoto, preparePhoto } from './prepare-photo';
 
 function askForDecision(write: Write, person: Person, checkIn: CheckIn): void {
   notifyReviewers(write, person, {
@@ -45,13 +45,14 @@ export async function createCheckIn(
     deviceId: input.deviceId || null,
     note: input.note || null,
   };
-  const photo = await preparePhoto(input.photo);
+  const photo = parsePhoto(input.photo);
   // Serializes the check-ins of one device, so that `shared_device` also covers concurrent ones.
   const deviceLocks = attempt.deviceId ? [`device ${companyId} ${attempt.deviceId}`] : [];
-  const [, person, known] = await Promise.all([
+  const [, person, known, jpeg] = await Promise.all([
     write.lock([actor.id, ...deviceLocks]),
     lockPerson(write, actor.id),
     loadCircumstances(write, attempt, photo.hash),
+    preparePhoto(photo),
   ]);
   const nearest = nearestWorkplace(attempt, known.workplaces);
   if (!nearest) throw refused('no_workplace', NO_WORKPLACE);
@@ -73,7 +74,7 @@ export async function createCheckIn(
   const row = { ...attempt, ...nearest, ...verdict, companyId, warnings, photoPath, photoHash: photo.hash };
   // The row goes in first, so a reused id is refused before it can replace another check-in's photo.
   await Promise.all([db.executeQuery(insertOf('check_ins', row)), settleAround(write, [row])]);
-  await runtime.photos.write(photoPath, photo.jpeg);
+  await runtime.photos.write(photoPath, jpeg);
 
   const checkIn = { ...row, reviewerId: null, decidedAt: null, decisionReason: null, selfApproved: false };
   write.hint('check-ins', checkIn.id, circleOf(person));

@@ -24,13 +24,28 @@ async function validateAndOrient(original: Buffer, { bytes, heightPx }: Stripped
   return bytes;
 }
 
-/** The JPEG to store, upright and without metadata, and a hash that changing only metadata cannot change. */
-export async function preparePhoto(base64: string): Promise<{ jpeg: Buffer; hash: string }> {
+interface ParsedPhoto {
+  original: Buffer;
+  stripped: StrippedJpeg;
+  /** The SHA-256 of the image without its metadata, so editing the metadata does not change it. */
+  hash: string;
+}
+
+/** Checks the size and the segment structure of the JPEG in `base64`, without decoding its pixels. */
+export function parsePhoto(base64: string): ParsedPhoto {
   const original = Buffer.from(base64, 'base64');
   if (original.length > MOST_PHOTO_BYTES)
     throw new Problem(413, 'too_large', TOO_LARGE, { photo: TOO_LARGE });
   const stripped = stripJpeg(original);
-  const jpeg = stripped && (await validateAndOrient(original, stripped).catch(() => null));
-  if (!jpeg) throw createInvalidPhotoError();
-  return { jpeg, hash: createHash('sha256').update(stripped.bytes).digest('base64url') };
+  if (!stripped) throw createInvalidPhotoError();
+  return { original, stripped, hash: createHash('sha256').update(stripped.bytes).digest('base64url') };
+}
+
+/** Returns the JPEG to store: upright and without metadata. Rejects with a 400 unless it decodes completely. */
+export async function preparePhoto({ original, stripped }: ParsedPhoto): Promise<Buffer> {
+  try {
+    return await validateAndOrient(original, stripped);
+  } catch {
+    throw createInvalidPhotoError();
+  }
 }
