@@ -125,11 +125,13 @@ test('a long roster is searched by name', async ({ server, open }) => {
   await expect(page.getByRole('rowheader')).toHaveText(['Chloé']);
 });
 
-test('a removed shift leaves the list', async ({ server, open }) => {
+test('removing a shift returns to the list, also with unsaved edits', async ({ server, open }) => {
   const { admin } = await createCompany(server);
   await admin.post('/shifts', EARLY);
   const page = await open(admin, '/admin/shifts');
-  for (const name of [/^Early/, 'Remove shift', 'Remove']) await button(page, name).click();
+  await button(page, /^Early/).click();
+  await field(page, 'Name').fill('Dawn');
+  for (const name of ['Remove shift', 'Remove']) await button(page, name).click();
 
   await expect(seen(page, 'No shift yet')).toBeVisible();
 });

@@ -38,6 +38,8 @@ export interface Form<Values extends FieldValues> extends FormState {
     error: string | undefined;
   };
   set<Name extends Path<Values>>(name: Name, value: PathValue<Values, Name>): void;
+  /** Lets the next navigation leave without the discard prompt. Call it after deleting the edited entity. */
+  skipDiscardPrompt(): void;
 }
 
 /** A form checked by a schema, usually its route's `body`. A Problem that `onSubmit` throws shows in place. */
@@ -90,6 +92,9 @@ export function useForm<Values extends FieldValues, Checked extends FieldValues>
       shownFields.current.add(name);
       const error = get<typeof errors, FieldError | undefined>(errors, name)?.message;
       return { value: get(values, name), onChange: (value) => set(name, value), error };
+    },
+    skipDiscardPrompt() {
+      submitted.current = true;
     },
     submit: () => runSingleFlight(submit),
     busy: isSubmitting,

@@ -23,13 +23,15 @@ import { WorkplaceMap } from './workplace-map';
 const { createWorkplace, updateWorkplace, deleteWorkplace } = companyRoutes;
 const schema = workplaceTerms.pick({ name: true, radiusM: true }).extend({ point: pastedPoint });
 
-function RemoveButton({ id, name }: Workplace): ReactNode {
+function RemoveButton({ id, name, onRemoved }: Workplace & { onRemoved: () => void }): ReactNode {
   const navigation = useNavigation();
   const send = useSend();
   const isLast = useMe().workplaces.length === 1;
-  const remove = useAction(() =>
-    send(deleteWorkplace, { id }, `Remove the workplace ${name}`).then(navigation.goBack),
-  );
+  const remove = useAction(async () => {
+    await send(deleteWorkplace, { id }, `Remove the workplace ${name}`);
+    onRemoved();
+    navigation.goBack();
+  });
   return (
     <ConfirmButton
       label="Remove workplace"
@@ -88,7 +90,7 @@ function WorkplaceForm({ workplace }: { workplace?: Workplace }): ReactNode {
           {...form.field('radiusM')}
         />
       </Section>
-      {workplace && <RemoveButton {...workplace} />}
+      {workplace && <RemoveButton {...workplace} onRemoved={form.skipDiscardPrompt} />}
     </FormScreen>
   );
 }

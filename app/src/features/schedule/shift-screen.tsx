@@ -36,11 +36,12 @@ const NEW_SHIFT = {
   worksOnHolidays: false,
 };
 
-function RemoveButton({ shift }: { shift: Shift }): ReactNode {
+function RemoveButton({ shift, onRemoved }: { shift: Shift; onRemoved: () => void }): ReactNode {
   const navigation = useNavigation();
   const send = useSend();
   const remove = useAction(async () => {
     await send(deleteShift, { id: shift.id }, `Remove the shift ${shift.name}`);
+    onRemoved();
     navigation.goBack();
   });
   return (
@@ -126,7 +127,7 @@ function ShiftForm({ shift, older }: { shift?: Shift; older: Shift[] }): ReactNo
           shiftId={shift.id}
         />
       )}
-      {shift && <RemoveButton shift={shift} />}
+      {shift && <RemoveButton shift={shift} onRemoved={form.skipDiscardPrompt} />}
     </FormScreen>
   );
 }
