@@ -32,6 +32,24 @@ test('a member fixes a day, and it changes once their manager approves', async (
   await expect(button(page, 'Tuesday 2 February, Present')).toBeVisible();
 });
 
+test('Today offers Clock in again once a correction closes the open clock-in', async ({ server, open }) => {
+  const { manager, employee } = await createOffice(server);
+  await work(server, employee, '2027-02-02 09:00');
+  await server.goTo('2027-02-02 20:00');
+  const page = await open(employee);
+  await expect(button(page, 'Clock out')).toBeVisible();
+
+  const periods = [{ in: at('2027-02-02 09:00'), out: at('2027-02-02 17:00') }];
+  await manager.post('/corrections', {
+    memberId: employee.id,
+    date: '2027-02-02',
+    periods,
+    reason: 'Forgot',
+  });
+
+  await expect(button(page, 'Clock in')).toBeVisible();
+});
+
 test('a manager takes back a correction that was entered by mistake', async ({ server, open }) => {
   const { manager, employee } = await createOffice(server);
   await server.goTo('2027-02-04 08:00');

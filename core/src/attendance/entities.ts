@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { recentCheckIn } from '../check-ins/today';
+import { recentCheckIn } from '../check-ins/entities';
 import * as output from '../contract/output';
 import { leaveByHalf } from '../leave/halves';
 import { disciplineRecord } from '../rewards/entities';

@@ -78,3 +78,5 @@ export const checkInToReview = checkIn.extend({
   referenceId: output.id.nullable(),
 });
 export type CheckInToReview = z.infer<typeof checkInToReview>;
+
+export const recentCheckIn = checkIn.pick({ id: true, type: true, at: true, status: true, reasons: true });

@@ -1,8 +1,16 @@
 import { z } from 'zod';
-import { checkIn } from './entities';
+import { correction } from '../attendance/entities';
+import { recentCheckIn } from './entities';
 
-export const recentCheckIn = checkIn.pick({ id: true, type: true, at: true, status: true, reasons: true });
 export type RecentCheckIn = z.infer<typeof recentCheckIn>;
 
-/** The caller's latest check-ins, oldest first: enough to work out the clock button offline. */
-export const checkInsToday = { checkIns: z.array(recentCheckIn) };
+const recentCorrection = correction.pick({ date: true, periods: true, createdAt: true });
+export type RecentCorrection = z.infer<typeof recentCorrection>;
+
+/** The data that the clock button needs offline. */
+export const checkInsToday = {
+  /** The caller's latest check-ins, oldest first. */
+  checkIns: z.array(recentCheckIn),
+  /** The caller's approved corrections from yesterday on, in order of approval. */
+  corrections: z.array(recentCorrection),
+};

@@ -21,7 +21,11 @@ const counts = ({ status, stray }: Dated): boolean =>
  * A correction replaces the check-ins that were made before it. The rest of a day that goes on still counts,
  * and so does a later stay that the member was in the middle of.
  */
-function afterCorrection({ day, checkIns, correction }: DayFacts): Dated[] {
+export function applyCorrection({
+  day,
+  checkIns,
+  correction,
+}: Pick<DayFacts, 'day' | 'checkIns' | 'correction'>): Dated[] {
   if (!correction) return checkIns;
   const { periods, createdAt } = correction;
   const { openSince } = pairUp(checkIns.filter(({ at, status }) => at <= createdAt && status !== 'rejected'));
@@ -62,7 +66,7 @@ function statusWithoutClockIn(facts: DayFacts, checkIns: Dated[]): DayStatus | n
 
 export function attendanceOf(facts: DayFacts): Attendance {
   const { day, now, confirmed } = facts;
-  const checkIns = afterCorrection(facts);
+  const checkIns = applyCorrection(facts);
   const { pairs, openSince } = pairUp(checkIns.filter(counts));
   const endsAt = workEndsAt(day);
   const leftOpen = openSince !== null && now >= endsAt;

@@ -21,7 +21,7 @@ export const todayRoutes = routes({
     path: '/today',
     summary: "Today's list in order, and all else that the Today screen needs offline",
     role: 'employee',
-    topics: ['tasks', 'sources', 'check-ins', 'daily', 'rewards', 'notifications'],
+    topics: ['tasks', 'sources', 'check-ins', 'attendance', 'daily', 'rewards', 'notifications'],
     output: today,
   },
 });

@@ -1,3 +1,4 @@
+import type { Clocking } from '@tam/core/attendance/check-in-dates';
 import { awaitsDecision, LONGEST_DELAY_MIN } from '@tam/core/check-ins/verdict';
 import { reasonsInWords } from '@tam/core/check-ins/words';
 import type { ScheduledDay } from '@tam/core/schedule/scheduled-day';
@@ -30,7 +31,7 @@ interface Props {
   checkIn: ShownCheckIn;
   day: ScheduledDay;
   /** All check-ins of `day`, including `checkIn`. */
-  dayCheckIns: ShownCheckIn[];
+  dayCheckIns: Clocking[];
   position: Position;
   sending: boolean;
 }

@@ -1,4 +1,4 @@
-import { clockStateAt, type ClockState } from '@tam/core/check-ins/clock';
+import { getClockState, type ClockState } from '@tam/core/check-ins/clock';
 import { awaitsDecision } from '@tam/core/check-ins/verdict';
 import { durationInWords } from '@tam/core/time/words';
 import type { ReactNode } from 'react';
@@ -12,7 +12,7 @@ import { space, useColors, type Tone } from '../../ui/theme';
 import { useSavedHere } from '../../ui/use-write';
 import { ClockButton } from './clock-button';
 import { ShiftProgress } from './shift-progress';
-import { useRecentCheckIns, type ShownCheckIn } from './use-recent-check-ins';
+import { EMPTY_ATTENDANCE, useRecentCheckIns, type ShownCheckIn } from './use-recent-check-ins';
 import { dayInWords, presenceInWords } from './words';
 
 /** Under the time: where the last check-in stands while that is open, and otherwise the shift. */
@@ -27,7 +27,7 @@ function Detail({ clock }: { clock: ClockState<ShownCheckIn> }): ReactNode {
     </Text>
   );
   if (!hasWorkplace) return line('No workplace yet', 'muted');
-  if (last?.unsent) return line(savedHere, 'info');
+  if (checkIns.at(-1)?.unsent) return line(savedHere, 'info');
   if (checkIns.at(-1)?.status === 'rejected') return line('Your last check-in was rejected', 'bad');
   if (last && awaitsDecision(last)) return line(`Waiting for ${reviewer}`, 'warn');
   if (isDue && lateMin !== null) return line(`${dayInWords(day)} · ${durationInWords(lateMin)} late`, 'warn');
@@ -38,7 +38,7 @@ function Detail({ clock }: { clock: ClockState<ShownCheckIn> }): ReactNode {
 export function ShiftStrip(): ReactNode {
   const backgroundColor = useColors().surface;
   const now = useNow();
-  const clock = clockStateAt(useMe().schedule, useRecentCheckIns().data ?? [], now);
+  const clock = getClockState(useMe().schedule, useRecentCheckIns().data ?? EMPTY_ATTENDANCE, now);
   if (!clock.day.clocksIn && clock.next === 'in') return null;
 
   return (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { clockStateAt } from '@tam/core/check-ins/clock';
+import { getClockState, type RecentAttendance } from '@tam/core/check-ins/clock';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -27,9 +27,9 @@ import { dayInWords, formatClockedTime, presenceInWords } from './words';
 /** Opening a tab is no moment for a permission prompt. That comes with the first clock-in. */
 const Distance = (): ReactNode => <PlaceLine position={usePosition({ ask: false })} />;
 
-function Clock({ recent }: { recent: ShownCheckIn[] }): ReactNode {
+function Clock({ recent }: { recent: RecentAttendance<ShownCheckIn> }): ReactNode {
   const now = useNow();
-  const clock = clockStateAt(useMe().schedule, recent, now);
+  const clock = getClockState(useMe().schedule, recent, now);
   const { day, checkIns } = clock;
   const whereabouts = day.clocksIn ? <Distance /> : <Text tone="muted">You do not need to clock in.</Text>;
   return (
@@ -45,7 +45,7 @@ function Clock({ recent }: { recent: ShownCheckIn[] }): ReactNode {
       </Section>
       <Refusals about={({ route }) => route === 'createCheckIn'} />
       {checkIns.length > 0 && (
-        <Section title="Check-ins" note={formatClockedTime(checkIns)}>
+        <Section title="Check-ins" note={formatClockedTime(clock.correctedCheckIns)}>
           {checkIns.map((checkIn) => (
             <CheckInRow key={checkIn.id} checkIn={checkIn} />
           ))}

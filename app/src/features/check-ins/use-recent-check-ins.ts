@@ -1,3 +1,4 @@
+import type { RecentAttendance } from '@tam/core/check-ins/clock';
 import type { RecentCheckIn } from '@tam/core/check-ins/today';
 import { todayRoutes } from '@tam/core/today/contract';
 import type { Unsent } from '../../sync/outbox-entries';
@@ -16,8 +17,14 @@ function replay(checkIns: ShownCheckIn[], write: Unsent): ShownCheckIn[] {
   ];
 }
 
-/** The member's latest check-ins, with those that are still on this device. */
-export function useRecentCheckIns(): Reading<ShownCheckIn[]> {
+export const EMPTY_ATTENDANCE: RecentAttendance<ShownCheckIn> = { checkIns: [], corrections: [] };
+
+/** Returns the member's latest check-ins, including those in the outbox, and the corrections that apply to them. */
+export function useRecentCheckIns(): Reading<RecentAttendance<ShownCheckIn>> {
   const today = useRead(todayRoutes.getToday, {});
-  return { ...today, data: today.data && today.unsent.reduce(replay, today.data.checkIns) };
+  const data = today.data && {
+    checkIns: today.unsent.reduce(replay, today.data.checkIns),
+    corrections: today.data.corrections,
+  };
+  return { ...today, data };
 }
