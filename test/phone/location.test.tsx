@@ -60,6 +60,17 @@ test('a position expires 2 minutes after the last fix', async () => {
   expect(listener).toHaveBeenLastCalledWith('unavailable');
 });
 
+test('a position does not expire on iOS with reduced accuracy', async () => {
+  jest.useFakeTimers();
+  requestForegroundPermissionsAsync.mockResolvedValue({ granted: true, ios: { accuracy: 'reduced' } });
+  const listener = jest.fn();
+  phoneLocation.watch(listener, { ask: true });
+
+  await jest.advanceTimersByTimeAsync(15 * 60_000);
+
+  expect(listener.mock.calls).toMatchObject([[{ lat: 52.52 }]]);
+});
+
 test('a refusal and switched-off location services are told apart', async () => {
   watchPositionAsync.mockRejectedValue(new Error('Location services are disabled'));
   expect(await phoneLocation.read()).toBe('unavailable');

@@ -14,11 +14,11 @@ const MAX_CACHED_FIX_AGE_MS = 30_000;
 /** Android emits no error when location is switched off during a watch, so a fix expires after this time. */
 const FIX_TTL_MS = 120_000;
 
-async function getPermission(ask: boolean): Promise<LocationPermissionResponse> {
+async function getPermission(shouldPrompt: boolean): Promise<LocationPermissionResponse> {
   const permission = await getForegroundPermissionsAsync();
   if (permission.granted) return permission;
-  // With `ask` false, the result still waits for a prompt that is on screen.
-  return askInTurn(ask ? requestForegroundPermissionsAsync : getForegroundPermissionsAsync);
+  // If `shouldPrompt` is false, this still awaits a permission prompt that is already open.
+  return askInTurn(shouldPrompt ? requestForegroundPermissionsAsync : getForegroundPermissionsAsync);
 }
 
 function toPosition({ coords: { latitude, longitude, accuracy }, mocked }: LocationObject): Position {
@@ -31,15 +31,16 @@ export const phoneLocation = locationFrom(async (report, ask) => {
   const permission = await getPermission(ask);
   if (!permission.granted) return report('denied');
 
-  // iOS emits its cached fix first. With reduced accuracy the next one can take 15 minutes, so that fix is used.
-  // Android's timestamps may be satellite time, and cannot be compared with the device clock.
+  // iOS emits its cached fix first. Android's timestamps may be satellite time, so their age is unknown.
   const skipsCachedFix = permission.ios?.accuracy === 'full';
+  // With reduced accuracy, iOS can take 15 minutes to emit the next fix, so a fix of any age stays valid.
+  const expiresFixes = permission.ios?.accuracy !== 'reduced';
   let expiryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function handleFix(fix: LocationObject): void {
     if (skipsCachedFix && Date.now() - fix.timestamp > MAX_CACHED_FIX_AGE_MS) return;
     clearTimeout(expiryTimer);
-    expiryTimer = setTimeout(() => report('unavailable'), FIX_TTL_MS);
+    if (expiresFixes) expiryTimer = setTimeout(() => report('unavailable'), FIX_TTL_MS);
     report(toPosition(fix));
   }
 
