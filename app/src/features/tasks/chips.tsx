@@ -32,11 +32,11 @@ export function AssigneeChips({ value, onChange }: Props<string>): ReactNode {
   const everyone = usePeopleOptions();
   const [picking, setPicking] = useState(false);
   const recentIds = useRecentColleagues().map(({ id }) => id);
-  // An assignee who was preset or picked from the full list comes first, so that their chip is in view.
+  // The initial `value`, or the last one selected in the dialog, comes first so that its chip is visible.
   const [leadingId, setLeadingId] = useState(value);
-  const offered = new Set([member.id, leadingId, ...recentIds]);
+  const chipIds = new Set([member.id, leadingId, ...recentIds, value]);
 
-  function pickFromList(id: string): void {
+  function selectFromDialog(id: string): void {
     setLeadingId(id);
     onChange(id);
   }
@@ -50,7 +50,7 @@ export function AssigneeChips({ value, onChange }: Props<string>): ReactNode {
         showsHorizontalScrollIndicator={false}
       >
         <Inline>
-          {[...offered].map((id) => (
+          {[...chipIds].map((id) => (
             <View key={id} style={{ maxWidth: MAX_NAME_CHIP_WIDTH }}>
               <Chip
                 label={id === member.id ? 'Me' : nameOf(id)}
@@ -69,7 +69,7 @@ export function AssigneeChips({ value, onChange }: Props<string>): ReactNode {
           title="Assign to"
           options={everyone}
           chosen={[value]}
-          onPick={pickFromList}
+          onPick={selectFromDialog}
           onClose={() => setPicking(false)}
         />
       )}
