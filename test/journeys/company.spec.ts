@@ -123,11 +123,12 @@ test('an admin limits daily planning to one member in one save', async ({ server
     await button(page, name).click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
-  const { items } = await admin.get('/members');
-  expect(items.filter(({ plansDaily }) => plansDaily)).toMatchObject([{ name: 'Max Manager' }]);
+  await expect
+    .poll(async () => (await admin.get('/members')).items.filter(({ plansDaily }) => plansDaily))
+    .toMatchObject([{ name: 'Max Manager' }]);
 });
 
-test('a last day in the past shows a warning before it is saved', async ({ server, open }) => {
+test('an `endDate` in the past is saved after a warning', async ({ server, open }) => {
   const { admin, employee } = await createTeam(server);
   server.setClock('2027-02-10 09:00');
   const page = await open(admin, `/admin/members/${employee.id}`);
@@ -163,13 +164,15 @@ test('saving a workplace keeps a concurrent edit of another field', async ({ ser
 
 test('replacing the invite code shows a new link', async ({ server, open }) => {
   const { admin } = await createCompany(server);
+  const { inviteCode: initialCode } = await admin.get('/company');
   const page = await open(admin, '/admin/invite');
   await button(page, 'Replace the code').click();
   await button(page, 'Replace').click();
-  await expect(seen(page, `code=${admin.company.inviteCode}`)).toHaveCount(0);
 
-  const { inviteCode } = await admin.get('/company');
-  await expect(seen(page, `code=${inviteCode}`)).toBeVisible();
+  const fetchInviteCode = async () => (await admin.get('/company')).inviteCode;
+  await expect.poll(fetchInviteCode).not.toBe(initialCode);
+  await expect(seen(page, `code=${await fetchInviteCode()}`)).toBeVisible();
+  await expect(seen(page, `code=${initialCode}`)).toHaveCount(0);
 });
 
 test('hiding the set-up checklist can be undone', async ({ server, open }) => {
@@ -205,7 +208,10 @@ test("an admin changes the company's time zone", async ({ server, open }) => {
   await expect.poll(() => admin.get('/company')).toMatchObject({ timezone: 'Pacific/Auckland' });
 });
 
-test('a member form without edits follows a change on the server', async ({ server, open }) => {
+test('a member form without edits updates when the member changes on the server', async ({
+  server,
+  open,
+}) => {
   const { admin } = await createCompany(server);
   const page = await open(admin, `/admin/members/${admin.id}`);
   await expect(field(page, 'Name')).toHaveValue('Olga Owner');

@@ -77,12 +77,16 @@ test('leave asked for offline reads as not sent, and goes by itself', async ({ s
   expect(await balanceOf(employee)).toMatchObject({ pending: 0.5 });
 });
 
-test('offline, the date picker marks days off from the cached schedule', async ({ server, open }) => {
+test('the date picker uses the cached schedule when /leave-facts fails', async ({ server, open }) => {
   const { employee } = await createOffice(server);
   const page = await open(employee, '/time');
   await page.route('/leave-facts?*', (route) => route.abort());
+  const failedRequest = page.waitForEvent('requestfailed', (request) =>
+    request.url().includes('/leave-facts'),
+  );
 
   await button(page, 'Ask for leave').click();
+  await failedRequest;
 
   await expect(button(page, 'Saturday 6 February, day off')).toBeVisible();
 });
@@ -102,10 +106,7 @@ test('a queued request that is refused stays on the Leave screen', async ({ serv
   await expect(seen(page, 'Not saved: Annual leave for Tue 2 Feb')).toBeVisible();
 });
 
-test("a reviewer's offline cancellation reads as not sent, and then refunds the leave", async ({
-  server,
-  open,
-}) => {
+test('an offline cancellation is marked as unsent until the server applies it', async ({ server, open }) => {
   const { employee, manager } = await createOffice(server);
   await grantLeave(employee, manager, leaveFrom('2027-02-09'));
   const page = await open(manager, '/leave/calendar');
@@ -121,6 +122,7 @@ test("a reviewer's offline cancellation reads as not sent, and then refunds the 
 
   await page.context().setOffline(false);
   await expect(daysLeft(page, 12)).toBeVisible();
+  await expect(seen(page, 'Cancellation not sent yet')).toHaveCount(0);
 });
 
 test("an admin sets the allowance, takes a joiner's pro-rata share and adjusts it", async ({

@@ -28,12 +28,14 @@ test('a write that changes a response publishes a hint to its reader on a topic 
     .flatMap((row) =>
       CIRCLE.filter((reader) => row.allowed.includes(reader)).map((reader) => ({ ...row, reader })),
     );
+  expect(reads).not.toHaveLength(0);
   for (const read of reads) read.initialBody = await fetchResponseBody(read);
 
   const missingHints = new Set();
   for (const { route, input, actor } of writes) {
     publish.mockClear();
-    await world.call(actor, route, withFreshId(route, input));
+    const { statusCode } = await world.call(actor, route, withFreshId(route, input));
+    expect(statusCode, route.name).toBeLessThan(300);
     const signals = publish.mock.calls.flat(2);
     const readsWithoutHint = reads.filter((read) => !hasHint(signals, read));
     await Promise.all(
