@@ -62,8 +62,8 @@ const { warnings } = await generateSW({
   inlineWorkboxRuntime: true,
   sourcemap: false,
 });
-// Workbox only warns of a file that it leaves out, and the app would then not open offline.
-if (warnings.length > 0) throw new Error(warnings.join('\n'));
+// Workbox only warns when it omits a file from the precache, which breaks offline startup.
+if (warnings.length > 0) throw new Error(`generateSW returned warnings:\n${warnings.join('\n')}`);
 
 for (const file of await readdir('dist', { recursive: true })) {
   if (/\.(html|js|css)$/.test(file))

@@ -70,7 +70,7 @@ test("Acceptance 8: a check-in out of range waits in the manager's Approvals", a
   await expect(seen(page, /^Approved$/)).toBeVisible();
 });
 
-test('lateness and weak GPS are stated before the shutter', async ({ server, open }) => {
+test('the capture screen shows every warning that applies', async ({ server, open }) => {
   const { employee } = await createOffice(server);
   await server.goTo('2027-02-02 09:14');
 

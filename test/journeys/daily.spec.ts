@@ -17,10 +17,10 @@ async function passTime(server: TestServer, page: Page, moment: string) {
   await page.clock.setFixedTime(server.clock.now());
 }
 
-async function giveReason(page: Page, opener: string | RegExp, reason: string, submit: string) {
-  await button(page, opener).click();
+async function submitReason(page: Page, buttonName: string | RegExp, reason: string, submitName: string) {
+  await button(page, buttonName).click();
   await field(page, 'Reason').fill(reason);
-  await button(page, submit).click();
+  await button(page, submitName).click();
 }
 
 test('Acceptance 5: the fifth completed day earns a badge and 10 points', async ({ server, open }) => {
@@ -60,7 +60,7 @@ test('Acceptance 6: a missing report costs 2 points and resets the streak', asyn
   await expect(tile(page, 'Points: -2')).toBeVisible();
 });
 
-test('the report of a closed day without a plan gives the closing time', async ({ server, open }) => {
+test('the report of a closed day without a plan shows the closing time', async ({ server, open }) => {
   const { employee } = await createOffice(server);
   await server.goTo('2027-02-01 19:00');
 
@@ -185,16 +185,16 @@ test('a dispute gets an answer, and a reviewer excuses the day and gives a bonus
   await server.goTo(`${TUESDAY} 19:00`);
 
   const page = await open(employee, '/rewards');
-  await giveReason(page, /^This is wrong: /, 'My phone was flat', 'This is wrong');
+  await submitReason(page, /^This is wrong: /, 'My phone was flat', 'This is wrong');
   await expect(seen(page, 'Waiting for Max Manager')).toBeVisible();
 
   const desk = await open(manager, '/approvals');
-  await giveReason(desk, 'Keep record of Anna Baker', 'The shop has a tablet', 'Keep record');
+  await submitReason(desk, 'Keep record of Anna Baker', 'The shop has a tablet', 'Keep record');
   await expect(seen(page, 'Max Manager kept it: “The shop has a tablet”')).toBeVisible();
 
   await desk.goto(`/app/rewards?memberId=${employee.id}`);
-  await giveReason(desk, /^Excuse the day/, 'The tablet was away', 'Excuse');
-  await giveReason(desk, 'Give a bonus', 'Stayed late', 'Give points');
+  await submitReason(desk, /^Excuse the day/, 'The tablet was away', 'Excuse');
+  await submitReason(desk, 'Give a bonus', 'Stayed late', 'Give points');
   await expect(seen(page, /Voided by Max Manager.*The tablet was away/)).toBeVisible();
   await expect(tile(page, 'Streak: 1')).toBeVisible();
   await expect(tile(page, 'Points: 5')).toBeVisible();
@@ -208,7 +208,7 @@ test('a record cannot be disputed again while its dispute is queued', async ({ s
   await expect(button(page, /^This is wrong: /)).toBeEnabled();
   await page.context().setOffline(true);
 
-  await giveReason(page, /^This is wrong: /, 'My phone was flat', 'This is wrong');
+  await submitReason(page, /^This is wrong: /, 'My phone was flat', 'This is wrong');
 
   await expect(button(page, /^This is wrong: /)).toBeDisabled();
 });

@@ -144,7 +144,7 @@ test('a task repeats on chosen weekdays, takes an edit along, and is stopped', a
   );
 });
 
-test('the run sheet makes a run repeat, skipping days off', async ({ server, open }) => {
+test('the run dialog saves its repeat settings', async ({ server, open }) => {
   const { manager } = await createTeam(server);
   const steps = [{ title: 'Count the tills', offsetDays: 0, priority: 'normal' }];
   const { id } = await manager.post('/processes', { name: 'Closing up', steps });
@@ -158,7 +158,7 @@ test('the run sheet makes a run repeat, skipping days off', async ({ server, ope
     .toMatchObject([{ isRun: true, every: 'month', skipDaysOff: true, nextDate: '2027-03-01' }]);
 });
 
-test('a toast that is raised from a sheet shows above it', async ({ server, open }) => {
+test('a toast that is raised from a dialog renders in that dialog', async ({ server, open }) => {
   const { employee } = await createTeam(server);
   const project = await employee.post('/projects', { name: 'Spring menu' });
   const page = await open(employee, `/projects/${project.id}`);

@@ -169,10 +169,7 @@ test('the chips of quick add set the due date and the priority', async ({ server
   await expect(row(page, 'Order flour')).toContainText('Urgent');
 });
 
-test("quick add shows the assignee's day off in the height that a keyboard leaves", async ({
-  server,
-  open,
-}) => {
+test("quick add shows the assignee's day off in a viewport 360 px high", async ({ server, open }) => {
   const { manager, employee } = await createTeam(server);
   await takeLeave(employee, manager, '2027-02-01');
   const page = await open(manager, '/today', { viewport: { width: 360, height: 360 } });
@@ -182,7 +179,7 @@ test("quick add shows the assignee's day off in the height that a keyboard leave
   await expect(seen(page, 'Anna Baker is off on Mon 1 Feb.')).toBeInViewport({ ratio: 1 });
 });
 
-test('quick add keeps an assignee who was picked from the full list in view', async ({ server, open }) => {
+test('quick add keeps the assignee selected in the dialog within the viewport', async ({ server, open }) => {
   const { manager, join } = await createTeam(server);
   await join('Zoe Zimmer');
   const page = await open(manager);
@@ -205,7 +202,7 @@ test('reassigning an overdue task warns of who is off today', async ({ server, o
   await expect(seen(page, 'Carl Cook is off on Wed 3 Feb.')).toBeVisible();
 });
 
-test('a task row gives up its height when the window widens', async ({ server, open }) => {
+test('a task row resets its minimum height when the window width changes', async ({ server, open }) => {
   const { employee } = await createTeam(server);
   await employee.post('/tasks', { title: 'Order flour' });
   await employee.post('/tasks', {

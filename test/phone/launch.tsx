@@ -18,9 +18,9 @@ globalThis.WebSocket = class extends NodeWebSocket {
 
 const complaints = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
 
-// An app that is closed takes its timers with it, where here they would keep Jest from ending.
+// The app's timers outlive an unmount, so they are unref'd to let Jest exit.
 const startTimer = setTimeout;
-globalThis.setTimeout = (...timer) => startTimer(...timer).unref();
+globalThis.setTimeout = (...args) => startTimer(...args).unref();
 
 beforeEach(() => {
   // Answers and hints arrive when the server sends them, so they cannot be wrapped in `act`.

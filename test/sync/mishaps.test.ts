@@ -58,7 +58,7 @@ test('on a full store a new write is refused aloud, while reading and typing go 
   await expect(cache.queries.fetchQuery(cache.optionsFor(contract.getToday, {}))).resolves.toBeDefined();
 });
 
-test('the photo of a check-in that a full store rejects is deleted', async () => {
+test('the photo is deleted when storage has no space for its check-in', async () => {
   const { clockIn, storage } = open();
   fillUp(storage);
   await expect(clockIn()).rejects.toThrow('no free space');

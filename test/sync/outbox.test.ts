@@ -105,12 +105,12 @@ test('a slow upload shows as saved after 10 s, keeps going, and holds nothing up
   expect([states(), storage.photos.size]).toEqual([['confirmed', 'confirmed'], 0]);
 });
 
-test('a check-in keeps its time when the link delays every request for 3 minutes', async () => {
-  const shutterMs = Date.now();
-  const linkRestored = new Promise((resolve) => setTimeout(resolve, 180_000));
+test('a check-in keeps its time when the network delays every request for 3 minutes', async () => {
+  const capturedAtMs = Date.now();
+  const connectionRestored = new Promise((resolve) => setTimeout(resolve, 180_000));
   let recordedAt;
   fetch.mockImplementation(async (url, request) => {
-    await Promise.race([linkRestored, hang(url, request)]);
+    await Promise.race([connectionRestored, hang(url, request)]);
     if (url.endsWith('/check-ins'))
       recordedAt = actionTime(new Date().toISOString(), request.headers).actedAt;
     return reply(200, {})();
@@ -119,7 +119,7 @@ test('a check-in keeps its time when the link delays every request for 3 minutes
   await open().clockIn();
   await pass(240_000);
 
-  expect(Date.parse(recordedAt) - shutterMs).toBeLessThanOrEqual(TIMEOUT_MS);
+  expect(Date.parse(recordedAt) - capturedAtMs).toBeLessThanOrEqual(TIMEOUT_MS);
 });
 
 test('a confirmed write is replayed until an answer fetched after it is stored', async () => {

@@ -63,13 +63,13 @@ export function createPhonePush(): PushService {
   }
 
   let hasPrompted = false;
-  let wasNotGranted = false;
+  let needsReschedule = false;
   async function requestPermission(): Promise<boolean> {
     await createChannel();
     // `status` is unusable: Android reports a permission that was never requested as denied.
     const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
     if (granted) return true;
-    wasNotGranted = true;
+    needsReschedule = true;
     if (!canAskAgain || hasPrompted) return false;
     hasPrompted = true;
     return (await askInTurn(Notifications.requestPermissionsAsync)).granted;
@@ -80,8 +80,8 @@ export function createPhonePush(): PushService {
     async isAllowed() {
       const granted = await requestPermission();
       // iOS may drop reminders that were scheduled before the permission was granted.
-      if (granted && wasNotGranted) {
-        wasNotGranted = false;
+      if (granted && needsReschedule) {
+        needsReschedule = false;
         isScheduled = false;
         if (currentReminders) await scheduleReminders(currentReminders);
       }

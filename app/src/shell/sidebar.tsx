@@ -71,7 +71,7 @@ function useStack(): NavigationState['routes'] {
   return state?.routes ?? [];
 }
 
-/** The topmost shortcut on the stack, else the tab's shortcut that is the parent of a stacked screen, else the tab. */
+/** Returns the topmost shortcut on the stack, else the shortcut that is a stacked screen's parent, else the tab. */
 function getSelectedName([tabsRoute, ...stackedRoutes]: NavigationState['routes'], tabs: Tab[]): string {
   const tabName = (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? 'Today';
   const screenNames = stackedRoutes.filter((route) => !isAboutSomeone(route)).map(({ name }) => name);
@@ -89,11 +89,11 @@ export function Sidebar(): ReactNode {
   const root = use(NavigationContainerRefContext);
   const { band, bandPressed } = useColors();
   const tabs = useTabs();
-  const current = getSelectedName(useStack(), tabs);
+  const selectedName = getSelectedName(useStack(), tabs);
   const open = (name: string, params?: object): void => root?.navigate(name, params, { pop: true });
-  const frame = { borderRightWidth: 1, borderColor: bandPressed, backgroundColor: band };
+  const frameStyle = { borderRightWidth: 1, borderColor: bandPressed, backgroundColor: band };
   const insets = useSafeAreaInsets();
-  const safeArea = {
+  const safeAreaStyle = {
     width: WIDTH + insets.left,
     paddingTop: insets.top,
     paddingBottom: insets.bottom,
@@ -101,7 +101,7 @@ export function Sidebar(): ReactNode {
   };
 
   return (
-    <View role="navigation" style={[frame, safeArea]}>
+    <View role="navigation" style={[frameStyle, safeAreaStyle]}>
       <Text variant="label" tone="onBandMuted" numberOfLines={3} style={{ margin: 20, flexShrink: 0 }}>
         {useMe().company.name}
       </Text>
@@ -111,11 +111,16 @@ export function Sidebar(): ReactNode {
             <Line
               name={name}
               glyph={glyph}
-              selected={name === current}
+              selected={name === selectedName}
               onPress={() => open('Tabs', { screen: name })}
             />
             {shortcuts.map((screen) => (
-              <Line key={screen} name={screen} selected={screen === current} onPress={() => open(screen)} />
+              <Line
+                key={screen}
+                name={screen}
+                selected={screen === selectedName}
+                onPress={() => open(screen)}
+              />
             ))}
           </Fragment>
         ))}

@@ -45,8 +45,8 @@ export function createLane(name: 'writes' | 'uploads', parts: LaneParts, events:
 
   async function post(entry: Entry): Promise<unknown> {
     const { key, attachment } = entry;
-    // Any delay between `x-sent-at` and the request's arrival is added to the recorded time. On a dead link
-    // that could reach UPLOAD_TIMEOUT_MS, so a request with the default timeout probes the link first.
+    // Any delay between `x-sent-at` and the request's arrival is added to the recorded time. On a stalled
+    // connection it could reach UPLOAD_TIMEOUT_MS, so a request with the default timeout checks connectivity first.
     if (attachment) await api(contract.getServerInfo, {});
     const input = attachment ? { ...entry.input, [attachment]: await storage.blobs.get(key) } : entry.input;
     const headers = {

@@ -42,19 +42,19 @@ const styles = StyleSheet.create({
     rowGap: 2,
   },
   words: { flexGrow: 1, flexBasis: '45%', gap: 2 },
-  largeWords: { flexBasis: '75%' },
+  largeTextColumn: { flexBasis: '75%' },
   value: { maxWidth: '100%' },
 });
 
 /** One line of a Section or a List. */
 export function Row({ title, detail, icon, leading, value, action, onPress }: Props): ReactNode {
   const { surface, line } = useColors();
-  const largeText = useLargeText();
+  const isLargeText = useLargeText();
   const content = (
     <>
       {icon ? <Icon glyph={icon} /> : leading}
       <View style={styles.beside}>
-        <View style={[styles.words, largeText && styles.largeWords]}>
+        <View style={[styles.words, isLargeText && styles.largeTextColumn]}>
           <Text>{title}</Text>
           {typeof detail === 'string'
             ? detail !== '' && (

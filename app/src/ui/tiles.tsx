@@ -12,7 +12,7 @@ export function Tiles({
 }): ReactNode {
   // Tiles whose content fits within `minWidth` get equal widths: three per row on a phone.
   const minWidth = useWide() ? 120 : '31%';
-  const block: ViewStyle = {
+  const tileStyle: ViewStyle = {
     flexGrow: 1,
     minWidth,
     borderRadius: RADIUS,
@@ -28,7 +28,7 @@ export function Tiles({
           aria-label={`${label}: ${value}`}
           gap="none"
           pad="md"
-          style={block}
+          style={tileStyle}
         >
           <Text variant="figure" tone={tone}>
             {value}

@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   besideAddButton: { alignItems: 'stretch', right: 72 },
-  untouchable: { pointerEvents: 'none' },
+  noPointerEvents: { pointerEvents: 'none' },
   toast: { maxWidth: '100%', minHeight: 52, paddingHorizontal: space.lg, borderRadius: RADIUS },
 });
 
@@ -45,19 +45,22 @@ function ToastView({ text, action }: Toast): ReactNode {
 }
 
 /** A separate component, so that screens subscribe to focus changes only while there is a toast. */
-const FocusedToastView = (toast: Toast): ReactNode => useIsFocused() && <ToastView {...toast} />;
+function FocusedToastView(toast: Toast): ReactNode {
+  const isFocused = useIsFocused();
+  return isFocused && <ToastView {...toast} />;
+}
 
 /** Renders the toast at the bottom of the focused screen's content, above its footer and the keyboard. */
 export function ScreenToastHost({ bottomInset }: { bottomInset: number }): ReactNode {
   const toast = useToast();
-  const wide = useWide();
+  const isWide = useWide();
   return (
     <View
       role="status"
       style={[
         styles.host,
-        !wide && styles.besideAddButton,
-        !toast?.action && styles.untouchable,
+        !isWide && styles.besideAddButton,
+        !toast?.action && styles.noPointerEvents,
         { bottom: bottomInset + space.md },
       ]}
     >
@@ -73,7 +76,7 @@ export function DialogToastHost({ topInset }: { topInset: number }): ReactNode {
   return (
     <View
       role="status"
-      style={[styles.host, !toast?.action && styles.untouchable, { top: topInset + space.md }]}
+      style={[styles.host, !toast?.action && styles.noPointerEvents, { top: topInset + space.md }]}
     >
       {toast?.dialogIds.at(-1) === dialogId && <ToastView {...toast} />}
     </View>

@@ -21,7 +21,7 @@ let dismissTimer: ReturnType<typeof setTimeout> | undefined;
 
 export const dismissToast = (): void => useToast.setState(null, true);
 
-/** Says briefly what just happened, perhaps with one thing to do about it. */
+/** Shows `text` for `options.durationMs`, with an optional action button. Replaces the current toast. */
 export function toast(text: string, options?: ToastOptions): void {
   useToast.setState({ text, ...options, dialogIds: [...openDialogIds] }, true);
   AccessibilityInfo.announceForAccessibility(text);

@@ -55,5 +55,10 @@ export function useAction<Args extends unknown[]>(
       .catch((error: unknown) => toast(messageOf(error), { durationMs: 8000 }))
       .finally(() => setBusy(false));
   }
-  return { busy, onPress: (...args) => runSingleFlight(() => runAction(args), args[0]) };
+  function onPress(...args: Args): void {
+    // Calls that differ in their first argument may run concurrently.
+    const [key] = args;
+    runSingleFlight(() => runAction(args), key);
+  }
+  return { busy, onPress };
 }

@@ -26,11 +26,11 @@ export function pairUp(clockings: Pick<Clocking, 'type' | 'at'>[]): {
  * Without that check-in `pairUp` merges the periods on both sides, which raises `paidMin` by the break.
  */
 export function spansRejectedBreak(periods: readonly Period[], checkIns: readonly Clocking[]): boolean {
-  return checkIns.some((start, index) => {
-    const end = checkIns[index + 1];
-    if (start.type !== 'out' || end?.type !== 'in') return false;
-    const isRejected = start.status === 'rejected' || end.status === 'rejected';
-    return isRejected && periods.some((period) => period.in < start.at && end.at < period.out);
+  return checkIns.some((breakStart, index) => {
+    const breakEnd = checkIns[index + 1];
+    if (breakStart.type !== 'out' || breakEnd?.type !== 'in') return false;
+    const isRejected = breakStart.status === 'rejected' || breakEnd.status === 'rejected';
+    return isRejected && periods.some((period) => period.in < breakStart.at && breakEnd.at < period.out);
   });
 }
 

@@ -65,10 +65,10 @@ export interface Scope {
   now: Instant;
 }
 
-/** A transaction. What it notifies, queues and hints takes effect only if it commits. */
+/** A transaction. Its notifications and hints take effect only if it commits. */
 export interface Tx extends Scope {
-  /** Locks these members until the end. Call it once, before any write, with everyone affected. */
-  lock(memberIds: readonly string[]): Promise<void>;
+  /** Locks `keys` (member ids, or a device key) until the transaction ends. Call it once, before any write. */
+  lock(keys: readonly string[]): Promise<void>;
   /** For a write whose answer is not needed, which then shares a round trip with what follows. */
   send: Send;
   notify(notice: Notice): void;

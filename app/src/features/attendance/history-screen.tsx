@@ -76,7 +76,8 @@ export default function HistoryScreen(): ReactNode {
   const reading = useRead(attendanceRoutes.listAttendanceDays, { month, memberId });
   const setParams = useSetParams();
   const showMonth = (nextMonth: string): void => setParams({ month: nextMonth });
-  const open = (date: LocalDate): void => navigation.navigate('Day', isSelf ? { date } : { date, memberId });
+  const openDay = (date: LocalDate): void =>
+    navigation.navigate('Day', isSelf ? { date } : { date, memberId });
   return (
     <Screen title="Attendance history" subtitle={name}>
       <MonthStepper month={month} last={thisMonth} onChange={showMonth} />
@@ -96,12 +97,12 @@ export default function HistoryScreen(): ReactNode {
           ) : (
             <>
               <MonthTotals days={days} />
-              <MonthCalendar month={month} days={days} onOpen={open} />
-              <DayList title="Needs review" days={days.filter((day) => day.needsReview)} onOpen={open} />
+              <MonthCalendar month={month} days={days} onOpen={openDay} />
+              <DayList title="Needs review" days={days.filter((day) => day.needsReview)} onOpen={openDay} />
               <DayList
                 title="Days worked"
                 days={days.filter((day) => day.firstIn && !day.needsReview)}
-                onOpen={open}
+                onOpen={openDay}
               />
             </>
           )

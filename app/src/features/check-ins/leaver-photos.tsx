@@ -8,10 +8,10 @@ import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { useAction, useSend } from '../../ui/use-write';
 
-function Leaver({ memberId, name }: { memberId: string; name: string }): ReactNode {
+function LeaverRow({ memberId, name }: { memberId: string; name: string }): ReactNode {
   const send = useSend();
   const label = `Erase ${name}'s photos`;
-  const erase = useAction(() => send(checkInRoutes.eraseMemberPhotos, { id: memberId }, label));
+  const eraseAction = useAction(() => send(checkInRoutes.eraseMemberPhotos, { id: memberId }, label));
   const consequence = 'They cannot be brought back. The times and places of the check-ins stay.';
   return (
     <Row
@@ -22,7 +22,7 @@ function Leaver({ memberId, name }: { memberId: string; name: string }): ReactNo
           spokenLabel={label}
           question={`${label}?`}
           consequence={consequence}
-          {...erase}
+          {...eraseAction}
         />
       }
     />
@@ -39,7 +39,7 @@ export function LeaverPhotos(): ReactNode {
           leavers.length === 0 ? (
             <Row title="None are kept." />
           ) : (
-            leavers.map((leaver) => <Leaver key={leaver.memberId} {...leaver} />)
+            leavers.map((leaver) => <LeaverRow key={leaver.memberId} {...leaver} />)
           )
         }
       </Loaded>

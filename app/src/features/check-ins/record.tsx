@@ -45,7 +45,7 @@ function PickReference({ checkIn: { id, memberName, photoPath, referenceId, stat
   return <Button kind="quiet" label="Use as reference photo" {...pick} />;
 }
 
-/** Tells the member what follows from a pending or rejected check-in. */
+/** Explains a pending or rejected `checkIn` to its member. Renders nothing for any other status. */
 function MemberNotice({ checkIn }: Props): ReactNode {
   const navigation = useNavigation();
   const reviewer = useReviewerName(checkIn.memberId);

@@ -18,7 +18,7 @@ export type Duty = keyof typeof DUTY_LABELS;
 /** Sets `duty` for many members at once. */
 export function DutyDialog({ duty, onClose }: { duty: Duty; onClose: () => void }): ReactNode {
   const send = useSend();
-  const nameOf = useNames();
+  const getName = useNames();
   const members = usePages(companyRoutes.listMembers, { limit: 200 });
   const { title, hint } = DUTY_LABELS[duty];
   if (!members.data) {
@@ -33,7 +33,7 @@ export function DutyDialog({ duty, onClose }: { duty: Duty; onClose: () => void 
     .filter(({ active }) => active)
     .map((member) => ({ value: member.id, label: member.name, isSelected: member[duty] === true }));
   const saveDuty = (id: string, isEnabled: boolean): Promise<unknown> =>
-    send(companyRoutes.updateMember, { id, [duty]: isEnabled }, `Change the duties of ${nameOf(id)}`);
+    send(companyRoutes.updateMember, { id, [duty]: isEnabled }, `Change the duties of ${getName(id)}`);
 
   return (
     <MemberSelectionDialog

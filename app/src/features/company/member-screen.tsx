@@ -34,7 +34,7 @@ const ROLE_HINTS: Record<Role, string> = {
   admin: 'Sees everyone, and can change every setting.',
 };
 
-const serializeTerms = (member: ListedMember): string => JSON.stringify(updateMember.body.parse(member));
+const serializeFields = (member: ListedMember): string => JSON.stringify(updateMember.body.parse(member));
 
 function MemberForm({ member, resetForm }: { member: ListedMember; resetForm: () => void }): ReactNode {
   const navigation = useNavigation();
@@ -45,16 +45,14 @@ function MemberForm({ member, resetForm }: { member: ListedMember; resetForm: ()
   const handOver = useHandOverWords(id);
   const [opened] = useState(member);
   const form = useForm(updateMember.body, opened, async (values) => {
-    if (
-      await send(updateMember, { id, ...getChangedFields(opened, values) }, `Change the details of ${name}`)
-    )
-      toast('Saved.');
+    const changes = getChangedFields(opened, values);
+    if (await send(updateMember, { id, ...changes }, `Change the details of ${name}`)) toast('Saved.');
     navigation.goBack();
   });
   const { role = member.role, startDate } = form.values;
 
   // The form may have opened on a cached response. It is reset to newer values only while it has no edits.
-  const shouldReset = !form.dirty && serializeTerms(member) !== serializeTerms(opened);
+  const shouldReset = !form.dirty && serializeFields(member) !== serializeFields(opened);
   useEffect(() => {
     if (shouldReset) resetForm();
   }, [shouldReset, resetForm]);

@@ -7,6 +7,7 @@ import { FormDialog } from '../../ui/form';
 import { Text } from '../../ui/text';
 import { useForm } from '../../ui/use-form';
 
+/** `selectionById` holds only the members who were toggled in the dialog. */
 const schema = z.object({ selectionById: z.record(z.string(), z.boolean()) });
 
 interface MemberOption extends Option<string> {
@@ -34,7 +35,9 @@ export function MemberSelectionDialog({
   children,
 }: Props): ReactNode {
   const form = useForm(schema, { selectionById: {} }, async ({ selectionById }) => {
-    const changedOptions = options.filter(({ value, isSelected }) => selectionById[value] === !isSelected);
+    const changedOptions = options.filter(
+      ({ value, isSelected }) => value in selectionById && selectionById[value] !== isSelected,
+    );
     await Promise.all(changedOptions.map(({ value, isSelected }) => saveMember(value, !isSelected)));
     onClose();
   });

@@ -22,7 +22,6 @@ export default function PointsScreen(): ReactNode {
     return (
       <NumberField
         key={name}
-
         label={SETTING_WORDS[name][0]}
         value={Math.abs(value)}
         onChange={(points) => onChange(0 - Math.abs(points))}

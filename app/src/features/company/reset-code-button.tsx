@@ -13,13 +13,13 @@ import { BigCode } from './big-code';
 export function ResetCodeButton({ member }: { member: ListedMember }): ReactNode {
   const { api } = useAccount();
   const [code, setCode] = useState<string>();
-  // Not through the outbox, which would store the code on the device.
-  const issue = useAction(async () =>
+  // Bypasses the outbox, which would persist the code on the device.
+  const issueAction = useAction(async () =>
     setCode((await api(accountRoutes.issueResetCode, { id: member.id })).code),
   );
   return (
     <>
-      <Button icon={KeyRound} label="Issue a password reset code" {...issue} />
+      <Button icon={KeyRound} label="Issue a password reset code" {...issueAction} />
       {code ? (
         <Dialog title={`Reset code for ${member.name}`} onClose={() => setCode(undefined)}>
           <BigCode code={code} />

@@ -2,13 +2,17 @@ import { addDays, type LocalDate } from '@tam/core/time/dates';
 import { useDraft } from '../../sync/use-draft';
 import { useDate } from '../../sync/use-now';
 
-/** What was entered for a date and not yet submitted. It survives a restart, until its day is long over. */
+const RETENTION_DAYS = 2;
+
+/** Persists a draft for `date` under `name`. Each write deletes the drafts older than `RETENTION_DAYS`. */
 export function useDayDraft<Value>(
   name: string,
   date: LocalDate,
 ): [Value | undefined, (value: Value | undefined) => void] {
   const [drafts = {}, setDrafts] = useDraft<Partial<Record<LocalDate, Value>>>(name);
-  const oldest = addDays(useDate(), -2);
-  const recent = Object.fromEntries(Object.entries(drafts).filter(([each]) => each >= oldest));
-  return [drafts[date], (value) => setDrafts({ ...recent, [date]: value })];
+  const minDate = addDays(useDate(), -RETENTION_DAYS);
+  const retainedDrafts = Object.fromEntries(
+    Object.entries(drafts).filter(([draftDate]) => draftDate >= minDate),
+  );
+  return [drafts[date], (value) => setDrafts({ ...retainedDrafts, [date]: value })];
 }

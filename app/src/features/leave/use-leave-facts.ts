@@ -12,7 +12,7 @@ interface LeaveFactsReading extends Reading<AnswerOf<typeof leaveRoutes.getLeave
   getSchedule: (range: DateRange) => Schedule | null;
 }
 
-/** Fetches what a leave request that starts in `year` is counted and checked against. */
+/** Fetches the data needed to count and validate a leave request of `memberId` that starts in `year`. */
 export function useLeaveFacts(memberId: string, year: number): LeaveFactsReading {
   const me = useMe();
   const today = useDate();

@@ -11,7 +11,7 @@ import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { RADIUS, space, useColors } from '../../ui/theme';
 
-const SHOWN_MS = 5000;
+const AUTO_CLOSE_DELAY_MS = 5000;
 
 export type Badge = NonNullable<DailyToday['newBadge']>;
 
@@ -19,18 +19,18 @@ export default function BadgeDialog({ badge, onClose }: { badge: Badge; onClose:
   const { device } = useServices();
   const backgroundColor = useColors().fill;
   const [scale] = useState(() => new Animated.Value(0.7));
-  const closeByItself = useEffectEvent(onClose);
+  const closeDialog = useEffectEvent(onClose);
   useEffect(() => {
     device.buzz?.();
-    const bounce = Animated.spring(scale, {
+    const animation = Animated.spring(scale, {
       toValue: 1,
       friction: 3,
       useNativeDriver: device.kind === 'phone',
     });
-    void AccessibilityInfo.isReduceMotionEnabled().then((still) =>
-      still ? scale.setValue(1) : bounce.start(),
+    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) =>
+      isMotionReduced ? scale.setValue(1) : animation.start(),
     );
-    const timer = setTimeout(() => closeByItself(), SHOWN_MS);
+    const timer = setTimeout(() => closeDialog(), AUTO_CLOSE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [device, scale]);
 

@@ -23,8 +23,8 @@ interface Props {
 }
 
 /** The assignments of one member, or of one shift. An admin can change them. */
-export function AssignmentList({ title, emptyText, ...of }: Props): ReactNode {
-  const reading = usePages(scheduleRoutes.listShiftAssignments, { ...of, limit: 200 });
+export function AssignmentList({ title, emptyText, ...filter }: Props): ReactNode {
+  const reading = usePages(scheduleRoutes.listShiftAssignments, { ...filter, limit: 200 });
   const { member, colleagues } = useMe();
   const isAdmin = member.role === 'admin';
   const nameOf = useNames();
@@ -50,7 +50,7 @@ export function AssignmentList({ title, emptyText, ...of }: Props): ReactNode {
   const row = (assignment: ShiftAssignment): ReactNode => (
     <Row
       key={assignment.id}
-      title={of.memberId ? assignment.shiftName : nameOf(assignment.memberId)}
+      title={filter.memberId ? assignment.shiftName : nameOf(assignment.memberId)}
       detail={periodInWords(assignment, today)}
       value={renderStatus(assignment)}
       onPress={isAdmin ? () => setEditing(assignment) : undefined}
@@ -75,12 +75,12 @@ export function AssignmentList({ title, emptyText, ...of }: Props): ReactNode {
         <Button
           kind="quiet"
           icon={Plus}
-          label={of.memberId ? 'Assign a shift' : 'Assign people'}
+          label={filter.memberId ? 'Assign a shift' : 'Assign people'}
           onPress={() => setEditing('new')}
         />
       )}
       {editing === 'new' ? (
-        <AssignDialog {...of} onClose={close} />
+        <AssignDialog {...filter} onClose={close} />
       ) : (
         editing && <AssignmentDialog assignment={editing} onClose={close} />
       )}

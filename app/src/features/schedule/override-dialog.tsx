@@ -23,7 +23,7 @@ export interface RosterCell {
   day: RosterDay;
 }
 
-const cautionsAbout = ({ date, leave }: RosterDay, today: LocalDate): string =>
+const formatCautions = ({ date, leave }: RosterDay, today: LocalDate): string =>
   [
     date <= today && 'This day has begun, so a change can add or remove penalties.',
     (leave.morning ?? leave.afternoon) && 'A shift does not cancel the leave. A day off gives it back.',
@@ -37,7 +37,7 @@ export function OverrideDialog({ memberId, day, onClose }: RosterCell & { onClos
   const shifts = useShifts();
   const { date } = day;
   const title = `${useNames()(memberId)}, ${dateInWords(date)}`;
-  const cautions = cautionsAbout(day, useDate());
+  const cautions = formatCautions(day, useDate());
   const [refusal, setRefusal] = useState<string>();
 
   const choose = useAction((shiftId: Choice) => {
@@ -49,7 +49,7 @@ export function OverrideDialog({ memberId, day, onClose }: RosterCell & { onClos
     return sent.then(onClose, (error: unknown) => setRefusal(messageOf(error)));
   });
   const current = day.kind === 'weekend' ? null : day.shift?.id;
-  const option = (choice: Choice, label: string, detail?: string, disabled = false): ReactNode => (
+  const renderOption = (choice: Choice, label: string, detail?: string, disabled = false): ReactNode => (
     <OptionRow
       key={String(choice)}
       label={label}
@@ -60,12 +60,12 @@ export function OverrideDialog({ memberId, day, onClose }: RosterCell & { onClos
     />
   );
   function renderShift(shift: Shift): ReactNode {
-    const isClosed = day.holidayName !== null && !shift.worksOnHolidays;
-    return option(
+    const isDisabled = day.holidayName !== null && !shift.worksOnHolidays;
+    return renderOption(
       shift.id,
       shift.name,
-      isClosed ? 'Does not work on holidays' : hoursInWords(shift),
-      isClosed,
+      isDisabled ? 'Does not work on holidays' : hoursInWords(shift),
+      isDisabled,
     );
   }
   function openUsualShifts(): void {
@@ -78,9 +78,9 @@ export function OverrideDialog({ memberId, day, onClose }: RosterCell & { onClos
       <Text tone="muted">{dayInWords(day)}</Text>
       {cautions ? <Notice tone="warn" text={cautions} /> : null}
       <Stack gap="none">
-        <Loaded reading={shifts}>{(all) => all.map(renderShift)}</Loaded>
-        {option(null, 'Day off')}
-        {day.overridden && option(undefined, 'Back to the usual schedule')}
+        <Loaded reading={shifts}>{(loadedShifts) => loadedShifts.map(renderShift)}</Loaded>
+        {renderOption(null, 'Day off')}
+        {day.overridden && renderOption(undefined, 'Back to the usual schedule')}
       </Stack>
       <Button label="Their usual shifts" onPress={openUsualShifts} />
     </Dialog>

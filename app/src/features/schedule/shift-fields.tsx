@@ -58,7 +58,6 @@ export function DeadlineFields({ form }: Props): ReactNode {
       {DEADLINES.map(({ kind, name, label }) => (
         <TimeField
           key={name}
-
           label={label}
           placeholder={company[name]}
           hint={

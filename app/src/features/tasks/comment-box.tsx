@@ -8,17 +8,17 @@ import { TextBox } from '../../ui/fields/text-field';
 import { Inline } from '../../ui/layout';
 import { useHandOver } from './use-hand-over';
 
-/** What is typed here is kept until it is sent, also across restarts. */
+/** The comment input of `task`. Its draft persists across restarts until it is sent. */
 export function CommentBox({ task }: { task: Task }): ReactNode {
-  const handOver = useHandOver();
-  const [typed = '', setTyped] = useDraft<string>(`comment ${task.id}`);
-  const body = typed.trim();
+  const queueWrite = useHandOver();
+  const [draft = '', setDraft] = useDraft<string>(`comment ${task.id}`);
+  const body = draft.trim();
 
-  function send(): void {
+  function sendComment(): void {
     if (!body) return;
     const label = `Comment on “${task.title}”`;
-    handOver(taskRoutes.commentOnTask, { taskId: task.id, body }, label, 'Comment sent');
-    setTyped(undefined);
+    queueWrite(taskRoutes.commentOnTask, { taskId: task.id, body }, label, 'Comment sent');
+    setDraft(undefined);
   }
 
   return (
@@ -29,11 +29,17 @@ export function CommentBox({ task }: { task: Task }): ReactNode {
         placeholder="Write a comment"
         enterKeyHint="send"
         maxLength={MOST_IN_COMMENT}
-        value={typed}
-        onChange={(text) => setTyped(text || undefined)}
-        onSubmitEditing={send}
+        value={draft}
+        onChange={(text) => setDraft(text || undefined)}
+        onSubmitEditing={sendComment}
       />
-      <IconButton label="Send comment" icon={SendHorizontal} tone="accent" disabled={!body} onPress={send} />
+      <IconButton
+        label="Send comment"
+        icon={SendHorizontal}
+        tone="accent"
+        disabled={!body}
+        onPress={sendComment}
+      />
     </Inline>
   );
 }

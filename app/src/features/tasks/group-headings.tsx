@@ -15,11 +15,11 @@ interface Heading {
   id: string;
   heading: string;
   tone: Tone;
-  first: boolean;
+  isFirst: boolean;
 }
 
-function groupOf(task: Task, by: Grouping, { timezone }: Viewpoint): string | null {
-  switch (by) {
+function getGroupId(task: Task, grouping: Grouping, { timezone }: Viewpoint): string | null {
+  switch (grouping) {
     case 'priority':
       return PRIORITY_NAMES[task.priority];
     case 'dueDate':
@@ -33,26 +33,27 @@ function groupOf(task: Task, by: Grouping, { timezone }: Viewpoint): string | nu
   }
 }
 
-export function withHeadings(tasks: Task[], by: Grouping, viewpoint: Viewpoint): (Task | Heading)[] {
-  let previous: string | null = null;
+export function insertHeadings(tasks: Task[], grouping: Grouping, viewpoint: Viewpoint): (Task | Heading)[] {
+  let previousId: string | null = null;
   return tasks.flatMap((task, index) => {
-    const id = groupOf(task, by, viewpoint);
-    if (!id || id === previous) return task;
-    previous = id;
-    const heading = by === 'dueDate' || by === 'completion' ? dateInWords(id, viewpoint.today) : id;
-    const tone = by === 'priority' ? PRIORITY_TONES[task.priority] : 'muted';
-    return [{ id, heading, tone, first: index === 0 }, task];
+    const id = getGroupId(task, grouping, viewpoint);
+    if (!id || id === previousId) return task;
+    previousId = id;
+    const heading =
+      grouping === 'dueDate' || grouping === 'completion' ? dateInWords(id, viewpoint.today) : id;
+    const tone = grouping === 'priority' ? PRIORITY_TONES[task.priority] : 'muted';
+    return [{ id, heading, tone, isFirst: index === 0 }, task];
   });
 }
 
-export const GroupHeading = memo(function GroupHeading({ heading, tone, first }: Heading): ReactElement {
+export const GroupHeading = memo(function GroupHeading({ heading, tone, isFirst }: Heading): ReactElement {
   return (
     <Text
       role="heading"
       aria-level={2}
       variant="label"
       tone={tone}
-      style={{ paddingTop: first ? 0 : space.md, paddingBottom: space.xs }}
+      style={{ paddingTop: isFirst ? 0 : space.md, paddingBottom: space.xs }}
     >
       {heading}
     </Text>

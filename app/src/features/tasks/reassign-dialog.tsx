@@ -11,7 +11,7 @@ import { useHandOver } from './use-hand-over';
 
 export function ReassignDialog({ task, onClose }: { task: Task; onClose: () => void }): ReactNode {
   const { member } = useMe();
-  const handOver = useHandOver();
+  const queueWrite = useHandOver();
   const nameOf = useNames();
   const today = useDate();
   const timeOffOf = useTimeOff(latest(task.dueDate, today));
@@ -24,7 +24,7 @@ export function ReassignDialog({ task, onClose }: { task: Task; onClose: () => v
   function reassign(assigneeId: string): void {
     const label = `Give “${task.title}” to ${nameOf(assigneeId)}`;
     const confirmation = assigneeId === member.id ? 'It is yours now' : `Sent to ${nameOf(assigneeId)}`;
-    handOver(taskRoutes.updateTask, { id: task.id, assigneeId }, label, confirmation);
+    queueWrite(taskRoutes.updateTask, { id: task.id, assigneeId }, label, confirmation);
   }
 
   return (

@@ -50,9 +50,9 @@ function RowAction({ task, label, icon, tone, onPress }: ActionProps): ReactNode
 
 export function AnswerActions({ task }: { task: Task }): ReactNode {
   const [declining, setDeclining] = useState(false);
-  const largeText = useLargeText();
+  const isLargeText = useLargeText();
   return (
-    <View style={largeText ? styles.stacked : styles.sideBySide}>
+    <View style={isLargeText ? styles.stacked : styles.sideBySide}>
       <RowAction task={task} label="Accept" icon={Check} tone="good" onPress={useMoves(task).accept} />
       <RowAction task={task} label="Decline" icon={X} tone="muted" onPress={() => setDeclining(true)} />
       {declining && <DeclineDialog task={task} onClose={() => setDeclining(false)} />}

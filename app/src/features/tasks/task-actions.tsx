@@ -39,13 +39,13 @@ export function AssigneeActions({ task }: { task: Task }): ReactNode {
 
 export function ReassignButton({
   task,
-  ...button
+  ...buttonProps
 }: { task: Task } & Pick<ButtonProps, 'kind' | 'grow'>): ReactNode {
-  const [reassigning, setReassigning] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
     <>
-      <Button {...button} label="Reassign" onPress={() => setReassigning(true)} />
-      {reassigning && <ReassignDialog task={task} onClose={() => setReassigning(false)} />}
+      <Button {...buttonProps} label="Reassign" onPress={() => setIsDialogOpen(true)} />
+      {isDialogOpen && <ReassignDialog task={task} onClose={() => setIsDialogOpen(false)} />}
     </>
   );
 }
@@ -54,7 +54,7 @@ export function CreatorActions({ task }: { task: Task }): ReactNode {
   const navigation = useNavigation();
   const { outbox } = useAccount();
   const { cancel } = useMoves(task);
-  const goesOn = useRepeatOf(task)
+  const repeatNote = useRepeatOf(task)
     ? ' Later ones still come, until you stop them in Work, under Repeating.'
     : '';
   if (!useCreatorRights(task)) return null;
@@ -76,7 +76,7 @@ export function CreatorActions({ task }: { task: Task }): ReactNode {
           spokenLabel="Cancel task"
           confirmLabel="Cancel task"
           question="Cancel this task?"
-          consequence={`It keeps its history and comments, and cannot be reopened.${goesOn}`}
+          consequence={`It keeps its history and comments, and cannot be reopened.${repeatNote}`}
           onPress={cancel}
         />
       )}
@@ -84,7 +84,7 @@ export function CreatorActions({ task }: { task: Task }): ReactNode {
         grow
         label="Delete"
         question="Delete this task?"
-        consequence={`It disappears for everyone. Plans and reports keep its title.${goesOn}`}
+        consequence={`It disappears for everyone. Plans and reports keep its title.${repeatNote}`}
         onPress={remove}
       />
     </Inline>

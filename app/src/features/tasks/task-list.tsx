@@ -10,7 +10,7 @@ import { space } from '../../ui/theme';
 import { Refusal } from '../outbox/refusal';
 import { useRefused } from '../outbox/refusals';
 import { ADD_BUTTON_SIZE } from './add-task-button';
-import { GroupHeading, withHeadings, type Grouping } from './group-headings';
+import { GroupHeading, insertHeadings, type Grouping } from './group-headings';
 import { taskBehind } from './replay';
 import { TaskRow } from './task-row';
 import { useTasks, useViewpoint } from './use-tasks';
@@ -33,7 +33,7 @@ interface GroupedProps extends ListProps {
 export function GroupedTasks({ reading, by, inSource, plannedIds, header, empty }: GroupedProps): ReactNode {
   const viewpoint = useViewpoint();
   const tasks = reading.data;
-  const data = useMemo(() => tasks && withHeadings(tasks, by, viewpoint), [tasks, by, viewpoint]);
+  const data = useMemo(() => tasks && insertHeadings(tasks, by, viewpoint), [tasks, by, viewpoint]);
   const under = by === 'priority' || by === 'dueDate' ? by : inSource ? 'source' : undefined;
 
   // A refusal stands under its task. One whose task is gone, or never came to be, stands above them all.

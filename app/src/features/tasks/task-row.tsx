@@ -43,7 +43,7 @@ function NotSentMark({ id }: { id: string }): ReactNode {
 
 function Row({ task, ...facts }: TaskFactsProps): ReactNode {
   const { surface, line } = useColors();
-  const largeText = useLargeText();
+  const isLargeText = useLargeText();
   const navigation = useNavigation();
   const nameOf = useNames();
   const { tick, untick } = useMoves(task);
@@ -75,7 +75,7 @@ function Row({ task, ...facts }: TaskFactsProps): ReactNode {
       <Tap label={null} onPress={() => navigation.navigate('Task', { id: task.id })} style={styles.text}>
         <Text
           tone={closed ? 'muted' : 'plain'}
-          numberOfLines={largeText ? 4 : 2}
+          numberOfLines={isLargeText ? 4 : 2}
           style={closed && styles.closed}
         >
           {task.title}

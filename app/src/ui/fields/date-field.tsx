@@ -1,4 +1,4 @@
-import { addMonths, monthOf, spellDate, type LocalDate } from '@tam/core/time/dates';
+import { addMonths, monthOf, monthRange, spellDate, type LocalDate } from '@tam/core/time/dates';
 import { dateInWords } from '@tam/core/time/words';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
@@ -35,7 +35,8 @@ export function DateDialog({
 }: Props & { onClose: () => void }): ReactNode {
   const today = useDate();
   const [month, setMonth] = useState(monthOf(value ?? (min > today ? min : today)));
-  const stepMonths = (monthCount: number): void => setMonth(monthOf(addMonths(`${month}-01`, monthCount)));
+  const firstDate = monthRange(month).from;
+  const stepMonths = (monthCount: number): void => setMonth(monthOf(addMonths(firstDate, monthCount)));
   function finish(date?: LocalDate): void {
     if (date) onChange(date);
     else onClear?.();
@@ -50,7 +51,7 @@ export function DateDialog({
       <Inline gap="none">
         <IconButton label="Previous year" icon={ChevronsLeft} tone="muted" onPress={() => stepMonths(-12)} />
         <Stack grow>
-          <Stepper unit="month" text={spellDate(`${month}-01`, 'MMM YYYY')} onStep={stepMonths} />
+          <Stepper unit="month" text={spellDate(firstDate, 'MMM YYYY')} onStep={stepMonths} />
         </Stack>
         <IconButton label="Next year" icon={ChevronsRight} tone="muted" onPress={() => stepMonths(12)} />
       </Inline>

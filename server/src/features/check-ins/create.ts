@@ -47,27 +47,28 @@ export async function createCheckIn(
   };
   const photo = parsePhoto(input.photo);
   // Serializes the check-ins of one device, so that `shared_device` also covers concurrent ones.
-  const deviceLocks = attempt.deviceId ? [`device ${companyId} ${attempt.deviceId}`] : [];
-  const [, person, known, jpeg] = await Promise.all([
-    write.lock([actor.id, ...deviceLocks]),
+  const deviceLockKeys = attempt.deviceId ? [`device ${companyId} ${attempt.deviceId}`] : [];
+  const [, person, circumstances, jpeg] = await Promise.all([
+    write.lock([actor.id, ...deviceLockKeys]),
     lockPerson(write, actor.id),
     loadCircumstances(write, attempt, photo.hash),
     preparePhoto(photo),
   ]);
-  const nearest = nearestWorkplace(attempt, known.workplaces);
+  const nearest = nearestWorkplace(attempt, circumstances.workplaces);
   if (!nearest) throw refused('no_workplace', NO_WORKPLACE);
-  if (attempt.client === 'browser' && known.browserCheckIns === 'off')
+  if (attempt.client === 'browser' && circumstances.browserCheckIns === 'off')
     throw refused('browser_off', BROWSER_OFF);
 
   // Most check-ins can be judged without knowing their day, which takes another round trip.
-  const needsDay = restsOnDeviceClock(attempt) || mayBeLocked(write, attempt, known.lockedThrough);
+  const needsDay = restsOnDeviceClock(attempt) || mayBeLocked(write, attempt, circumstances.lockedThrough);
   const [day = null] = needsDay ? await daysOf(write, [attempt]) : [];
-  const monthLocked = day !== null && known.lockedThrough !== null && day.date <= known.lockedThrough;
-  const warnings = warningsAbout(attempt, known, day);
+  const monthLocked =
+    day !== null && circumstances.lockedThrough !== null && day.date <= circumstances.lockedThrough;
+  const warnings = warningsAbout(attempt, circumstances, day);
   const verdict = judgeCheckIn(
     { ...attempt, delayMin: delayMinOf(attempt), warnings, monthLocked },
     nearest,
-    known,
+    circumstances,
   );
 
   const photoPath = `checkins/${companyId}/${attempt.id}.jpg`;

@@ -49,7 +49,7 @@ describe('warnings', () => {
     expect(await warningsAt('2027-02-03 09:01', manager, 'in', device)).toEqual([]);
   });
 
-  it('notices a device that checks in two members concurrently', async () => {
+  it('reports shared_device when two members check in concurrently on one device', async () => {
     const { employee, colleague } = await createOffice(server);
     const checkIns = await Promise.all(
       [employee, colleague].map((member) => clock(member, 'in', { deviceId: 'one phone' })),

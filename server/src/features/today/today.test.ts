@@ -53,13 +53,13 @@ test('concurrent requests from several companies each return the tasks of their 
   expect(responses.map(({ tasks }) => titlesOf(tasks))).toEqual(members.map(({ id }) => [id]));
 });
 
-test('a task on Today has the same field values as its own route returns', async () => {
+test('a task on Today has the same field values as in GET /tasks/:id', async () => {
   const { manager, employee } = await createTeam(server);
-  const process = await manager.post('/processes', {
+  const { id: processId } = await manager.post('/processes', {
     name: 'Opening',
     steps: [{ title: 'Unlock', offsetDays: 0, priority: 'high' }],
   });
-  const run = await manager.post(`/processes/${process.id}/runs`, { assigneeId: employee.id });
+  const run = await manager.post(`/processes/${processId}/runs`, { assigneeId: employee.id });
   const [task] = run.tasks;
   server.setClock('2027-02-01 08:00');
   await move(employee, task, { to: 'done' });
