@@ -2,10 +2,13 @@ import { defineConfig } from 'vitest/config';
 
 /** These tests change environment variables, so they need a process of their own. */
 const ENVIRONMENT_TESTS = ['core/src/time/zones.test.ts', 'server/src/features/notifications/push.test.ts'];
+const BUNDLE_TESTS = 'test/release/bundles.test.ts';
 
 export default defineConfig({
   test: {
     projects: [
+      // Projects start in order of name. This is the slowest file, so it starts first.
+      { extends: true, test: { name: 'bundles', include: [BUNDLE_TESTS] } },
       {
         extends: true,
         test: {
@@ -18,7 +21,11 @@ export default defineConfig({
       },
       {
         extends: true,
-        test: { name: 'isolated', include: ['{dev,test}/**/*.test.ts', ...ENVIRONMENT_TESTS] },
+        test: {
+          name: 'isolated',
+          include: ['{dev,test}/**/*.test.ts', ...ENVIRONMENT_TESTS],
+          exclude: [BUNDLE_TESTS],
+        },
       },
     ],
     globalSetup: 'test/api/databases.ts',

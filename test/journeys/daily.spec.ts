@@ -88,6 +88,18 @@ test('clocking in, planning, reporting and clocking out take 8 taps', async ({ s
   expect((await standingOf(employee)).currentStreak).toBe(2);
 });
 
+test('the suggested plan and an all-done report each take 2 taps from Today', async ({ server, open }) => {
+  const { employee } = await startTuesday(server);
+  await employee.post('/tasks', { title: 'Feed the starter' });
+  const page = await open(employee, '/today');
+
+  expect(await tapThrough(page, 'Plan: Due by 09:30', 'Submit plan · 1 task')).toBe(2);
+  await expect(button(page, 'Plan: Sent')).toBeVisible();
+  await checkbox(page, 'Feed the starter').click();
+  expect(await tapThrough(page, 'Report: Due by 18:00', 'Submit report')).toBe(2);
+  await expect(button(page, 'Report: Sent')).toBeVisible();
+});
+
 test('a night shift stays one day past midnight, through a restart with no network', async ({
   server,
   open,

@@ -66,7 +66,7 @@ test('both phone bundles export, and no production bundle holds a stand-in', SLO
 
 test('the dev bundle holds the stand-ins', SLOW, async () => {
   const dev = await scratchFolder();
-  await expo('dev', 'export', '-p', 'web', '--output-dir', dev);
+  await expo('dev', 'export', '-p', 'web', '--no-minify', '--output-dir', dev);
   expect(await standInsIn(dev)).toEqual(STAND_IN_WORDS);
 });
 

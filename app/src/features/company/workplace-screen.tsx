@@ -48,7 +48,8 @@ function WorkplaceForm({ workplace }: { workplace?: Workplace }): ReactNode {
   const send = useSend();
   const { name = '', radiusM = DEFAULT_RADIUS_M } = workplace ?? {};
   const defaults = { name, radiusM, point: workplace ? spellCoordinates(workplace) : '' };
-  const [initialWorkplace] = useState(workplace);
+  // The field shows rounded coordinates, so an unchanged field must be compared with those.
+  const [initialWorkplace] = useState(workplace && { ...workplace, ...readCoordinates(defaults.point) });
   const form = useForm(schema, defaults, async ({ point, ...rest }) => {
     const terms = { ...rest, ...point };
     if (initialWorkplace) {

@@ -63,7 +63,7 @@ export function AttendanceReport({ query }: { query: ReportQuery }): ReactNode {
               { title: 'Absent', getValue: (row) => row.daysAbsent },
               { title: 'Leave', getValue: (row) => row.leaveDays },
             ]}
-            headline={(row) => formatValueWithUnit(row.workedHours, 'hours')}
+            formatHeadline={(row) => formatValueWithUnit(row.workedHours, 'hours')}
             onOpen={(memberId) => navigation.navigate('History', { memberId, month: query.month })}
           />
         </>

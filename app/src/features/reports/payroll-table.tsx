@@ -25,7 +25,7 @@ export function PayrollTable({ month }: { month: Month }): ReactNode {
             { title: 'Sick', unit: 'days', getValue: (row) => row.sickLeaveDays },
             { title: 'Unpaid', unit: 'days', getValue: (row) => row.unpaidLeaveDays },
           ]}
-          headline={(row) => `${formatValueWithUnit(row.paidHours, 'hours')} paid`}
+          formatHeadline={(row) => `${formatValueWithUnit(row.paidHours, 'hours')} paid`}
           onOpen={(memberId) => navigation.navigate('History', { memberId, month })}
         />
       )}

@@ -21,7 +21,7 @@ interface Props<Person> {
   /** The first is the main one. */
   figures: [Figure<Person>, ...Figure<Person>[]];
   /** The main figure with its unit, for a phone's list. */
-  headline: (person: Person) => string;
+  formatHeadline: (person: Person) => string;
   onOpen: (memberId: string) => void;
 }
 
@@ -40,7 +40,7 @@ export function PeopleTable<Person extends { memberId: string; name: string }>({
   label,
   people,
   figures,
-  headline,
+  formatHeadline,
   onOpen,
 }: Props<Person>): ReactNode {
   const isWide = useWide();
@@ -92,7 +92,7 @@ export function PeopleTable<Person extends { memberId: string; name: string }>({
               key={person.memberId}
               title={person.name}
               detail={summarizeFigures(figures.slice(1), person)}
-              value={headline(person)}
+              value={formatHeadline(person)}
               onPress={() => onOpen(person.memberId)}
             />
           ))}

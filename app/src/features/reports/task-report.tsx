@@ -56,7 +56,7 @@ export function TaskReport({ query }: { query: ReportQuery }): ReactNode {
               { title: 'On time', unit: 'rate', getValue: (row) => row.onTimeRate },
               { title: 'Reports missed', getValue: (row) => row.reportsMissed },
             ]}
-            headline={(row) => counted(row.tasksCompleted, 'task')}
+            formatHeadline={(row) => counted(row.tasksCompleted, 'task')}
             onOpen={(memberId) => navigation.navigate('PastDays', { memberId })}
           />
         </>
