@@ -31,12 +31,23 @@ export const loadMember = (read: Read, id: string): Promise<MemberRow> =>
     .executeTakeFirstOrThrow(() => notFound('member'));
 
 /** Leavers too, since their names stand on tasks and records. */
+const COLLEAGUE_COLUMNS = ['id', 'name', 'role', 'managerId', 'active'] as const;
+
 export const loadColleagues = ({ db, companyId }: Scope): Promise<Colleague[]> =>
   db
     .selectFrom('members')
-    .select(['id', 'name', 'role', 'managerId', 'active'])
+    .select(COLLEAGUE_COLUMNS)
     .where('companyId', '=', companyId)
     .orderBy('name')
+    .execute();
+
+/** Returns the company's managers and admins, plus the member with `candidateId` whatever their role. */
+export const loadManagers = ({ db, companyId }: Scope, candidateId: string | null): Promise<Colleague[]> =>
+  db
+    .selectFrom('members')
+    .select(COLLEAGUE_COLUMNS)
+    .where('companyId', '=', companyId)
+    .where((row) => row('role', '<>', 'employee').or('id', '=', candidateId))
     .execute();
 
 export const getMember = async (read: Read, { id }: { id: string }): Promise<ListedMember> =>

@@ -12,16 +12,16 @@ import type { Write } from '../../platform/context';
 import { endSessions } from '../../platform/sessions';
 import { saveEmployment } from './employment';
 import { rotateInviteCode } from './invite-code';
-import { loadColleagues, loadMember } from './members';
+import { loadManagers, loadMember } from './members';
 
 type Edit = InputOf<typeof companyRoutes.updateMember>;
 
 const fullDate = (date: string | null): string | null => date && spellDate(date, 'D MMM YYYY');
 
-const memberWords = (everyone: Colleague[]): FieldWords<Required<Omit<Edit, 'id'>>> => ({
+const memberWords = (managers: Colleague[]): FieldWords<Required<Omit<Edit, 'id'>>> => ({
   name: ['Name', String],
   role: ['Role', (role) => ROLE_NAMES[role]],
-  managerId: ['Manager', (id) => everyone.find((member) => member.id === id)?.name ?? null],
+  managerId: ['Manager', (id) => managers.find((member) => member.id === id)?.name ?? null],
   active: ['Active', yesOrNo],
   clocksIn: ['Clocks in', yesOrNo],
   plansDaily: ['Plans and reports daily', yesOrNo],
@@ -48,19 +48,22 @@ async function releaseReports(write: Write, manager: Member): Promise<void> {
 }
 
 export async function updateMember(write: Write, { id, ...asked }: Edit): Promise<Member> {
-  const [everyone, before] = await Promise.all([loadColleagues(write), loadMember(write, id)]);
+  const [managers, before] = await Promise.all([
+    loadManagers(write, asked.managerId ?? null),
+    loadMember(write, id),
+  ]);
   // The actor may have been demoted while this waited for the company's lock.
-  if (!everyone.some((member) => member.id === write.actor.id && isActiveAdmin(member))) throw notAllowed();
+  if (!managers.some((member) => member.id === write.actor.id && isActiveAdmin(member))) throw notAllowed();
 
   const isRehired = asked.active && !before.active && before.endDate !== null && before.endDate < write.today;
   const edit = isRehired ? { endDate: null, ...asked } : asked;
   const after = { ...before, ...edit };
-  assertMemberChange(everyone, before, after);
+  assertMemberChange(managers, before, after);
   if (isDeepStrictEqual(before, after)) return before;
 
   await write.db.updateTable('members').set(edit).where('id', '=', id).execute();
   await saveEmployment(write, before, after);
-  const changes = changesBetween(memberWords(everyone), before, after);
+  const changes = changesBetween(memberWords(managers), before, after);
   const verb = before.active === after.active ? 'Changed' : after.active ? 'Reactivated' : 'Deactivated';
   await audit(write, { kind: 'member', summary: `${verb} ${after.name}`, memberId: id, changes });
   if (canManage(before) && !canManage(after)) await releaseReports(write, after);

@@ -15,17 +15,21 @@ type Absence = Pick<LeaveToDecide, 'memberId' | 'memberName' | 'start' | 'end'> 
 /** The approved leave of active members that may overlap any of these requests, by name. */
 async function approvedAround({ db, companyId }: Read, requests: Absence[]): Promise<Absence[]> {
   if (requests.length === 0) return [];
-  return db
-    .selectFrom('leave_requests as request')
-    .innerJoin('members', 'members.id', 'request.memberId')
-    .select(['memberId', 'name as memberName', 'managerId', 'start', 'end'])
-    .where('request.companyId', '=', companyId)
-    .where('status', '=', sql.lit('approved'))
-    .where('end', '>=', requests.map(({ start }) => start).reduce(earliest))
-    .where('start', '<=', requests.map(({ end }) => end).reduce(latest))
-    .where('active', '=', true)
-    .orderBy('name')
-    .execute();
+  return (
+    db
+      .selectFrom('leave_requests as request')
+      .innerJoin('members', 'members.id', 'request.memberId')
+      .select(['memberId', 'name as memberName', 'managerId', 'start', 'end'])
+      .where('request.companyId', '=', companyId)
+      .where('status', '=', sql.lit('approved'))
+      .where('end', '>=', requests.map(({ start }) => start).reduce(earliest))
+      .where('start', '<=', requests.map(({ end }) => end).reduce(latest))
+      // Without this filter, the hash join reads the members of all companies.
+      .where('members.companyId', '=', companyId)
+      .where('active', '=', true)
+      .orderBy('name')
+      .execute()
+  );
 }
 
 /** The requester's own team is named first. */
