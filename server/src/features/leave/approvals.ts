@@ -12,24 +12,38 @@ type Absence = Pick<LeaveToDecide, 'memberId' | 'memberName' | 'start' | 'end'> 
   managerId: string | null;
 };
 
-/** The approved leave of active members that may overlap any of these requests, by name. */
-async function approvedAround({ db, companyId }: Read, requests: Absence[]): Promise<Absence[]> {
+type AbsenceTuple = [
+  memberId: string,
+  memberName: string,
+  managerId: string | null,
+  start: string,
+  end: string,
+];
+
+/** Loads the approved leave of active members that may overlap any of `requests`, oldest request first. */
+async function loadApprovedAbsences({ db, companyId }: Read, requests: Absence[]): Promise<Absence[]> {
   if (requests.length === 0) return [];
-  return (
-    db
-      .selectFrom('leave_requests as request')
-      .innerJoin('members', 'members.id', 'request.memberId')
-      .select(['memberId', 'name as memberName', 'managerId', 'start', 'end'])
-      .where('request.companyId', '=', companyId)
-      .where('status', '=', sql.lit('approved'))
-      .where('end', '>=', requests.map(({ start }) => start).reduce(earliest))
-      .where('start', '<=', requests.map(({ end }) => end).reduce(latest))
-      // Without this filter, the hash join reads the members of all companies.
-      .where('members.companyId', '=', companyId)
-      .where('active', '=', true)
-      .orderBy('name')
-      .execute()
-  );
+  const from = requests.map(({ start }) => start).reduce(earliest);
+  const to = requests.map(({ end }) => end).reduce(latest);
+  // The row count grows with the company, and one JSON value parses faster than many rows.
+  const { rows } = await sql<{ tuples: AbsenceTuple[] }>`
+    select to_json(array(
+      select array["memberId"::text, name, "managerId"::text, start::text, "end"::text]
+      from leave_requests as request join members on members.id = request."memberId"
+      where request."companyId" = ${companyId} and status = 'approved' and "end" >= ${from} and start <= ${to}
+        and members."companyId" = ${companyId} and active
+      order by request.seq
+    )) as tuples
+  `.execute(db);
+  return rows
+    .flatMap(({ tuples }) => tuples)
+    .map(([memberId, memberName, managerId, start, end]) => ({
+      memberId,
+      memberName,
+      managerId,
+      start,
+      end,
+    }));
 }
 
 /** The requester's own team is named first. */
@@ -60,7 +74,7 @@ export async function leaveApprovals(read: Read): Promise<LeaveApprovals> {
   const memberIds = requests.map(({ memberId }) => memberId);
   const [ledgerOf, approved] = await Promise.all([
     loadLedgers(read, memberIds),
-    approvedAround(read, requests),
+    loadApprovedAbsences(read, requests),
   ]);
   return {
     leaveRequests: requests.map((request) => ({
