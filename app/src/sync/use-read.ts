@@ -3,7 +3,7 @@ import type { Page } from '@tam/core/contract/output';
 import type { Problem } from '@tam/core/contract/problem';
 import type { RequestOf, Route } from '@tam/core/contract/route';
 import { keepPreviousData, useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { AnswerOf } from './api';
 import type { Fetched } from './cache';
@@ -85,7 +85,7 @@ export function usePages<R extends Route>(
 ): PagedReading<ItemOf<R>> {
   const { cache } = useAccount();
   const queryKey = [route.name, input, 'pages'];
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) =>
       cache.fetch(route, { ...input, cursor: pageParam }) as Promise<Fetched<Page<ItemOf<R>>>>,
@@ -93,11 +93,27 @@ export function usePages<R extends Route>(
     getNextPageParam: (page) => page.answer.nextCursor,
     ...useSharedOptions(queryKey, options),
   });
+  const { data, error, refetch, hasNextPage, fetchNextPage } = query;
+  const nextPageNumber = (data?.pages.length ?? 0) + 1;
+  const [requestedPageNumber, setRequestedPageNumber] = useState<number>();
+
+  function loadMore(): void {
+    setRequestedPageNumber(nextPageNumber);
+    void fetchNextPage({ cancelRefetch: false });
+  }
+
+  // A concurrent refetch drops the request for the next page, and a list reports its end only once.
+  const isRequestDropped =
+    hasNextPage && requestedPageNumber === nextPageNumber && !error && !query.isFetching;
+  useEffect(() => {
+    if (isRequestDropped) void fetchNextPage({ cancelRefetch: false });
+  }, [isRequestDropped, fetchNextPage]);
+
   return {
     data: useMemo(() => data?.pages.flatMap((page) => page.answer.items), [data]),
     error,
     refetch: () => void refetch(),
     unsent: useUnsentFor(route, data?.pages[0]?.asOf),
-    loadMore: hasNextPage ? () => void fetchNextPage({ cancelRefetch: false }) : undefined,
+    loadMore: hasNextPage ? loadMore : undefined,
   };
 }
